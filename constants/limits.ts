@@ -1,0 +1,44 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+export const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  nameLength: 80,
+  channelNameLength: 40,
+  topicLength: 200,
+  textLength: 10_000,
+  descriptionLength: 1000,
+  fileNameLength: 255,
+  pollQuestionLength: 200,
+  pollOptionLength: 100,
+  pollOptions: { min: 2, max: 10 },
+  voiceSeconds: 300,
+  fileBytes: 100 * MEGABYTE,
+  filesPerMessage: 20,
+  /** A sealed entry body: the longest text, with twenty described files, fits. */
+  entryBytes: 256 * 1024,
+  invitationsAtOnce: 1000,
+  devicesPerPerson: 20,
+  teamMembers: 1000,
+  /** Cursors, receipts, keys or boxes in one request. */
+  batchItems: 500,
+  sendTries: 3,
+  signInCodeLength: 10,
+} as const;
+
+export const LIFETIMES = {
+  invitation: 14 * DAY,
+  signInLink: 15 * MINUTE,
+  /** Counted from the session's last use. */
+  session: 90 * DAY,
+  sessionWithoutDevice: DAY,
+  unattachedUpload: DAY,
+} as const;
+
+export const FILE_CHUNK_BYTES = MEGABYTE;
+/** A sealed chunk's nonce and tag. */
+export const SEAL_OVERHEAD_BYTES = 24 + 16;
+export const SEALED_FILE_BYTES =
+  LIMITS.fileBytes + (LIMITS.fileBytes / FILE_CHUNK_BYTES) * SEAL_OVERHEAD_BYTES;

@@ -1,0 +1,55 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+/** Each folder may import only from those after it. */
+const LAYERS = ['app', 'screens', 'components', 'contexts', 'lib', 'services', 'types', 'constants', 'utils'];
+const TESTS = ['**/*.test.*', '**/testing/**'];
+
+const zones = [
+  ...LAYERS.map((layer, index) => ({ target: layer, from: [...LAYERS.slice(0, index), 'backend'] })),
+  { target: 'backend', from: LAYERS.slice(0, LAYERS.indexOf('types')) },
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'data', '.expo', 'android', 'ios', 'test-results'] },
+  expo,
+  {
+    rules: {
+      // tsc checks these, in a fraction of the time.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    // A zod schema and the type that it yields share a name.
+    rules: { '@typescript-eslint/no-redeclare': 'off' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['{services,types,constants,utils}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react|expo|@react-native|@expo|node:|zustand$)',
+              message:
+                'Shared logic runs on phones, in browsers and in Node: reach the platform through a port.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+]);

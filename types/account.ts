@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { LIMITS } from '@/constants/limits';
+import { cleanCode } from '@/utils/codes';
+import { Counter, DeviceId, Timestamp, Token, Uuid } from './fields';
+import { DeviceKind, JobRole, MembershipStatus, Profile, SchoolRole } from './people';
+
+export const Membership = z.object({
+  schoolId: Uuid,
+  schoolName: z.string(),
+  role: SchoolRole,
+  status: MembershipStatus,
+  aiHelpAllowed: z.boolean(),
+  /** Rises whenever the school's people or their devices change. */
+  directoryVersion: Counter,
+});
+export type Membership = z.infer<typeof Membership>;
+
+export const OpenInvitation = z.object({
+  id: Uuid,
+  schoolId: Uuid,
+  schoolName: z.string(),
+  role: SchoolRole,
+  /** Null for whoever sets up the first school. */
+  invitedBy: z.object({ displayName: z.string(), jobRole: JobRole }).nullable(),
+});
+export type OpenInvitation = z.infer<typeof OpenInvitation>;
+
+/** What only its owner learns about an active device. */
+export const OwnDevice = z.object({
+  id: DeviceId,
+  kind: DeviceKind,
+  label: z.string(),
+  linkedAt: Timestamp,
+  lastSeenAt: Timestamp,
+});
+export type OwnDevice = z.infer<typeof OwnDevice>;
+
+export const Account = z.object({
+  userId: Uuid,
+  email: z.string(),
+  /** Null until the first Join. */
+  profile: Profile.nullable(),
+  memberships: z.array(Membership),
+  invitations: z.array(OpenInvitation),
+  devices: z.array(OwnDevice),
+});
+export type Account = z.infer<typeof Account>;
+
+export const NewSession = z.object({ token: Token, account: Account });
+export type NewSession = z.infer<typeof NewSession>;
+
+export const SignInCode = z.string().overwrite(cleanCode).length(LIMITS.signInCodeLength);

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { LIMITS } from '@/constants/limits';
+import { ConversationId, Counter, line, Timestamp, Uuid } from './fields';
+
+/** Log positions, which only move forward. */
+export const Receipt = z.object({ delivered: Counter, read: Counter });
+export type Receipt = z.infer<typeof Receipt>;
+
+export const Member = Receipt.extend({
+  userId: Uuid,
+  /** False once the person has left. */
+  active: z.boolean(),
+  /** The log's head when the person last joined. They get only the entries after it. */
+  since: Counter,
+});
+export type Member = z.infer<typeof Member>;
+
+export const Conversation = z.object({
+  id: ConversationId,
+  schoolId: Uuid,
+  type: z.enum(['channel', 'direct']),
+  teamId: Uuid.nullable(),
+  name: z.string().nullable(),
+  topic: z.string().nullable(),
+  /** Starts at 1. */
+  keyVersion: Counter,
+  /** The position of the last entry. Positions start at 1. */
+  head: Counter,
+  lastMessageAt: Timestamp.nullable(),
+  members: z.array(Member),
+});
+export type Conversation = z.infer<typeof Conversation>;
+
+export const ChannelDetails = z.object({
+  name: line(LIMITS.channelNameLength).min(1),
+  topic: line(LIMITS.topicLength),
+});
+export type ChannelDetails = z.infer<typeof ChannelDetails>;
+
+export const Team = z.object({
+  id: Uuid,
+  schoolId: Uuid,
+  name: z.string(),
+  ownerIds: z.array(Uuid),
+  memberIds: z.array(Uuid),
+  channels: z.array(ChannelDetails.extend({ id: ConversationId })),
+});
+export type Team = z.infer<typeof Team>;

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { Receipt } from './conversations';
+import { type EntryKind, LogEntry } from './entries';
+import { ConversationId, Uuid } from './fields';
+
+// The socket's handshake carries `auth: { token }`. Only the server emits.
+
+export const EntryEvent = z.object({ conversationId: ConversationId, entry: LogEntry });
+export type EntryEvent = z.infer<typeof EntryEvent>;
+
+export const ReceiptEvent = Receipt.extend({ conversationId: ConversationId, userId: Uuid });
+export type ReceiptEvent = z.infer<typeof ReceiptEvent>;
+
+export type ServerEvents = {
+  'message:new': (event: EntryEvent) => void;
+  'reaction:update': (event: EntryEvent) => void;
+  'vote:update': (event: EntryEvent) => void;
+  'receipt:update': (event: ReceiptEvent) => void;
+  /** Something in the answer to `GET /conversations` has changed, other than a log's head or a receipt. */
+  'membership:changed': () => void;
+};
+
+export const ENTRY_EVENT = {
+  message: 'message:new',
+  edit: 'message:new',
+  deletion: 'message:new',
+  reaction: 'reaction:update',
+  vote: 'vote:update',
+} as const satisfies Record<EntryKind, keyof ServerEvents>;

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { Counter, DeviceId, Key, Name, Signature, Timestamp, Uuid } from './fields';
+
+export const JobRole = z.enum([
+  'teacher',
+  'inclusionLead',
+  'teachingAssistant',
+  'leader',
+  'office',
+  'specialist',
+  'other',
+]);
+export type JobRole = z.infer<typeof JobRole>;
+
+export const SchoolRole = z.enum(['admin', 'staff']);
+export type SchoolRole = z.infer<typeof SchoolRole>;
+export const MembershipStatus = z.enum(['active', 'removed']);
+
+export const Profile = z.object({ displayName: Name, jobRole: JobRole });
+export type Profile = z.infer<typeof Profile>;
+
+export const DeviceKind = z.enum(['phone', 'tablet', 'web', 'watch', 'recovery']);
+export type DeviceKind = z.infer<typeof DeviceKind>;
+
+export const PublicKeys = z.object({ boxKey: Key, signKey: Key });
+export type PublicKeys = z.infer<typeof PublicKeys>;
+
+/** One of a person's devices vouching for another. */
+export const Approval = z.object({ by: DeviceId, signature: Signature });
+export type Approval = z.infer<typeof Approval>;
+
+export const Device = PublicKeys.extend({
+  id: DeviceId,
+  kind: DeviceKind,
+  /** True with no approval for a device that was linked while its owner had no other. */
+  approved: z.boolean(),
+  approval: Approval.nullable(),
+  revoked: z.boolean(),
+  linkedAt: Timestamp,
+});
+export type Device = z.infer<typeof Device>;
+
+export const Person = Profile.extend({
+  id: Uuid,
+  email: z.string(),
+  role: SchoolRole,
+  status: MembershipStatus,
+  /** Oldest first. Revoked ones stay listed, since their entries must still verify. */
+  devices: z.array(Device),
+});
+export type Person = z.infer<typeof Person>;
+
+export const SchoolDirectory = z.object({ version: Counter, people: z.array(Person) });
+export type SchoolDirectory = z.infer<typeof SchoolDirectory>;

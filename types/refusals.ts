@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+/** Every way in which the server says no, with its HTTP status. */
+export const REFUSAL_STATUS = {
+  invalid: 400,
+  /** The sign-in link, code or set-up link is wrong, used or expired. */
+  linkInvalid: 400,
+  /** No session, or an expired one. The device keeps what it has. */
+  signedOut: 401,
+  /** The device erases itself. */
+  revoked: 401,
+  notInvited: 403,
+  /** Names the school, whose data the device erases. */
+  removed: 403,
+  notFound: 404,
+  /** The key version or its recipients have changed, or the version has no key yet. */
+  staleKey: 409,
+  /** Another device has used this entry id. */
+  idTaken: 409,
+  /** The entry names an upload that is swept, unfinished or not the sender's. */
+  objectMissing: 409,
+  /** These keys belong to a revoked device; link new ones. */
+  deviceRevoked: 409,
+  tooManyDevices: 409,
+  lastAdmin: 409,
+  targetDeleted: 410,
+  tooLarge: 413,
+  rateLimited: 429,
+  serverFault: 500,
+  /** The database or the file store is away or full. Trying later may work. */
+  unavailable: 503,
+} as const;
+export type RefusalCode = keyof typeof REFUSAL_STATUS;
+
+export const Refusal = z.object({
+  code: z.enum(Object.keys(REFUSAL_STATUS) as [RefusalCode]),
+  /** For people who read the API directly. The app has its own texts. */
+  message: z.string(),
+  schoolId: z.string().optional(),
+  retryAfterMs: z.number().optional(),
+});
+export type Refusal = z.infer<typeof Refusal>;

@@ -1,0 +1,269 @@
+import { z } from 'zod';
+import { LIMITS, SEALED_FILE_BYTES } from '@/constants/limits';
+import { Account, NewSession, SignInCode } from './account';
+import { GroupSchool, Invitation, InviteResult } from './admin';
+import { ChannelDetails, Conversation, Receipt, Team } from './conversations';
+import { Appended, type EntryKind, LogPage, SealedEntry } from './entries';
+import {
+  ConversationId,
+  Counter,
+  DeviceId,
+  Email,
+  Empty,
+  EntryId,
+  Language,
+  line,
+  Name,
+  ObjectKey,
+  Signature,
+  Token,
+  Uuid,
+} from './fields';
+import { KeyBox, KeyGrant, KeyRef, MAX_RECIPIENTS, SignedKeyRecord } from './keys';
+import { Approval, DeviceKind, Profile, PublicKeys, SchoolDirectory, SchoolRole } from './people';
+
+/** `session` also admits a session that has no device yet. */
+export type Access = 'public' | 'session' | 'device';
+export type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
+
+export type Route<Input extends z.ZodType = z.ZodType, Output extends z.ZodType = z.ZodType> = {
+  method: Method;
+  path: string;
+  access: Access;
+  /** The path's `:names`, and the rest as the query (GET, DELETE) or the JSON body (POST, PUT). */
+  input: Input;
+  output: Output;
+};
+
+function route<Input extends z.ZodType, Output extends z.ZodType, Who extends Access>(
+  address: `${Method} /${string}`,
+  access: Who,
+  input: Input,
+  output: Output,
+): Route<Input, Output> & { access: Who } {
+  const [method, path] = address.split(' ') as [Method, string];
+  return { method, path, access, input, output };
+}
+
+const batchOf = <Item extends z.ZodType>(item: Item): z.ZodArray<Item> =>
+  z.array(item).max(LIMITS.batchItems);
+
+const InSchool = z.object({ schoolId: Uuid });
+const OfMember = InSchool.extend({ userId: Uuid });
+const InTeam = z.object({ teamId: Uuid });
+const InConversation = z.object({ conversationId: ConversationId });
+const OfDevice = z.object({ deviceId: DeviceId });
+const OfObject = z.object({ objectKey: ObjectKey });
+/** Without `after`, or with an id that the log lacks, reading starts where the caller joined. */
+const Cursor = InConversation.extend({ after: EntryId.optional() });
+const TeamMembers = z.array(Uuid).max(LIMITS.teamMembers);
+
+const signIn = {
+  createFirstSchool: route(
+    'POST /auth/setup',
+    'public',
+    z.object({ token: Token, schoolName: Name, email: Email }),
+    NewSession,
+  ),
+  /** Answers 202 for every well-formed address. */
+  requestLink: route(
+    'POST /auth/link',
+    'public',
+    z.object({ email: Email, language: Language.default('en') }),
+    Empty,
+  ),
+  verify: route(
+    'POST /auth/verify',
+    'public',
+    z.union([z.object({ token: Token }), z.object({ email: Email, code: SignInCode })]),
+    NewSession,
+  ),
+  /** Gives the session its device, new or known. The signature is over the session token. */
+  linkDevice: route(
+    'POST /auth/device',
+    'session',
+    PublicKeys.extend({
+      kind: DeviceKind.extract(['phone', 'tablet', 'web']),
+      label: line(LIMITS.nameLength),
+      signature: Signature,
+    }),
+    OfDevice,
+  ),
+  account: route('GET /me', 'session', Empty, Account),
+  join: route('POST /memberships', 'session', Profile.extend({ invitationId: Uuid }), Account),
+  updateProfile: route('PUT /me', 'device', Profile, Empty),
+};
+
+const devices = {
+  /** Adds a device that never signs in by mail, approved by the caller's signature. */
+  addDevice: route(
+    'POST /devices',
+    'device',
+    PublicKeys.extend({ kind: DeviceKind.extract(['recovery']), signature: Signature }),
+    OfDevice,
+  ),
+  /** The signer is any approved, active device of the caller's, such as their recovery code. */
+  approveDevice: route('PUT /devices/:deviceId/approval', 'device', OfDevice.extend(Approval.shape), Empty),
+  /** Adds boxes for another of the caller's devices, and never replaces one. */
+  shareKeys: route(
+    'POST /devices/:deviceId/keys',
+    'device',
+    OfDevice.extend({ boxes: batchOf(KeyRef.extend({ box: KeyBox })) }),
+    Empty,
+  ),
+  /** For the caller's device or recovery code. Keys that have no box for it are left out. */
+  fetchKeys: route(
+    'POST /devices/:deviceId/keys/fetch',
+    'device',
+    OfDevice.extend({ wanted: batchOf(KeyRef) }),
+    z.object({ grants: z.array(KeyGrant) }),
+  ),
+  revokeDevice: route('DELETE /devices/:deviceId', 'device', OfDevice, Empty),
+};
+
+const conversations = {
+  /** Teams are those that the caller is in. */
+  overview: route(
+    'GET /conversations',
+    'device',
+    Empty,
+    z.object({ account: Account, conversations: z.array(Conversation), teams: z.array(Team) }),
+  ),
+  directory: route('GET /schools/:schoolId/people', 'device', InSchool, SchoolDirectory),
+  openDirect: route('POST /conversations', 'device', OfMember, Conversation),
+  readLog: route('GET /conversations/:conversationId/messages', 'device', Cursor, LogPage),
+  /** Fills one page's budget from many logs. Logs that it did not reach, or may not read, are left out. */
+  readLogs: route(
+    'POST /conversations/read',
+    'device',
+    z.object({ cursors: batchOf(Cursor) }),
+    z.object({ pages: z.array(LogPage) }),
+  ),
+  /** Boxes are in the order of the record's recipients. Answers with the first upload for that version. */
+  publishKey: route(
+    'POST /conversations/:conversationId/keys',
+    'device',
+    InConversation.extend(SignedKeyRecord.shape).extend({ boxes: z.array(KeyBox).max(MAX_RECIPIENTS) }),
+    KeyGrant,
+  ),
+  /** Raises the key version if it still is `version`. */
+  renewKey: route(
+    'POST /conversations/:conversationId/keys/renew',
+    'device',
+    InConversation.extend({ version: Counter }),
+    Empty,
+  ),
+  sendMessage: route('POST /messages', 'device', SealedEntry, Appended),
+  sendReaction: route('POST /reactions', 'device', SealedEntry, Appended),
+  sendVote: route('PUT /votes', 'device', SealedEntry, Appended),
+  /** Conversations that the caller is not in are skipped. */
+  putReceipts: route(
+    'PUT /receipts',
+    'device',
+    z.object({ receipts: batchOf(InConversation.extend(Receipt.shape)) }),
+    Empty,
+  ),
+};
+
+const media = {
+  /** `uploadUrl` is a path on this server. */
+  reserveUpload: route(
+    'POST /media',
+    'device',
+    z.object({ size: z.number().int().positive().max(SEALED_FILE_BYTES) }),
+    OfObject.extend({ uploadUrl: z.string() }),
+  ),
+  /** The body is the sealed file, of exactly the reserved size. */
+  upload: route('PUT /media/:objectKey', 'device', OfObject, Empty),
+  /** The answer is the sealed file. */
+  download: route('GET /media/:objectKey', 'device', OfObject, z.never()),
+};
+
+const teams = {
+  /** All of the school's teams for an administrator, else those that the caller is in. */
+  listTeams: route('GET /schools/:schoolId/teams', 'device', InSchool, z.object({ teams: z.array(Team) })),
+  createTeam: route('POST /schools/:schoolId/teams', 'device', InSchool.extend({ name: Name }), Team),
+  addChannel: route('POST /teams/:teamId/channels', 'device', InTeam.extend(ChannelDetails.shape), Team),
+  addTeamMembers: route(
+    'POST /teams/:teamId/members',
+    'device',
+    InTeam.extend({ userIds: TeamMembers }),
+    Team,
+  ),
+  setTeamOwner: route(
+    'PUT /teams/:teamId/members/:userId',
+    'device',
+    InTeam.extend({ userId: Uuid, owner: z.boolean() }),
+    Team,
+  ),
+  /** Anyone may remove themselves. */
+  removeTeamMember: route(
+    'DELETE /teams/:teamId/members/:userId',
+    'device',
+    InTeam.extend({ userId: Uuid }),
+    Empty,
+  ),
+};
+
+const admin = {
+  /** The latest invitation of each address. */
+  listInvitations: route(
+    'GET /schools/:schoolId/invitations',
+    'device',
+    InSchool,
+    z.object({ invitations: z.array(Invitation) }),
+  ),
+  invite: route(
+    'POST /schools/:schoolId/invitations',
+    'device',
+    InSchool.extend({
+      emails: z.array(Email).min(1).max(LIMITS.invitationsAtOnce),
+      language: Language.default('en'),
+    }),
+    z.object({ results: z.array(InviteResult) }),
+  ),
+  revokeInvitation: route(
+    'DELETE /schools/:schoolId/invitations/:invitationId',
+    'device',
+    InSchool.extend({ invitationId: Uuid }),
+    Empty,
+  ),
+  removeMember: route('DELETE /schools/:schoolId/members/:userId', 'device', OfMember, Empty),
+  setMemberRole: route(
+    'PUT /schools/:schoolId/members/:userId',
+    'device',
+    OfMember.extend({ role: SchoolRole }),
+    Empty,
+  ),
+  /** Revokes every device of the person's but their recovery code. */
+  signOutMember: route('DELETE /schools/:schoolId/members/:userId/devices', 'device', OfMember, Empty),
+  setPolicies: route(
+    'PUT /schools/:schoolId/policies',
+    'device',
+    InSchool.extend({ aiHelpAllowed: z.boolean() }),
+    Empty,
+  ),
+  listGroup: route(
+    'GET /schools/:schoolId/group',
+    'device',
+    InSchool,
+    z.object({ schools: z.array(GroupSchool) }),
+  ),
+  addSchool: route('POST /schools/:schoolId/group', 'device', InSchool.extend({ name: Name }), GroupSchool),
+};
+
+/** The whole API, for both ends. */
+export const ROUTES = { ...signIn, ...devices, ...conversations, ...media, ...teams, ...admin };
+
+export type RouteName = keyof typeof ROUTES;
+export type RouteRequest<Name extends RouteName> = z.input<(typeof ROUTES)[Name]['input']>;
+export type RouteInput<Name extends RouteName> = z.output<(typeof ROUTES)[Name]['input']>;
+export type RouteOutput<Name extends RouteName> = z.output<(typeof ROUTES)[Name]['output']>;
+
+export const ENTRY_ROUTE = {
+  message: 'sendMessage',
+  edit: 'sendMessage',
+  deletion: 'sendMessage',
+  reaction: 'sendReaction',
+  vote: 'sendVote',
+} as const satisfies Record<EntryKind, RouteName>;
