@@ -2,6 +2,7 @@ import { execSync } from 'node:child_process';
 import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { buildImageWorkers } from './imageWorkers';
 import { filesUnder } from './upToDate';
 
 const COMPRESSIBLE = /\.(js|css|html|json|webmanifest|svg|wasm|ttf|bin)$/;
@@ -19,6 +20,7 @@ export async function buildWebApp(folder: string): Promise<void> {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  await buildImageWorkers(folder);
   const compressible = filesUnder(folder).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(compressible.map(precompress));
 }

@@ -1,0 +1,63 @@
+import { matchesColours } from '@/services/images/colours';
+import { failingAs, ImageError } from '@/services/images/errors';
+import { areaOf, wholeOf, type Size } from '@/services/images/geometry';
+import type { ImageHeader } from '@/services/images/header';
+import { using } from '@/services/images/pictures';
+import type { ImageAdapter, Picture, Pixels } from '@/services/images/ports';
+import { solidPaint } from '@/services/redaction/paintList';
+import { CanvasPicture } from './canvasPicture';
+import { askWorker } from './workerCalls';
+
+const PROBE = { size: { width: 16, height: 16 }, colour: 0x3c78b4, tolerance: 8 };
+
+const blobOf = (bytes: Uint8Array, type: string): Blob => new Blob([bytes as BufferSource], { type });
+
+function toPicture(bitmap: ImageBitmap, size: Size): CanvasPicture {
+  try {
+    return CanvasPicture.showing(bitmap, size);
+  } finally {
+    bitmap.close();
+  }
+}
+
+async function checkShowsProbe(picture: Picture): Promise<void> {
+  const { data } = await picture.read(wholeOf(PROBE.size));
+  if (!matchesColours(data, areaOf(PROBE.size), () => PROBE.colour, PROBE.tolerance)) {
+    throw new ImageError('canvasBlocked');
+  }
+}
+
+/** Against fingerprinting, some browsers hand back noise or a blank in place of a canvas's pixels. */
+async function checkCanvas(): Promise<void> {
+  const probe = new CanvasPicture(PROBE.size);
+  await probe.paint([solidPaint('probe', wholeOf(PROBE.size), PROBE.colour)]);
+  await checkShowsProbe(probe);
+  const encoded = createImageBitmap(blobOf(await probe.encodeJpeg(1), 'image/jpeg'));
+  await using(
+    encoded.then((bitmap) => toPicture(bitmap, PROBE.size)),
+    checkShowsProbe,
+  );
+}
+
+async function decodeBitmap(bytes: Uint8Array, { type }: ImageHeader): Promise<ImageBitmap> {
+  try {
+    return await createImageBitmap(blobOf(bytes, `image/${type}`));
+  } catch (error) {
+    if (type !== 'heic') throw error;
+    const { data, width, height } = await askWorker<Pixels>('heicDecoder', bytes);
+    return createImageBitmap(new ImageData(data as ImageDataArray, width, height));
+  }
+}
+
+export const canvasAdapter: ImageAdapter<CanvasPicture> = {
+  async decode(bytes, header, limit) {
+    await failingAs('canvasBlocked', checkCanvas);
+    const bitmap = await decodeBitmap(bytes, header);
+    return toPicture(bitmap, limit(bitmap));
+  },
+
+  link(bytes, mimeType) {
+    const uri = URL.createObjectURL(blobOf(bytes, mimeType));
+    return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+};

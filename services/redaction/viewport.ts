@@ -1,0 +1,109 @@
+import {
+  areaOf,
+  centredOn,
+  centreOf,
+  clamp,
+  coveredShare,
+  scaleRect,
+  wholeOf,
+  type Point,
+  type Rect,
+  type Size,
+} from '../images/geometry';
+import type { Box } from './boxes';
+import type { Shape } from './edits';
+
+export const MAX_ZOOM = 8;
+const TOUCH_TARGET = 44;
+
+/** `centre` is the point of the photo, in fractions, at the middle of the stage. It survives a turn of the device. */
+export type Viewport = { zoom: number; centre: Point };
+
+/** The photo's size in pixels, and the size of the area that shows it. */
+export type Layout = { photo: Size; stage: Size };
+
+export const FITTED: Viewport = { zoom: 1, centre: { x: 0.5, y: 0.5 } };
+
+function shownSize(zoom: number, { photo, stage }: Layout): Size {
+  const scale = zoom * Math.min(stage.width / photo.width, stage.height / photo.height);
+  return { width: photo.width * scale, height: photo.height * scale };
+}
+
+/** Keeps the photo centred while it fits, and its edges out of the stage once it doesn't. */
+function settle({ zoom, centre }: Viewport, layout: Layout): Viewport {
+  const shown = shownSize(zoom, layout);
+  const hold = (value: number, side: keyof Size): number => {
+    const half = shown[side] > layout.stage[side] ? layout.stage[side] / shown[side] / 2 : 0.5;
+    return clamp(value, half, 1 - half);
+  };
+  return { zoom, centre: { x: hold(centre.x, 'width'), y: hold(centre.y, 'height') } };
+}
+
+/** Where the whole photo lies, in the stage's coordinates. */
+export function photoFrame(viewport: Viewport, layout: Layout): Rect {
+  const { zoom, centre } = settle(viewport, layout);
+  const shown = shownSize(zoom, layout);
+  return {
+    x: layout.stage.width / 2 - centre.x * shown.width,
+    y: layout.stage.height / 2 - centre.y * shown.height,
+    ...shown,
+  };
+}
+
+/** A distance on the stage, in fractions of the photo. */
+export const toPhotoDistance = (frame: Rect, by: Point): Point => ({
+  x: by.x / frame.width,
+  y: by.y / frame.height,
+});
+
+export const toPhoto = (frame: Rect, point: Point): Point =>
+  toPhotoDistance(frame, { x: point.x - frame.x, y: point.y - frame.y });
+
+export function toStage(frame: Rect, box: Box): Rect {
+  const rect = scaleRect(box, frame);
+  return { ...rect, x: frame.x + rect.x, y: frame.y + rect.y };
+}
+
+export function panBy(viewport: Viewport, layout: Layout, by: Point): Viewport {
+  const { zoom, centre } = settle(viewport, layout);
+  const shift = toPhotoDistance(photoFrame(viewport, layout), by);
+  return settle({ zoom, centre: { x: centre.x - shift.x, y: centre.y - shift.y } }, layout);
+}
+
+/** What lies under `focus`, a point of the stage, stays there as far as the photo's edges allow. */
+export function zoomTo(viewport: Viewport, layout: Layout, wanted: number, focus?: Point): Viewport {
+  const middle = centreOf(wholeOf(layout.stage));
+  const pivot = focus ?? middle;
+  const zoom = clamp(wanted, 1, MAX_ZOOM);
+  const held = toPhoto(photoFrame(viewport, layout), pivot);
+  const shown = shownSize(zoom, layout);
+  const centre = {
+    x: held.x - (pivot.x - middle.x) / shown.width,
+    y: held.y - (pivot.y - middle.y) / shown.height,
+  };
+  return settle({ zoom, centre }, layout);
+}
+
+/** Centres the box, unless it is already in view. */
+export function reveal(viewport: Viewport, layout: Layout, box: Box): Viewport {
+  const inView = coveredShare(toStage(photoFrame(viewport, layout), box), [wholeOf(layout.stage)]) === 1;
+  return inView ? viewport : settle({ zoom: viewport.zoom, centre: centreOf(box) }, layout);
+}
+
+/** The rectangle on the stage, grown to a size that a thumb can hit. */
+export function touchTarget(rect: Rect): Rect {
+  const size = { width: Math.max(TOUCH_TARGET, rect.width), height: Math.max(TOUCH_TARGET, rect.height) };
+  return centredOn(centreOf(rect), size);
+}
+
+/** The shape that a touch means: of those within reach, the smallest, and then the nearest. */
+export function shapeAt(shapes: Shape[], frame: Rect, point: Point): Shape | undefined {
+  const hits = shapes.flatMap((shape) => {
+    const target = touchTarget(toStage(frame, shape.box));
+    const centre = centreOf(target);
+    const [dx, dy] = [Math.abs(point.x - centre.x), Math.abs(point.y - centre.y)];
+    const isHit = dx <= target.width / 2 && dy <= target.height / 2;
+    return isHit ? [{ shape, area: areaOf(target), distance: Math.hypot(dx, dy) }] : [];
+  });
+  return hits.sort((a, b) => a.area - b.area || a.distance - b.distance)[0]?.shape;
+}
