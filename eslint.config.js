@@ -35,6 +35,32 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['{app,screens,components}/**'],
+    ignores: [...TESTS, 'components/design-system/**', 'components/form/**'],
+    rules: {
+      'react/jsx-no-literals': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Text', 'TextInput', 'Pressable', 'TouchableOpacity', 'Button', 'Modal', 'Alert'],
+          allowTypeImports: true,
+          message: 'Use the primitives, which are named, themed and grow with the text: see docs/look.md.',
+        },
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import lucide-react-native/icons/<name>, or every icon is bundled.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/testing/**'],
+    // jest.mock's factories must load what they need themselves.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['{services,types,constants,utils}/**'],
     ignores: TESTS,
     rules: {

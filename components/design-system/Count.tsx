@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS } from '@/constants/theme';
+import { themedStyles } from '@/contexts/theme';
+import { Text } from './Text';
+
+const HIGHEST_SHOWN = 99;
+
+/** A number on a blue pill, or a dot for zero. Whatever holds it says the number. */
+export function Count({ value, maxScale }: { value: number; maxScale?: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={value > 0 ? styles.pill : styles.dot}>
+      {value > 0 && (
+        <Text variant="caption" strong color="onFill" maxScale={maxScale}>
+          {value > HIGHEST_SHOWN ? `${HIGHEST_SHOWN}+` : value}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, grown }) => ({
+  pill: {
+    minWidth: grown(22),
+    paddingHorizontal: grown(6),
+    paddingVertical: 2,
+    alignItems: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.fillEnd,
+  },
+  dot: { width: grown(12), height: grown(12), borderRadius: RADIUS.round, backgroundColor: colors.link },
+}));

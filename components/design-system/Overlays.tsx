@@ -1,0 +1,105 @@
+import { PortalProvider } from '@gorhom/portal';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SECOND } from '@/constants/limits';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { dismissNotice, useDialogs } from '@/contexts/dialogs';
+import { themedStyles } from '@/contexts/theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { useLayers } from './Modal';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+const SHOWN_MS = { done: 3 * SECOND, failure: 15 * SECOND };
+
+function QuestionSheet(): ReactNode {
+  const { common } = useTexts();
+  const question = useDialogs((dialogs) => dialogs.question);
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel = common.cancel, danger, answer } = question;
+  return (
+    <Sheet open title={title} onClose={() => answer(false)}>
+      {message ? <Text color="textSoft">{message}</Text> : null}
+      <Button label={confirmLabel} kind={danger ? 'danger' : 'main'} onPress={() => answer(true)} />
+      <Button label={cancelLabel} kind="secondary" onPress={() => answer(false)} />
+    </Sheet>
+  );
+}
+
+function NoticeBar(): ReactNode {
+  const styles = useStyles();
+  const { common } = useTexts();
+  const { top } = useSafeAreaInsets();
+  const notice = useDialogs((dialogs) => dialogs.notice);
+  useEffect(() => {
+    if (!notice) return;
+    const timer = setTimeout(dismissNotice, SHOWN_MS[notice.kind]);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  if (!notice) return null;
+  const failed = notice.kind === 'failure';
+  return (
+    <View style={[styles.noticeLane, { top: top + SIZE.topBar + SPACE.sm }]}>
+      <View style={[styles.notice, !failed && styles.passing]}>
+        <Icon shape={failed ? CircleAlert : CircleCheck} size={20} color={failed ? 'danger' : 'success'} />
+        <Text variant="detail" maxScale={2} style={styles.noticeText}>
+          {notice.text}
+        </Text>
+        {failed && <IconButton label={common.close} icon={X} onPress={dismissNotice} />}
+      </View>
+    </View>
+  );
+}
+
+/** Wraps the app, and draws sheets, questions and notices over it. */
+export function Overlays({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const covered = useLayers((layers) => layers.length > 0);
+  return (
+    <View style={styles.app}>
+      <View style={styles.app}>
+        <PortalProvider>
+          <View role="main" aria-hidden={covered} collapsable={false} style={styles.app}>
+            {children}
+          </View>
+          <QuestionSheet />
+        </PortalProvider>
+      </View>
+      <NoticeBar />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  app: { flex: 1, backgroundColor: colors.page },
+  noticeLane: {
+    position: 'absolute',
+    left: SPACE.md,
+    right: SPACE.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  notice: {
+    maxWidth: '100%',
+    minHeight: SIZE.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingStart: SPACE.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+    boxShadow: `0 6px 24px ${colors.pressed}`,
+  },
+  passing: { paddingEnd: SPACE.lg, pointerEvents: 'none' },
+  noticeText: { maxWidth: SIZE.sheet, paddingVertical: SPACE.md },
+}));

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/contexts/theme';
+
+type ScreenProps = {
+  /** Stays at the top: a `TopBar`. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False for a screen that lays itself out, such as a list or a photo: no padding and no width limit. */
+  scroll?: boolean;
+  /** A short form in the middle of the page. */
+  centered?: boolean;
+  children: ReactNode;
+};
+
+/** Keeps a screen clear of the system's bars and the keyboard, and scrolls it in a column of readable width. */
+export function Screen({ header, footer, scroll = true, centered, children }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.page, { paddingBottom: insets.bottom }]}>
+      <View style={[header ? styles.underBar : null, { height: insets.top }]} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      >
+        {header}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, centered && styles.centered]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, largeText, textScale }) => {
+  const column = {
+    width: '100%',
+    maxWidth: SIZE.content * Math.max(1, textScale),
+    alignSelf: 'center',
+    padding: largeText ? SPACE.sm : SPACE.lg,
+  } as const;
+  return {
+    page: { flex: 1, backgroundColor: colors.page },
+    underBar: { backgroundColor: colors.card },
+    fill: { flex: 1 },
+    column: { ...column, flexGrow: 1, gap: SPACE.xl, paddingBottom: SPACE.xxxl },
+    centered: { maxWidth: SIZE.form * Math.max(1, textScale), justifyContent: 'center' },
+    footer: { ...column, gap: SPACE.sm },
+  };
+});

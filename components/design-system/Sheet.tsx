@@ -1,0 +1,141 @@
+import X from 'lucide-react-native/icons/x';
+import { type ComponentRef, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  PanResponder,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { themedStyles, useLayout } from '@/contexts/theme';
+import { useReducedMotion } from '@/contexts/useReducedMotion';
+import { moveFocus } from '@/lib/accessibility';
+import { IconButton } from './IconButton';
+import { Modal, type ModalProps } from './Modal';
+import { Text } from './Text';
+
+const RISE = 48;
+const DRAG_TO_CLOSE = 80;
+
+type SheetProps = Omit<ModalProps, 'label'> & {
+  open: boolean;
+  title: string;
+  /** For a `Row` list, which runs from edge to edge. */
+  flush?: boolean;
+  /** False when the children scroll by themselves. The sheet then takes all the height it may. */
+  scroll?: boolean;
+};
+
+function Panel({ title, onClose, flush, scroll = true, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { common } = useTexts();
+  const { wide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const still = useReducedMotion();
+  const heading = useRef<ComponentRef<typeof Text>>(null);
+  const [offset] = useState(() => new Animated.Value(still ? 0 : RISE));
+
+  useEffect(() => {
+    moveFocus(heading.current);
+    const easing = Easing.out(Easing.cubic);
+    Animated.timing(offset, { toValue: 0, duration: 180, easing, useNativeDriver: false }).start();
+  }, [offset]);
+
+  const drag = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_, { dy }) => !wide && dy > SPACE.sm,
+        onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
+        onPanResponderRelease: (_, { dy }) => {
+          offset.setValue(0);
+          if (dy > DRAG_TO_CLOSE) onClose();
+        },
+        onPanResponderTerminate: () => offset.setValue(0),
+      }),
+    [wide, offset, onClose],
+  );
+
+  const padding = !flush && styles.padded;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.stage, wide && styles.stageWide, { paddingTop: insets.top + SPACE.xxl }]}
+    >
+      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+      <Animated.View
+        style={[
+          styles.panel,
+          wide ? styles.panelWide : { paddingBottom: insets.bottom },
+          !scroll && styles.fill,
+          { transform: [{ translateY: offset }] },
+        ]}
+      >
+        <View {...drag.panHandlers}>
+          {!wide && <View style={styles.handle} />}
+          <View style={styles.titleRow}>
+            <Text ref={heading} variant="heading" heading={2} maxScale={1.5} style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton label={common.close} icon={X} onPress={onClose} />
+          </View>
+        </View>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, padding]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, padding]}>{children}</View>
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Rises from the bottom, or stands in the middle of a wide screen. Keep a field's state inside it. */
+export function Sheet(props: SheetProps): ReactNode {
+  if (!props.open) return null;
+  return (
+    <Modal label={props.title} onClose={props.onClose} onClosed={props.onClosed}>
+      <Panel {...props} />
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors, largeText, textScale }) => ({
+  stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', overflow: 'hidden' },
+  stageWide: { justifyContent: 'center' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  panel: {
+    width: '100%',
+    maxWidth: SIZE.sheet * Math.max(1, textScale),
+    flexShrink: 1,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: RADIUS.composer,
+    borderTopRightRadius: RADIUS.composer,
+    overflow: 'hidden',
+  },
+  panelWide: { borderRadius: RADIUS.composer, paddingTop: SPACE.sm, marginBottom: SPACE.xxl },
+  fill: { flex: 1 },
+  handle: {
+    width: 40,
+    height: 4,
+    marginTop: SPACE.sm,
+    alignSelf: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.divider,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: largeText ? SPACE.sm : SPACE.lg,
+    paddingEnd: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
+  content: { paddingBottom: SPACE.lg },
+  padded: { paddingHorizontal: largeText ? SPACE.sm : SPACE.lg, paddingTop: SPACE.xs, gap: SPACE.md },
+}));

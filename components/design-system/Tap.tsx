@@ -1,0 +1,86 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { SIZE } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme';
+import { notePress } from '@/lib/accessibility';
+import { controlKeys } from '@/lib/controlKeys';
+
+export type TapProps = Omit<PressableProps, 'style' | 'children' | 'aria-label'> & {
+  /** The accessible name. It starts with the visible text, if there is one. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  /** In a group of choices, Tab stops only at the chosen one. */
+  reachedByArrows?: boolean;
+  ref?: Ref<View>;
+};
+
+/** The base of everything that can be pressed: named, thumb-sized, and shaded on hover and press. */
+export function Tap({
+  label,
+  role = 'button',
+  style,
+  children,
+  reachedByArrows = false,
+  ref,
+  ...rest
+}: TapProps): ReactNode {
+  const { colors } = useTheme();
+  const own = useRef<View>(null);
+  const [hovered, setHovered] = useState(false);
+  useImperativeHandle(ref, () => own.current as View);
+
+  const noting =
+    <Event,>(handler: ((event: Event) => void) | null | undefined) =>
+    (event: Event): void => {
+      notePress(own.current);
+      handler?.(event);
+    };
+
+  return (
+    <Pressable
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      {...controlKeys(role, reachedByArrows)}
+      {...rest}
+      ref={own}
+      role={role}
+      aria-label={label}
+      onPress={noting(rest.onPress)}
+      onLongPress={rest.onLongPress && noting(rest.onLongPress)}
+      onAccessibilityAction={rest.onAccessibilityAction && noting(rest.onAccessibilityAction)}
+      style={[styles.target, style, rest.disabled && styles.disabled]}
+    >
+      {({ pressed }) => (
+        <>
+          {children}
+          {(pressed || hovered) && !rest.disabled && (
+            <View
+              style={[
+                StyleSheet.absoluteFill,
+                styles.shade,
+                {
+                  backgroundColor: pressed ? colors.pressed : colors.hovered,
+                  borderRadius: StyleSheet.flatten(style)?.borderRadius,
+                },
+              ]}
+            />
+          )}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: SIZE.target, minWidth: SIZE.target },
+  disabled: { opacity: 0.5 },
+  shade: { pointerEvents: 'none' },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode, Ref } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import type { ColorName, TypeVariant } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme';
+
+export type TextProps = NativeTextProps & {
+  variant?: TypeVariant;
+  color?: ColorName;
+  strong?: boolean;
+  centered?: boolean;
+  /** Makes it a heading of this level. */
+  heading?: 1 | 2 | 3;
+  /** Only for bars and badges that must leave room for the content. */
+  maxScale?: number;
+  ref?: Ref<NativeText>;
+};
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  strong,
+  centered,
+  heading,
+  maxScale,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const { font, colors } = useTheme();
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...rest}
+      style={[
+        styles.wrapping,
+        font(variant, maxScale),
+        { color: colors[color] },
+        variant === 'section' && styles.capitals,
+        strong && styles.strong,
+        centered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  capitals: { textTransform: 'uppercase', letterSpacing: 0.6 },
+  strong: { fontWeight: '600' },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,77 @@
+import { router, useFocusEffect } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { type ComponentRef, type ReactNode, useCallback, useRef } from 'react';
+import { View } from 'react-native';
+import { SIZE, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { themedStyles, useTheme } from '@/contexts/theme';
+import { rescueFocus } from '@/lib/accessibility';
+import { IconButton } from './IconButton';
+import { Text, type TextProps } from './Text';
+
+const BAR_TEXT_SCALE = 1.5;
+
+/** Goes Home when the screen was opened by its address and has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** A screen's first heading. It takes the focus that the last screen left behind. */
+export function ScreenTitle(props: TextProps): ReactNode {
+  const title = useRef<ComponentRef<typeof Text>>(null);
+  useFocusEffect(useCallback(() => rescueFocus(title.current), []));
+  return <Text variant="title" heading={1} {...props} ref={title} />;
+}
+
+export type TopBarProps = {
+  title: string;
+  subtitle?: string;
+  /** Shows the Back button. Usually `goBack`. */
+  onBack?(): void;
+  /** Before the title, such as an avatar. Left out with large text. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+  /** A tab's big title on the page, in place of the bar. */
+  large?: boolean;
+};
+
+export function TopBar({ title, subtitle, onBack, leading, actions, large }: TopBarProps): ReactNode {
+  const styles = useStyles();
+  const { common } = useTexts();
+  const { largeText } = useTheme();
+  const maxScale = large ? undefined : BAR_TEXT_SCALE;
+  return (
+    <View style={[styles.row, large ? styles.large : styles.bar]}>
+      {onBack && <IconButton label={common.back} icon={ArrowLeft} color="text" onPress={onBack} />}
+      {!largeText && leading}
+      <View style={[styles.words, !large && !onBack && styles.indented, large && styles.largeWords]}>
+        <ScreenTitle variant={large ? 'title' : 'subheading'} maxScale={maxScale}>
+          {title}
+        </ScreenTitle>
+        {subtitle ? (
+          <Text variant={large ? 'detail' : 'caption'} color="textSoft" maxScale={maxScale}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, largeText }) => ({
+  row: { minHeight: SIZE.topBar, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  bar: {
+    paddingHorizontal: largeText ? SPACE.xs : SPACE.sm,
+    paddingVertical: SPACE.xs,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  large: { flexWrap: 'wrap', paddingHorizontal: SPACE.xs },
+  words: { flex: 1 },
+  largeWords: largeText ? { flexBasis: '100%' } : {},
+  indented: { paddingStart: SPACE.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+}));

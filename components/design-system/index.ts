@@ -1,0 +1,16 @@
+export { Avatar } from './Avatar';
+export { Banner } from './Banner';
+export { Button } from './Button';
+export { Count } from './Count';
+export { EmptyState, Loading } from './EmptyState';
+export { GroupedCode } from './GroupedCode';
+export { Icon, type IconShape, RoundIcon } from './Icon';
+export { IconButton } from './IconButton';
+export { Modal } from './Modal';
+export { Row, type RowProps, SwitchRow } from './Row';
+export { Screen } from './Screen';
+export { Section, SectionLabel } from './Section';
+export { Sheet } from './Sheet';
+export { Tap } from './Tap';
+export { Text } from './Text';
+export { goBack, ScreenTitle, TopBar } from './TopBar';

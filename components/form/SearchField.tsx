@@ -1,0 +1,66 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useRef } from 'react';
+import { type TextInput, View } from 'react-native';
+import { Icon, IconButton } from '@/components/design-system';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { themedStyles, useTheme } from '@/contexts/theme';
+import { BareInput, type InputProps } from './TextField';
+
+type SearchFieldProps = Omit<InputProps, 'label' | 'ref'> & {
+  value: string;
+  onChangeText(text: string): void;
+};
+
+export function SearchField(props: SearchFieldProps): ReactNode {
+  const styles = useStyles();
+  const { common } = useTexts();
+  const { largeText } = useTheme();
+  const input = useRef<TextInput>(null);
+
+  function clear(): void {
+    props.onChangeText('');
+    input.current?.focus();
+  }
+
+  return (
+    <View style={styles.field}>
+      <BareInput
+        label={common.search}
+        placeholder={common.search}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        {...props}
+        ref={input}
+        style={styles.input}
+      />
+      {!largeText && (
+        <View style={styles.lens}>
+          <Icon shape={Search} size={20} />
+        </View>
+      )}
+      {props.value ? (
+        <IconButton label={common.clearSearch} icon={X} onPress={clear} style={styles.clear} />
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, grown, largeText }) => ({
+  field: { justifyContent: 'center' },
+  input: {
+    minHeight: SIZE.control,
+    paddingVertical: SPACE.sm,
+    paddingStart: largeText ? SPACE.sm : grown(20) + SPACE.xxl,
+    paddingEnd: SIZE.control,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  lens: { position: 'absolute', start: SPACE.md + 2, pointerEvents: 'none' },
+  clear: { position: 'absolute', end: 2 },
+}));

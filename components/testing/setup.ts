@@ -1,0 +1,32 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// A screen is tested without its navigator. Tests read where it wanted to go from `router`.
+jest.mock('expo-router', () => {
+  const { useEffect } = require('react');
+  const router = {
+    push: jest.fn(),
+    navigate: jest.fn(),
+    replace: jest.fn(),
+    dismissTo: jest.fn(),
+    setParams: jest.fn(),
+    back: jest.fn(),
+    canGoBack: () => true,
+  };
+  return {
+    router,
+    useRouter: () => router,
+    useFocusEffect: (effect) => useEffect(effect, [effect]),
+    useIsFocused: () => true,
+    usePathname: jest.fn(() => '/'),
+    useLocalSearchParams: jest.fn(() => ({})),
+  };
+});

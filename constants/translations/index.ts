@@ -1,0 +1,15 @@
+import { common } from './common';
+import { dates } from './dates';
+
+const AREAS = {
+  // One line per area, in alphabetical order.
+  common,
+  dates,
+};
+
+export type Texts = { [Area in keyof typeof AREAS]: (typeof AREAS)[Area]['en'] };
+
+const textsIn = (language: 'en' | 'de'): Texts =>
+  Object.fromEntries(Object.entries(AREAS).map(([name, area]) => [name, area[language]])) as Texts;
+
+export const TEXTS = { en: textsIn('en'), de: textsIn('de') };

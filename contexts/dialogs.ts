@@ -1,0 +1,46 @@
+import { setStringAsync } from 'expo-clipboard';
+import { create } from 'zustand';
+import { announce } from '@/lib/accessibility';
+import { currentTexts } from './appearance';
+
+export type Question = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** The answer destroys something. */
+  danger?: boolean;
+};
+export type Notice = { text: string; kind: 'done' | 'failure' };
+
+type Dialogs = { question: (Question & { answer(yes: boolean): void }) | null; notice: Notice | null };
+
+export const useDialogs = create<Dialogs>(() => ({ question: null, notice: null }));
+
+/** Asks in a dialog. Dismissing it, or asking something else, answers no. */
+export function confirm(question: Question): Promise<boolean> {
+  useDialogs.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (yes: boolean): void => {
+      useDialogs.setState({ question: null });
+      resolve(yes);
+    };
+    useDialogs.setState({ question: { ...question, answer } });
+  });
+}
+
+/** Shows and says a short notice. A failure stays longer. */
+export function notify(text: string, kind: Notice['kind'] = 'done'): void {
+  useDialogs.setState({ notice: { text, kind } });
+  announce(text);
+}
+
+export function dismissNotice(): void {
+  useDialogs.setState({ notice: null });
+}
+
+export async function copyText(text: string): Promise<void> {
+  const { copied, copyFailed } = currentTexts().common;
+  if (await setStringAsync(text).catch(() => false)) notify(copied);
+  else notify(copyFailed, 'failure');
+}

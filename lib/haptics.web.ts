@@ -1,0 +1,2 @@
+/** A browser's only haptic is a coarse buzz, which would be worse than none. */
+export function lightHaptic(): void {}

@@ -1,0 +1,15 @@
+import { BackHandler, type HostInstance, Keyboard } from 'react-native';
+
+/** Keeps input inside a dialog, and lets Back or Escape dismiss it, until the result is called. */
+export function confineTo(_dialog: HostInstance, dismiss: () => void): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    dismiss();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
+/** The on-screen keyboard would cover a sheet that opens under it. */
+export function makeRoomForDialog(): void {
+  Keyboard.dismiss();
+}
