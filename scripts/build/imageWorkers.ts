@@ -3,11 +3,26 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import { WORKER_FOLDER } from '@/lib/imaging/workerCalls';
 
+const MODEL = '@vladmandic/face-api/model/ssd_mobilenetv1_model';
+const WASM = '@tensorflow/tfjs-backend-wasm/dist/tfjs-backend-wasm';
+
+const COPIES = {
+  'faceWeights.bin': `${MODEL}.bin`,
+  'faceWeights.json': `${MODEL}-weights_manifest.json`,
+  'faceWeights.LICENSE.txt': '@vladmandic/face-api/LICENSE',
+  'tfjs-backend-wasm.wasm': `${WASM}.wasm`,
+  'tfjs-backend-wasm-simd.wasm': `${WASM}-simd.wasm`,
+  'heicDecoder.LICENSE.txt': 'libheif-js/libheif-wasm/LICENSE',
+};
+
 /** The face finder and the HEIC decoder, which the web app loads from its own server on first use. */
 export async function buildImageWorkers(webFolder: string): Promise<void> {
   const folder = join(webFolder, WORKER_FOLDER);
   await build({
-    entryPoints: { heicDecoder: 'lib/imaging/heicDecoder.worker.ts' },
+    entryPoints: {
+      heicDecoder: 'lib/imaging/heicDecoder.worker.ts',
+      faceFinder: 'lib/imaging/faceFinder.worker.ts',
+    },
     outdir: folder,
     bundle: true,
     minify: true,
@@ -15,5 +30,6 @@ export async function buildImageWorkers(webFolder: string): Promise<void> {
     external: ['fs', 'path', 'crypto', 'os', 'worker_threads', 'perf_hooks', 'node:*'],
     logLevel: 'error',
   });
-  await cp('node_modules/libheif-js/libheif-wasm/LICENSE', join(folder, 'heicDecoder.LICENSE.txt'));
+  for (const [name, source] of Object.entries(COPIES))
+    await cp(join('node_modules', source), join(folder, name));
 }

@@ -27,6 +27,9 @@ export function scaleRect(rect: Rect, by: Size): Rect {
   };
 }
 
+export const toFractions = (rect: Rect, of: Size): Rect =>
+  scaleRect(rect, { width: 1 / of.width, height: 1 / of.height });
+
 export function inflate(rect: Rect, margin: number): Rect {
   return centredOn(centreOf(rect), { width: rect.width + 2 * margin, height: rect.height + 2 * margin });
 }
@@ -74,14 +77,19 @@ export function coveredShare(rect: Rect, covers: Rect[]): number {
   return 1 - subtract(rect, covers).reduce((sum, piece) => sum + areaOf(piece), 0) / areaOf(rect);
 }
 
-/** Whole pixels, in the same proportions, and never larger than `size`. */
-export function fitWithin(size: Size, longSide: number): Size {
-  const scale = Math.min(1, longSide / Math.max(size.width, size.height));
+export const longSideOf = ({ width, height }: Size): number => Math.max(width, height);
+
+/** Whole pixels, in the same proportions. */
+export function withLongSide(size: Size, longSide: number): Size {
+  const scale = longSide / longSideOf(size);
   return {
     width: Math.max(1, Math.round(size.width * scale)),
     height: Math.max(1, Math.round(size.height * scale)),
   };
 }
+
+export const fitWithin = (size: Size, longSide: number): Size =>
+  withLongSide(size, Math.min(longSide, longSideOf(size)));
 
 /** The sizes to pass through on the way to `to`. Shrinking by more than half at once skips pixels. */
 export function halvingSteps(from: Size, to: Size): Size[] {

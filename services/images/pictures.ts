@@ -1,5 +1,5 @@
 import { failingAs } from './errors';
-import { areaOf, fitWithin, wholeOf, type Size } from './geometry';
+import { areaOf, fitWithin, longSideOf, wholeOf, type Size } from './geometry';
 import { acceptedHeader } from './header';
 import { withoutMetadata } from './jpegMetadata';
 import type { ImageAdapter, Picture, Pixels } from './ports';
@@ -14,7 +14,7 @@ export type Jpeg = Size & { bytes: Uint8Array };
 export type Photo = Jpeg & { thumbnail: Jpeg };
 
 function keptSize(size: Size): Size {
-  const longSide = Math.max(size.width, size.height) * Math.sqrt(KEPT.pixels / areaOf(size));
+  const longSide = longSideOf(size) * Math.sqrt(KEPT.pixels / areaOf(size));
   const fitted = fitWithin(size, Math.min(KEPT.longSide, Math.floor(longSide)));
   return areaOf(fitted) > KEPT.pixels ? keptSize(fitted) : fitted;
 }
@@ -41,8 +41,7 @@ export function withPicture<P extends Picture, T>(
   return failingAs('failed', () => using(decoded, work));
 }
 
-export function readShrunk(picture: Picture, longSide: number): Promise<Pixels> {
-  const size = fitWithin(picture.size, longSide);
+export function readResized(picture: Picture, size: Size): Promise<Pixels> {
   return using(picture.resized(size), (small) => small.read(wholeOf(size)));
 }
 

@@ -1,6 +1,6 @@
 import { colourOf, type Channels } from '../images/colours';
-import { areaOf, bottomOf, rightOf, type Rect, type Size } from '../images/geometry';
-import { readShrunk } from '../images/pictures';
+import { areaOf, bottomOf, fitWithin, rightOf, type Rect, type Size } from '../images/geometry';
+import { readResized } from '../images/pictures';
 import type { Colour, Picture, Pixels } from '../images/ports';
 
 const SAMPLE_LONG_SIDE = 512;
@@ -12,7 +12,7 @@ export class ColourTable {
   private readonly sums: Uint32Array;
 
   static async of(picture: Picture): Promise<ColourTable> {
-    return new ColourTable(await readShrunk(picture, SAMPLE_LONG_SIDE));
+    return new ColourTable(await readResized(picture, fitWithin(picture.size, SAMPLE_LONG_SIDE)));
   }
 
   constructor({ width, height, data }: Pixels) {

@@ -5,6 +5,7 @@ import {
   fromEdges,
   inflate,
   intersect,
+  longSideOf,
   roundOutwards,
   scaleRect,
   subtract,
@@ -64,7 +65,7 @@ export function cellRects({ rect, columns, rows }: Pick<Paint, 'rect' | 'columns
 function paintBlur(id: string, box: Box, photo: Size, colours: ColourTable, solids: Rect[]): Paint {
   const rect = clip(roundOutwards(scaleRect(box, photo)), photo);
   const sampled = clip(roundOutwards(scaleRect(box, colours.size)), colours.size);
-  const cellSide = Math.max(rect.width, rect.height) / MAX_CELLS;
+  const cellSide = longSideOf(rect) / MAX_CELLS;
   const count = (side: keyof Size): number =>
     clamp(Math.round(rect[side] / cellSide), 1, Math.min(MAX_CELLS, sampled[side]));
   const grid = { columns: count('width'), rows: count('height') };
