@@ -1,0 +1,66 @@
+import { sql } from 'drizzle-orm';
+import { DAY, HOUR, MINUTE } from '@/constants/limits';
+import { only, type Queries } from '../database/database';
+import { rateCounters } from '../database/schema';
+import type { Clock } from '../services';
+import { Refused } from '../support/refusal';
+import { hashOf } from '../support/secrets';
+
+/** Counted in the database, so they hold across processes and restarts. A whole school may share one IP. */
+export const QUOTAS = {
+  linksPerAddress: { count: 5, per: 15 * MINUTE },
+  linksPerIp: { count: 1000, per: 15 * MINUTE },
+  signInTriesPerIp: { count: 2000, per: 15 * MINUTE },
+  invitationsPerSchool: { count: 5000, per: DAY },
+  newDevicesPerPerson: { count: 50, per: DAY },
+  keyRenewalsPerDevice: { count: 30, per: HOUR },
+  uploadsPerPerson: { count: 2000, per: HOUR },
+  newGroupsPerPerson: { count: 200, per: HOUR },
+} as const;
+
+/** Counted in memory, because they guard the process itself and are checked on every request. */
+export const REQUESTS_PER_MINUTE = { ip: 60_000, session: 3000 } as const;
+
+export class RateLimits {
+  private readonly requests = { ip: new Map<string, number>(), session: new Map<string, number>() };
+  private minuteEndsAt = 0;
+
+  constructor(
+    private readonly db: Queries,
+    private readonly now: Clock,
+    private readonly factor: number,
+  ) {}
+
+  countRequest(by: keyof typeof REQUESTS_PER_MINUTE, who: string): void {
+    const now = this.now();
+    if (now >= this.minuteEndsAt) {
+      for (const counts of Object.values(this.requests)) counts.clear();
+      this.minuteEndsAt = now + MINUTE;
+    }
+    const used = (this.requests[by].get(who) ?? 0) + 1;
+    this.requests[by].set(who, used);
+    if (used > REQUESTS_PER_MINUTE[by] * this.factor) {
+      throw new Refused('rateLimited', { retryAfterMs: this.minuteEndsAt - now });
+    }
+  }
+
+  /** Inside a transaction, pass it as `db`; a refusal then spends nothing. */
+  async spend(quota: keyof typeof QUOTAS, who: string, amount = 1, db = this.db): Promise<void> {
+    const now = this.now();
+    const { count, per } = QUOTAS[quota];
+    const isOver = sql`${rateCounters.resetsAt} <= ${now}`;
+    const { used, resetsAt } = await db
+      .insert(rateCounters)
+      .values({ key: hashOf(`${quota} ${who}`), used: amount, resetsAt: now + per })
+      .onConflictDoUpdate({
+        target: rateCounters.key,
+        set: {
+          used: sql`excluded.used + case when ${isOver} then 0 else ${rateCounters.used} end`,
+          resetsAt: sql`case when ${isOver} then excluded.resets_at else ${rateCounters.resetsAt} end`,
+        },
+      })
+      .returning()
+      .then(only);
+    if (used > count * this.factor) throw new Refused('rateLimited', { retryAfterMs: resetsAt - now });
+  }
+}

@@ -1,0 +1,89 @@
+import { eq, sql } from 'drizzle-orm';
+import { LIFETIMES, MINUTE } from '@/constants/limits';
+import type { RefusalCode } from '@/types/refusals';
+import { only, type Queries, rows } from '../database/database';
+import { devices, sessions, users } from '../database/schema';
+import type { Clock } from '../services';
+import { Refused, refusedBySql } from '../support/refusal';
+import { hashOf, newToken } from '../support/secrets';
+
+export type Session = { userId: string; deviceId: string | null; approved: boolean };
+
+/** A row of the SQL function `session_state`. */
+export type SessionState = {
+  user_id: string;
+  device_id: string | null;
+  approved: boolean | null;
+  expires_at: number;
+  refusal: RefusalCode | null;
+  removed_from: string | null;
+};
+
+/** How stale a device's "last seen" may be. Writing it on every request would cost a commit each. */
+const LAST_SEEN_STEP = 10 * MINUTE;
+
+export function refusalOf(state: SessionState | undefined, needsDevice: boolean): Refused | null {
+  if (state?.refusal) return refusedBySql(state.refusal, state.removed_from);
+  return !state || (needsDevice && !state.device_id) ? new Refused('signedOut') : null;
+}
+
+export async function requireSession(
+  db: Queries,
+  tokenHash: string,
+  now: number,
+  needsDevice = false,
+): Promise<SessionState> {
+  const states = await rows<SessionState>(db, sql`select * from session_state(${tokenHash}, ${now})`);
+  const refused = refusalOf(states[0], needsDevice);
+  if (refused) throw refused;
+  return only(states);
+}
+
+/** Makes the person's record if this is their first sign-in. */
+export async function openSession(
+  db: Queries,
+  email: string,
+  now: number,
+): Promise<{ token: string; userId: string }> {
+  const { id: userId } = await db
+    .insert(users)
+    .values({ email, createdAt: now })
+    .onConflictDoUpdate({ target: users.email, set: { email } })
+    .returning()
+    .then(only);
+  const token = newToken();
+  await db
+    .insert(sessions)
+    .values({ tokenHash: hashOf(token), userId, expiresAt: now + LIFETIMES.sessionWithoutDevice });
+  return { token, userId };
+}
+
+export async function prolongSession(
+  db: Queries,
+  tokenHash: string,
+  deviceId: string,
+  now: number,
+): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ deviceId, expiresAt: now + LIFETIMES.session })
+    .where(eq(sessions.tokenHash, tokenHash));
+  await db.update(devices).set({ lastSeenAt: now }).where(eq(devices.id, deviceId));
+}
+
+export class Sessions {
+  constructor(
+    private readonly db: Queries,
+    private readonly now: Clock,
+  ) {}
+
+  async authenticate(tokenHash: string, needsDevice: boolean): Promise<Session> {
+    const now = this.now();
+    const state = await requireSession(this.db, tokenHash, now, needsDevice);
+    const lastSeenAt = state.expires_at - LIFETIMES.session;
+    if (state.device_id && now - lastSeenAt > LAST_SEEN_STEP) {
+      await prolongSession(this.db, tokenHash, state.device_id, now);
+    }
+    return { userId: state.user_id, deviceId: state.device_id, approved: state.approved === true };
+  }
+}

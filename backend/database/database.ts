@@ -1,0 +1,41 @@
+import { fileURLToPath } from 'node:url';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Pool } from 'pg';
+
+/** The database, or a transaction in it. Inside a transaction use only that: the embedded one has one connection. */
+export type Queries = PgDatabase<PgQueryResultHKT>;
+
+export type Database = {
+  db: Queries;
+  /** Only a real PostgreSQL can be shared by several processes. */
+  pool: Pool | null;
+  close(): Promise<void>;
+};
+
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+export const MIGRATIONS = { migrationsFolder: fileURLToPath(new URL('migrations', import.meta.url)) };
+export const ADVISORY_LOCKS = { migration: 1, roster: 2 } as const;
+
+export async function rows<Row>(db: Queries, query: SQL): Promise<Row[]> {
+  return ((await db.execute(query)) as { rows: Row[] }).rows;
+}
+
+/** The result of an SQL expression that always has one. */
+export async function value<Value>(db: Queries, expression: SQL): Promise<Value> {
+  return only(await rows<{ value: Value }>(db, sql`select ${expression} as value`)).value;
+}
+
+/** For statements that return exactly one row. */
+export function only<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('The statement returned no row.');
+  return row;
+}
+
+/** Like `inArray`, with one parameter however long the list is. */
+export const isAnyOf = (column: SQLWrapper, values: string[]): SQL =>
+  sql`${column} = any(${sql.param(values)})`;
+
+/** A query's rows as a JSON array of objects. */
+export const jsonRows = (query: SQL): SQL =>
+  sql`(select coalesce(json_agg(listed), '[]') from (${query}) listed)`;

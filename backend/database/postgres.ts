@@ -1,0 +1,34 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { SECOND } from '@/constants/limits';
+import type { Log } from '../support/log';
+import { ADVISORY_LOCKS, type Database, DRIZZLE_OPTIONS, MIGRATIONS } from './database';
+
+// Times are the only big integers, and they fit a number.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+async function migrateAlone(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query('select pg_advisory_lock($1)', [ADVISORY_LOCKS.migration]);
+    await migrate(drizzle(client), MIGRATIONS);
+  } finally {
+    // Closing the connection gives up the lock.
+    client.release(true);
+  }
+}
+
+export async function openPostgres(url: string, log: Log): Promise<Database> {
+  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 10 * SECOND, keepAlive: true });
+  // A lost connection is an 'error' event on its client and, if idle, on the pool. Unheard, either ends the process.
+  pool.on('connect', (client) => client.on('error', (error) => log.fault('database connection', error)));
+  pool.on('error', () => {});
+  try {
+    await migrateAlone(pool);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+  return { db: drizzle(pool, DRIZZLE_OPTIONS), pool, close: () => pool.end() };
+}

@@ -1,0 +1,285 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  customType,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { Invitation } from '@/types/admin';
+import type { Conversation } from '@/types/conversations';
+import type { EntryKind } from '@/types/entries';
+import type { Language } from '@/types/fields';
+import type { DeviceKind, JobRole, Person, SchoolRole } from '@/types/people';
+
+/** An id or a hash. Compared byte by byte, which is faster than by any language's rules. */
+const code = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
+/** Milliseconds since 1970. */
+const time = customType<{ data: number }>({ dataType: () => 'bigint', fromDriver: Number });
+
+/** One row. The epoch changes when a backup is restored. */
+export const installation = pgTable('installation', { epoch: uuid().primaryKey().defaultRandom() });
+
+export const schools = pgTable('schools', {
+  id: uuid().primaryKey().defaultRandom(),
+  groupId: uuid().notNull().defaultRandom(),
+  name: text().notNull(),
+  aiHelpAllowed: boolean().notNull().default(false),
+  directoryVersion: integer().notNull().default(1),
+  createdAt: time().notNull(),
+});
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  displayName: text(),
+  jobRole: text().$type<JobRole>(),
+  createdAt: time().notNull(),
+});
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    schoolId: uuid()
+      .notNull()
+      .references(() => schools.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    role: text().$type<SchoolRole>().notNull(),
+    status: text().$type<Person['status']>().notNull(),
+    joinedAt: time().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.schoolId, table.userId] }), index().on(table.userId)],
+);
+
+/** The latest invitation of each address to each school. */
+export const invitations = pgTable(
+  'invitations',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    schoolId: uuid()
+      .notNull()
+      .references(() => schools.id),
+    email: text().notNull(),
+    role: text().$type<SchoolRole>().notNull(),
+    invitedBy: uuid().references(() => users.id),
+    status: text().$type<Exclude<Invitation['status'], 'expired'>>().notNull(),
+    mail: text().$type<Invitation['mail']>().notNull(),
+    invitedAt: time().notNull(),
+    expiresAt: time().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.schoolId, table.email), index().on(table.email)],
+);
+
+export const devices = pgTable(
+  'devices',
+  {
+    id: code().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    kind: text().$type<DeviceKind>().notNull(),
+    label: text().notNull(),
+    boxKey: text().notNull(),
+    signKey: text().notNull(),
+    approved: boolean().notNull(),
+    approvedBy: code(),
+    approvalSignature: text(),
+    revoked: boolean().notNull().default(false),
+    /** Set when it was revoked because its owner was removed from this school, their last. */
+    removedFrom: uuid(),
+    linkedAt: time().notNull(),
+    lastSeenAt: time().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: code().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    deviceId: code().references(() => devices.id),
+    expiresAt: time().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const setupLinks = pgTable('setup_links', { tokenHash: code().primaryKey() });
+
+export const signInLinks = pgTable(
+  'sign_in_links',
+  {
+    tokenHash: code().primaryKey(),
+    email: text().notNull(),
+    codeHash: code().notNull(),
+    wrongCodes: integer().notNull().default(0),
+    expiresAt: time().notNull(),
+  },
+  (table) => [index().on(table.email)],
+);
+
+/** Mail that is still to be sent. Its text, and a sign-in mail's secrets, are made only when it leaves. */
+export const mails = pgTable(
+  'mails',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    recipient: text().notNull(),
+    language: text().$type<Language>().notNull(),
+    /** Null in a sign-in mail. */
+    invitationId: uuid(),
+    tries: integer().notNull().default(0),
+    dueAt: time().notNull(),
+  },
+  (table) => [index().on(table.dueAt)],
+);
+
+export const rateCounters = pgTable('rate_counters', {
+  key: code().primaryKey(),
+  used: integer().notNull(),
+  resetsAt: time().notNull(),
+});
+
+export const teams = pgTable(
+  'teams',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    schoolId: uuid()
+      .notNull()
+      .references(() => schools.id),
+    name: text().notNull(),
+  },
+  (table) => [index().on(table.schoolId)],
+);
+
+export const teamMembers = pgTable(
+  'team_members',
+  {
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    owner: boolean().notNull().default(false),
+  },
+  (table) => [primaryKey({ columns: [table.teamId, table.userId] }), index().on(table.userId)],
+);
+
+export const conversations = pgTable(
+  'conversations',
+  {
+    id: code().primaryKey(),
+    schoolId: uuid()
+      .notNull()
+      .references(() => schools.id),
+    type: text().$type<Conversation['type']>().notNull(),
+    teamId: uuid().references(() => teams.id),
+    name: text(),
+    topic: text(),
+    keyVersion: integer().notNull().default(1),
+    /** Whether a member has made the key of `keyVersion` yet. */
+    hasKey: boolean().notNull().default(false),
+    head: integer().notNull().default(0),
+    lastMessageAt: time(),
+    createdAt: time().notNull(),
+  },
+  (table) => [index().on(table.teamId)],
+);
+
+export const conversationMembers = pgTable(
+  'conversation_members',
+  {
+    conversationId: code()
+      .notNull()
+      .references(() => conversations.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    active: boolean().notNull().default(true),
+    since: integer().notNull().default(0),
+    delivered: integer().notNull().default(0),
+    read: integer().notNull().default(0),
+  },
+  (table) => [primaryKey({ columns: [table.conversationId, table.userId] }), index().on(table.userId)],
+);
+
+export const keyRecords = pgTable(
+  'key_records',
+  {
+    conversationId: code()
+      .notNull()
+      .references(() => conversations.id),
+    version: integer().notNull(),
+    record: text().notNull(),
+    signature: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.conversationId, table.version] })],
+);
+
+export const keyBoxes = pgTable(
+  'key_boxes',
+  {
+    deviceId: code().notNull(),
+    conversationId: code().notNull(),
+    version: integer().notNull(),
+    box: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.deviceId, table.conversationId, table.version] })],
+);
+
+/** Written only by `append_entries`, which has already checked all that foreign keys would. */
+export const entries = pgTable(
+  'entries',
+  {
+    conversationId: code().notNull(),
+    position: integer().notNull(),
+    id: code().notNull(),
+    kind: text().$type<EntryKind>().notNull(),
+    target: code(),
+    senderId: uuid().notNull(),
+    deviceId: code().notNull(),
+    sentAt: time().notNull(),
+    header: text().notNull(),
+    ciphertext: text(),
+    hash: text().notNull(),
+    signature: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.conversationId, table.position] }),
+    uniqueIndex().on(table.conversationId, table.id),
+    index()
+      .on(table.conversationId, table.target)
+      .where(sql`target is not null`),
+  ],
+);
+
+/** Sealed files. A `discarded` row stays until its bytes are gone from the store. */
+export const objects = pgTable(
+  'objects',
+  {
+    key: uuid().primaryKey().defaultRandom(),
+    uploaderId: uuid()
+      .notNull()
+      .references(() => users.id),
+    size: bigint({ mode: 'number' }).notNull(),
+    state: text().$type<'reserved' | 'uploaded' | 'attached' | 'discarded'>().notNull(),
+    conversationId: code(),
+    position: integer(),
+    reservedAt: time().notNull(),
+  },
+  (table) => [
+    index().on(table.conversationId, table.position),
+    index()
+      .on(table.uploaderId)
+      .where(sql`state <> 'attached'`),
+  ],
+);

@@ -1,0 +1,72 @@
+import type { HttpBindings } from '@hono/node-server';
+import type { Context, Hono } from 'hono';
+import { MEGABYTE, SECOND } from '@/constants/limits';
+import { type Refusal, REFUSAL_STATUS } from '@/types/refusals';
+import { ENTRY_ROUTE, type Route, type RouteName, ROUTES } from '@/types/routes';
+import { HANDLERS } from '../routes';
+import type { Visitor } from '../routes/handlers';
+import type { Services } from '../services';
+import { Refused } from '../support/refusal';
+import { hashOf } from '../support/secrets';
+import { refusalFor } from './faults';
+import { API_HEADERS } from './headers';
+import { addressOf, readJsonObject, tokenOf } from './request';
+
+export type Env = { Bindings: HttpBindings };
+type AnyHandler = (input: unknown, caller: Visitor, services: Services) => Promise<unknown>;
+
+/** The append checks the session in its own SQL call. */
+const CHECKS_ITS_SESSION = new Set<RouteName>(Object.values(ENTRY_ROUTE));
+
+function maxBodyBytes(name: RouteName): number {
+  if (name === 'publishKey') return 2 * MEGABYTE;
+  return ROUTES[name].access === 'device' ? MEGABYTE / 2 : 8 * 1024;
+}
+
+export function jsonAnswer(body: unknown, status = 200, headers?: Record<string, string>): Response {
+  return new Response(JSON.stringify(body), { status, headers: { ...API_HEADERS, ...headers } });
+}
+
+export function refusalAnswer(refusal: Refusal): Response {
+  const { code, retryAfterMs } = refusal;
+  const headers = retryAfterMs ? { 'retry-after': String(Math.ceil(retryAfterMs / SECOND)) } : undefined;
+  return jsonAnswer(refusal, REFUSAL_STATUS[code], headers);
+}
+
+async function identify(name: RouteName, visitor: Visitor, { limits, sessions }: Services): Promise<Visitor> {
+  limits.countRequest('ip', visitor.ip);
+  const { access } = ROUTES[name];
+  if (access === 'public') return visitor;
+  const token = tokenOf(visitor.incoming);
+  const bearer = { ...visitor, token, tokenHash: hashOf(token) };
+  limits.countRequest('session', bearer.tokenHash);
+  if (CHECKS_ITS_SESSION.has(name)) return bearer;
+  return { ...bearer, ...(await sessions.authenticate(bearer.tokenHash, access === 'device')) };
+}
+
+async function readInput(name: RouteName, { req, env }: Context<Env>): Promise<unknown> {
+  const { method, input }: Route = ROUTES[name];
+  const hasJsonBody = (method === 'POST' || method === 'PUT') && name !== 'upload';
+  const fields = hasJsonBody ? await readJsonObject(env.incoming, maxBodyBytes(name)) : req.query();
+  const { data, error } = input.safeParse(Object.assign(fields, req.param()));
+  const [issue] = error?.issues ?? [];
+  if (issue) throw new Refused('invalid', { message: `${issue.path.join('.') || 'body'}: ${issue.message}` });
+  return data;
+}
+
+/** Rate limits, the session, validation and refusals, once for every route. */
+export function mountApi(app: Hono<Env>, services: Services, trustedProxies: number): void {
+  for (const name of Object.keys(ROUTES) as RouteName[]) {
+    const handle = HANDLERS[name] as AnyHandler;
+    app.on(ROUTES[name].method, ROUTES[name].path, async (context) => {
+      try {
+        const { incoming } = context.env;
+        const caller = await identify(name, { incoming, ip: addressOf(incoming, trustedProxies) }, services);
+        const output = await handle(await readInput(name, context), caller, services);
+        return output instanceof Response ? output : jsonAnswer(output, name === 'requestLink' ? 202 : 200);
+      } catch (error) {
+        return refusalAnswer(refusalFor(error, name, services.log));
+      }
+    });
+  }
+}

@@ -1,0 +1,49 @@
+import { existsSync } from 'node:fs';
+import { extname } from 'node:path';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { sql } from 'drizzle-orm';
+import { Hono } from 'hono';
+import type { Services } from '../services';
+import { Refused } from '../support/refusal';
+import { type Env, jsonAnswer, mountApi, refusalAnswer } from './api';
+import { refusalFor } from './faults';
+import { webAppHeaders } from './headers';
+
+type Options = { publicUrl: string; webFolder: string | null; trustedProxies: number };
+
+/** The bundler puts a hash of the content into these names. */
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+function mountWebApp(app: Hono<Env>, root: string, publicUrl: string): void {
+  const headers = Object.entries(webAppHeaders(publicUrl));
+  const file = serveStatic<Env>({ root, precompressed: true });
+  const page = serveStatic<Env>({ root, path: 'index.html', precompressed: true });
+  app.get('*', (context, next) => {
+    const { path } = context.req;
+    for (const [name, value] of headers) context.header(name, value);
+    context.header(
+      'cache-control',
+      HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+    );
+    // The app's own routes have no extension. A missing script must not be answered with the page.
+    return (extname(path) ? file : page)(context, next);
+  });
+}
+
+export function createApp(services: Services, { publicUrl, webFolder, trustedProxies }: Options): Hono<Env> {
+  const app = new Hono<Env>();
+  // Apart from the API, so that no call to it passes through the web app's handler list.
+  const webApp = new Hono<Env>();
+  mountApi(app, services, trustedProxies);
+  app.get('/health', async () => {
+    await services.db.execute(sql`select 1`);
+    return jsonAnswer({ status: 'ok' });
+  });
+  if (webFolder && existsSync(webFolder)) mountWebApp(webApp, webFolder, publicUrl);
+
+  app.notFound(({ req, env }) => webApp.fetch(req.raw, env));
+  webApp.notFound(() => refusalAnswer(new Refused('notFound').refusal));
+  for (const part of [app, webApp])
+    part.onError((error) => refusalAnswer(refusalFor(error, 'http', services.log)));
+  return app;
+}

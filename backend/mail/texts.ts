@@ -1,0 +1,60 @@
+import { DAY, LIFETIMES, MINUTE } from '@/constants/limits';
+import type { Language } from '@/types/fields';
+
+export type Letter = { subject: string; text: string };
+type SignIn = { link: string; code: string };
+type Invitation = { school: string; inviter: string; link: string };
+
+const MINUTES = LIFETIMES.signInLink / MINUTE;
+const DAYS = LIFETIMES.invitation / DAY;
+
+const letter = (subject: string, ...paragraphs: string[]): Letter => ({
+  subject,
+  text: `${paragraphs.join('\n\n')}\n`,
+});
+
+export const MAIL_TEXTS: Record<
+  Language,
+  { signIn(details: SignIn): Letter; invitation(details: Invitation): Letter }
+> = {
+  en: {
+    signIn: ({ link, code }) =>
+      letter(
+        'Sign in to School Staff Messaging',
+        'Open this link to sign in:',
+        link,
+        'Or type this code on the device where you asked for it:',
+        code,
+        `Use either one, once, within ${MINUTES} minutes. Do not pass them on.`,
+        'If you did not ask to sign in, you can ignore this mail.',
+      ),
+    invitation: ({ school, inviter, link }) =>
+      letter(
+        `Invitation to ${school}`,
+        `${inviter} has invited you to the staff messenger of\n${school}.`,
+        'To join, sign in here with this email address:',
+        link,
+        `The invitation lasts ${DAYS} days. You need no phone number.`,
+      ),
+  },
+  de: {
+    signIn: ({ link, code }) =>
+      letter(
+        'Bei School Staff Messaging anmelden',
+        'Öffnen Sie diesen Link, um sich anzumelden:',
+        link,
+        'Oder geben Sie diesen Code dort ein, wo Sie ihn angefordert haben:',
+        code,
+        `Link oder Code gelten einmal und ${MINUTES} Minuten lang.\nGeben Sie beides nicht weiter.`,
+        'Wenn Sie sich nicht anmelden wollten, ignorieren Sie diese E-Mail.',
+      ),
+    invitation: ({ school, inviter, link }) =>
+      letter(
+        `Einladung: ${school}`,
+        `${inviter} hat Sie in den Messenger des Kollegiums eingeladen:\n${school}`,
+        'Melden Sie sich hier mit dieser E-Mail-Adresse an, um beizutreten:',
+        link,
+        `Die Einladung gilt ${DAYS} Tage. Sie brauchen keine Telefonnummer.`,
+      ),
+  },
+};

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { syncToDisk } from '../support/disk';
+import type { ObjectStore } from './objectStore';
+
+export class FolderStore implements ObjectStore {
+  /** Unfinished uploads, each named after its key, so that removing the key also clears what a crash left. */
+  private readonly drafts: string;
+
+  constructor(private readonly folder: string) {
+    this.drafts = join(folder, 'unfinished');
+  }
+
+  async put(key: string, _size: number, body: AsyncIterable<Uint8Array>): Promise<void> {
+    await mkdir(this.drafts, { recursive: true, mode: 0o700 });
+    const draft = join(this.drafts, `${key}.${randomUUID()}`);
+    try {
+      await writeFile(draft, body, { flush: true });
+      await rename(draft, join(this.folder, key));
+      await syncToDisk(this.folder);
+    } finally {
+      await rm(draft, { force: true });
+    }
+  }
+
+  async get(key: string): Promise<ReadableStream<Uint8Array> | undefined> {
+    const file = await open(join(this.folder, key)).catch(unlessMissing);
+    return file && (Readable.toWeb(file.createReadStream()) as ReadableStream<Uint8Array>);
+  }
+
+  async remove(key: string): Promise<void> {
+    const drafts = (await readdir(this.drafts).catch(unlessMissing)) ?? [];
+    const paths = drafts.filter((name) => name.startsWith(key)).map((name) => join(this.drafts, name));
+    for (const path of [join(this.folder, key), ...paths]) await rm(path, { force: true });
+  }
+}
+
+function unlessMissing(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
+}

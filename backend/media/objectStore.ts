@@ -1,0 +1,8 @@
+/** Holds sealed files under their object keys. */
+export interface ObjectStore {
+  /** Resolves once all `size` bytes are durable. If `body` throws, nothing is stored. */
+  put(key: string, size: number, body: AsyncIterable<Uint8Array>): Promise<void>;
+  get(key: string): Promise<ReadableStream<Uint8Array> | undefined>;
+  /** Also succeeds when there is no such object. */
+  remove(key: string): Promise<void>;
+}

@@ -1,0 +1,34 @@
+import { and, eq, inArray, lte } from 'drizzle-orm';
+import { LIFETIMES } from '@/constants/limits';
+import type { Queries } from '../database/database';
+import { objects } from '../database/schema';
+import type { ObjectStore } from './objectStore';
+
+/** Erases the files of deleted messages, and uploads that no entry has named in time. */
+export async function sweepFiles(
+  db: Queries,
+  store: ObjectStore,
+  now: number,
+  stopping: AbortSignal,
+): Promise<void> {
+  const abandoned = db
+    .select({ key: objects.key })
+    .from(objects)
+    .where(
+      and(
+        inArray(objects.state, ['reserved', 'uploaded']),
+        lte(objects.reservedAt, now - LIFETIMES.unattachedUpload),
+      ),
+    )
+    .for('no key update', { skipLocked: true });
+  await db.update(objects).set({ state: 'discarded' }).where(inArray(objects.key, abandoned));
+
+  for (const { key } of await db
+    .select({ key: objects.key })
+    .from(objects)
+    .where(eq(objects.state, 'discarded'))) {
+    if (stopping.aborted) return;
+    await store.remove(key);
+    await db.delete(objects).where(eq(objects.key, key));
+  }
+}

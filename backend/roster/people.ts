@@ -1,0 +1,76 @@
+import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import type { SchoolRole } from '@/types/people';
+import { membershipOf } from '../access/rights';
+import { isAnyOf, type Queries } from '../database/database';
+import { conversations, memberships, schools, teamMembers, teams } from '../database/schema';
+import { Refused } from '../support/refusal';
+import { admit, dismiss, hasParticipant, retireKeys } from './participants';
+import type { Change } from './roster';
+
+export const activeMembershipsOf = (userId: string): SQL | undefined =>
+  and(eq(memberships.userId, userId), eq(memberships.status, 'active'));
+
+export async function isMemberAnywhere(db: Queries, userId: string): Promise<boolean> {
+  return (await db.$count(memberships, activeMembershipsOf(userId))) > 0;
+}
+
+export async function directoriesChanged(change: Change, schoolIds: string[]): Promise<void> {
+  await change.db
+    .update(schools)
+    .set({ directoryVersion: sql`${schools.directoryVersion} + 1` })
+    .where(isAnyOf(schools.id, schoolIds));
+  change.tellSchools(schoolIds);
+}
+
+/** Call after changing a person's profile or devices, which each of their schools lists. */
+export async function personChanged(change: Change, userId: string): Promise<void> {
+  const theirs = await change.db.select().from(memberships).where(activeMembershipsOf(userId));
+  await directoriesChanged(
+    change,
+    theirs.map(({ schoolId }) => schoolId),
+  );
+  change.tellPeople([userId]);
+}
+
+/** Someone who comes back gets their direct chats again, without the history, and none of their teams. */
+export async function enrol(
+  change: Change,
+  schoolId: string,
+  userId: string,
+  role: SchoolRole,
+): Promise<void> {
+  const state = { role, status: 'active', joinedAt: change.now } as const;
+  await change.db
+    .insert(memberships)
+    .values({ schoolId, userId, ...state })
+    .onConflictDoUpdate({ target: [memberships.schoolId, memberships.userId], set: state });
+  const formerChats = and(
+    eq(conversations.schoolId, schoolId),
+    eq(conversations.type, 'direct'),
+    hasParticipant(userId, false),
+  );
+  await admit(change, await retireKeys(change, formerChats), [userId]);
+  await personChanged(change, userId);
+}
+
+export async function requireAnotherAdmin(db: Queries, schoolId: string, userId: string): Promise<void> {
+  const others = and(
+    eq(memberships.schoolId, schoolId),
+    eq(memberships.role, 'admin'),
+    eq(memberships.status, 'active'),
+    ne(memberships.userId, userId),
+  );
+  if ((await db.$count(memberships, others)) === 0) throw new Refused('lastAdmin');
+}
+
+export async function expel(change: Change, schoolId: string, userId: string): Promise<void> {
+  const { db } = change;
+  await db.update(memberships).set({ status: 'removed' }).where(membershipOf(schoolId, userId));
+  const schoolsTeams = db.select({ id: teams.id }).from(teams).where(eq(teams.schoolId, schoolId));
+  await db
+    .delete(teamMembers)
+    .where(and(eq(teamMembers.userId, userId), inArray(teamMembers.teamId, schoolsTeams)));
+  const theirs = and(eq(conversations.schoolId, schoolId), hasParticipant(userId));
+  await dismiss(change, await retireKeys(change, theirs), userId);
+  await directoriesChanged(change, [schoolId]);
+}

@@ -1,0 +1,36 @@
+import { EntryHeader } from '@/types/entries';
+import { ENTRY_EVENT } from '@/types/events';
+import { ENTRY_ROUTE } from '@/types/routes';
+import { parseJson } from '@/utils/parseJson';
+import { Refused, refusedBySql } from '../../support/refusal';
+import type { EntryRouteName, Handler, Handlers } from '../handlers';
+
+function appendThrough(route: EntryRouteName): Handler<EntryRouteName> {
+  return async (sealed, { tokenHash }, { appender, realtime, chores }) => {
+    const header = parseJson(EntryHeader, sealed.header);
+    const isDeletion = header?.kind === 'deletion';
+    if (!header || ENTRY_ROUTE[header.kind] !== route || isDeletion !== (sealed.ciphertext === '')) {
+      throw new Refused('invalid', {
+        message: 'The header is malformed, or does not fit the route or the body.',
+      });
+    }
+
+    const [verdict, position, sentAt, schoolId] = await appender.add({ ...header, ...sealed, tokenHash });
+    if (verdict === 'repeat') return { position, sentAt, repeat: true };
+    if (verdict !== 'stored') throw refusedBySql(verdict, schoolId);
+
+    const { conversation: conversationId, kind } = header;
+    realtime.emit(conversationId, ENTRY_EVENT[kind], {
+      conversationId,
+      entry: { ...sealed, position, sentAt },
+    });
+    if (isDeletion) void chores.files.run();
+    return { position, sentAt, repeat: false };
+  };
+}
+
+export const appendHandlers: Handlers<EntryRouteName> = {
+  sendMessage: appendThrough('sendMessage'),
+  sendReaction: appendThrough('sendReaction'),
+  sendVote: appendThrough('sendVote'),
+};

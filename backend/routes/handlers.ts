@@ -1,0 +1,24 @@
+import type { IncomingMessage } from 'node:http';
+import type { EntryKind } from '@/types/entries';
+import type { ENTRY_ROUTE, RouteInput, RouteName, RouteOutput, ROUTES } from '@/types/routes';
+import type { Session } from '../access/sessions';
+import type { Services } from '../services';
+
+export type Visitor = { ip: string; incoming: IncomingMessage };
+/** Has shown a token that nobody has checked yet. */
+export type Bearer = Visitor & { token: string; tokenHash: string };
+export type Caller = Bearer & Session & { deviceId: string };
+
+export type EntryRouteName = (typeof ENTRY_ROUTE)[EntryKind];
+
+type CallerOf<Name extends RouteName> = Name extends EntryRouteName
+  ? Bearer
+  : { public: Visitor; session: Bearer & Session; device: Caller }[(typeof ROUTES)[Name]['access']];
+
+export type Handler<Name extends RouteName> = (
+  input: RouteInput<Name>,
+  caller: CallerOf<Name>,
+  services: Services,
+) => Promise<Name extends 'download' ? Response : RouteOutput<Name>>;
+
+export type Handlers<Names extends RouteName> = { [Name in Names]: Handler<Name> };

@@ -1,0 +1,33 @@
+import type { RouteName } from '@/types/routes';
+import { accountHandlers } from './account/account';
+import { invitationHandlers } from './admin/invitations';
+import { memberHandlers } from './admin/members';
+import { schoolHandlers } from './admin/schools';
+import { appendHandlers } from './conversations/append';
+import { keyHandlers } from './conversations/keys';
+import { logHandlers } from './conversations/log';
+import { overviewHandlers } from './conversations/overview';
+import { receiptHandlers } from './conversations/receipts';
+import { deviceHandlers } from './devices/devices';
+import { historyHandlers } from './devices/history';
+import type { Handlers } from './handlers';
+import { mediaHandlers } from './media/media';
+import { signInHandlers } from './signIn/signIn';
+import { teamHandlers } from './teams/teams';
+
+export const HANDLERS: Handlers<RouteName> = {
+  ...signInHandlers,
+  ...accountHandlers,
+  ...deviceHandlers,
+  ...historyHandlers,
+  ...overviewHandlers,
+  ...logHandlers,
+  ...keyHandlers,
+  ...appendHandlers,
+  ...receiptHandlers,
+  ...mediaHandlers,
+  ...teamHandlers,
+  ...invitationHandlers,
+  ...memberHandlers,
+  ...schoolHandlers,
+};

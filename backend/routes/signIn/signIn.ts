@@ -1,0 +1,66 @@
+import { eq, sql } from 'drizzle-orm';
+import { DAY } from '@/constants/limits';
+import type { NewSession } from '@/types/account';
+import { openSession } from '../../access/sessions';
+import { spendCode, spendLink } from '../../access/signInLinks';
+import { only, type Queries, value } from '../../database/database';
+import { mails, schools, setupLinks } from '../../database/schema';
+import { issueInvitations } from '../../roster/invitations';
+import { Refused } from '../../support/refusal';
+import { hashOf } from '../../support/secrets';
+import { readAccount } from '../account/accountView';
+import type { Handlers } from '../handlers';
+
+/** Nobody could invite a school's founder again, so their invitation outlasts any pause in the set-up. */
+const FOUNDER_INVITATION = 3650 * DAY;
+
+async function signIn(db: Queries, email: string, now: number): Promise<NewSession> {
+  const { token, userId } = await openSession(db, email, now);
+  return { token, account: await readAccount(db, userId, now) };
+}
+
+function isWelcome(db: Queries, email: string, now: number): Promise<boolean> {
+  return value(
+    db,
+    sql`exists (select from invitations where email = ${email} and status = 'pending' and expires_at > ${now})
+      or exists (select from users join memberships on user_id = id where email = ${email} and status = 'active')`,
+  );
+}
+
+export const signInHandlers: Handlers<'createFirstSchool' | 'requestLink' | 'verify'> = {
+  async createFirstSchool({ token, schoolName, email }, { ip }, { limits, roster }) {
+    await limits.spend('signInTriesPerIp', ip);
+    return roster.change(null, async (change) => {
+      const { db, now } = change;
+      const isKnown = (await db.$count(setupLinks, eq(setupLinks.tokenHash, hashOf(token)))) > 0;
+      if (!isKnown || (await db.$count(schools)) > 0) throw new Refused('linkInvalid');
+      await db.delete(setupLinks);
+      const school = await db
+        .insert(schools)
+        .values({ name: schoolName, createdAt: now })
+        .returning()
+        .then(only);
+      const terms = { schoolId: school.id, role: 'admin', invitedBy: null, mail: 'sent' } as const;
+      await issueInvitations(change, [email], terms, FOUNDER_INVITATION);
+      return signIn(db, email, now);
+    });
+  },
+
+  async requestLink({ email, language }, { ip }, { db, now, limits, chores }) {
+    await limits.spend('linksPerIp', ip);
+    await limits.spend('linksPerAddress', email);
+    await db.insert(mails).values({ recipient: email, language, dueAt: now() });
+    void chores.mail.run();
+    return {};
+  },
+
+  async verify(proof, { ip }, { db, now, limits }) {
+    await limits.spend('signInTriesPerIp', ip);
+    const email = await ('token' in proof
+      ? spendLink(db, hashOf(proof.token), now())
+      : spendCode(db, proof.email, proof.code, now()));
+    if (!email) throw new Refused('linkInvalid');
+    if (!(await isWelcome(db, email, now()))) throw new Refused('notInvited');
+    return signIn(db, email, now());
+  },
+};

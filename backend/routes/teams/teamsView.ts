@@ -1,0 +1,19 @@
+import { type SQL, sql } from 'drizzle-orm';
+import type { Team } from '@/types/conversations';
+import { jsonRows, only, type Queries, value } from '../../database/database';
+
+export const hasTeamMember = (userId: string): SQL =>
+  sql`teams.id in (select team_id from team_members where user_id = ${userId})`;
+
+export const teamsView = (which: SQL): SQL =>
+  jsonRows(sql`
+    select id, school_id as "schoolId", name,
+      array(select user_id from team_members where team_id = teams.id and owner order by 1) as "ownerIds",
+      array(select user_id from team_members where team_id = teams.id order by 1) as "memberIds",
+      ${jsonRows(sql`
+        select id, name, topic from conversations where team_id = teams.id order by created_at, id`)} as channels
+    from teams where ${which} order by lower(name), id`);
+
+export async function readTeam(db: Queries, teamId: string): Promise<Team> {
+  return only(await value<Team[]>(db, teamsView(sql`teams.id = ${teamId}`)));
+}

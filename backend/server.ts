@@ -1,0 +1,113 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import sodium from 'libsodium-wrappers';
+import { HOUR, MINUTE, SECOND } from '@/constants/limits';
+import { Cipher } from '@/utils/cipher';
+import { RateLimits } from './access/rateLimits';
+import { Sessions } from './access/sessions';
+import { issueSetupToken } from './access/signInLinks';
+import type { Database } from './database/database';
+import { sweepRecords } from './database/sweep';
+import { createApp } from './http/app';
+import { sendDueMail } from './mail/queue';
+import type { MailTransport } from './mail/transports';
+import type { ObjectStore } from './media/objectStore';
+import { sweepFiles } from './media/sweep';
+import { Realtime } from './realtime/realtime';
+import { Roster } from './roster/roster';
+import { createAppender } from './routes/conversations/appender';
+import type { Clock, Services } from './services';
+import type { Settings } from './settings';
+import { blame } from './storage';
+import { Chore } from './support/chore';
+import type { Log } from './support/log';
+
+export type ServerParts = {
+  settings: Settings;
+  database: Database;
+  store: ObjectStore;
+  transport: MailTransport;
+  log: Log;
+  now: Clock;
+  webFolder: string | null;
+};
+
+export type RunningServer = {
+  publicUrl: string;
+  port: number;
+  /** Null once there is a school. */
+  setupToken: string | null;
+  services: Services;
+  /** Lets running requests finish. The database stays open. */
+  close(): Promise<void>;
+};
+
+/** A 100 MB upload on a slow line takes long, and proxies keep idle connections for about a minute. */
+const HTTP_TIMEOUTS = { requestTimeout: HOUR, headersTimeout: 30 * SECOND, keepAliveTimeout: 75 * SECOND };
+const SHUTDOWN_GRACE = 5 * SECOND;
+
+function assemble(
+  { settings, database, store, transport, log, now }: ServerParts,
+  publicUrl: string,
+): Services {
+  const { db } = database;
+  const limits = new RateLimits(db, now, settings.RATE_LIMIT_FACTOR);
+  const realtime = new Realtime({ db, now, log, limits });
+  return {
+    ...{ db, now, log, store, limits, realtime },
+    cipher: new Cipher(sodium),
+    sessions: new Sessions(db, now),
+    roster: new Roster(db, now, (audience) => realtime.announce(audience)),
+    appender: createAppender(db, now),
+    chores: {
+      mail: new Chore('mail', log, (stopping) =>
+        sendDueMail({ db, now, log, publicUrl, transport }, stopping),
+      ),
+      files: new Chore('file sweep', log, (stopping) => sweepFiles(db, store, now(), stopping)),
+      records: new Chore('record sweep', log, () => sweepRecords(database, now())),
+    },
+  };
+}
+
+async function drain(http: Server): Promise<void> {
+  // A kept-alive connection would otherwise stay open after its last answer.
+  const idle = setInterval(() => http.closeIdleConnections(), 20);
+  const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE);
+  await new Promise((resolve) => http.close(resolve));
+  clearInterval(idle);
+  clearTimeout(deadline);
+}
+
+export async function startServer(parts: ServerParts): Promise<RunningServer> {
+  const { settings, database, webFolder } = parts;
+  await sodium.ready;
+  const setupToken = await issueSetupToken(database.db);
+
+  const http = createServer(HTTP_TIMEOUTS).listen({
+    port: settings.PORT,
+    host: settings.HOST,
+    backlog: 4096,
+  });
+  await once(http, 'listening').catch(blame('PORT or HOST'));
+  const { port } = http.address() as AddressInfo;
+  const publicUrl = settings.PUBLIC_URL ?? `http://localhost:${port}`;
+
+  const services = assemble(parts, publicUrl);
+  const { realtime, chores } = services;
+  const app = createApp(services, { publicUrl, webFolder, trustedProxies: settings.TRUSTED_PROXIES });
+  http.on('request', getRequestListener(app.fetch));
+  realtime.attach(http);
+  chores.mail.repeat(5 * SECOND);
+  chores.files.repeat(10 * MINUTE);
+  chores.records.repeat(10 * MINUTE);
+
+  async function close(): Promise<void> {
+    const drained = drain(http);
+    realtime.close();
+    await drained;
+    await Promise.all(Object.values(chores).map((chore) => chore.stop()));
+  }
+  return { publicUrl, port, setupToken, services, close };
+}

@@ -1,0 +1,28 @@
+import type { Cipher } from '@/utils/cipher';
+import type { RateLimits } from './access/rateLimits';
+import type { Sessions } from './access/sessions';
+import type { Queries } from './database/database';
+import type { ObjectStore } from './media/objectStore';
+import type { Realtime } from './realtime/realtime';
+import type { Roster } from './roster/roster';
+import type { Appender } from './routes/conversations/appender';
+import type { Chore } from './support/chore';
+import type { Log } from './support/log';
+
+/** Milliseconds since 1970. */
+export type Clock = () => number;
+
+/** All that a route's handler can reach. */
+export type Services = {
+  db: Queries;
+  now: Clock;
+  log: Log;
+  cipher: Cipher;
+  limits: RateLimits;
+  sessions: Sessions;
+  roster: Roster;
+  realtime: Realtime;
+  appender: Appender;
+  store: ObjectStore;
+  chores: Record<'mail' | 'files' | 'records', Chore>;
+};

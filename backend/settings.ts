@@ -1,0 +1,61 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from './support/operatorError';
+
+const LOCAL_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+const wholeNumber = (min: number, max: number): z.ZodType<number> =>
+  z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
+
+const PublicUrl = z
+  .url({ protocol: /^https?$/, error: 'must be an address such as https://chat.school.example' })
+  .transform((text) => new URL(text))
+  .refine((url) => url.href === `${url.origin}/`, 'must have no path, query or password')
+  .refine(
+    (url) => url.protocol === 'https:' || LOCAL_HOSTS.includes(url.hostname),
+    'must start with https://, unless it is localhost',
+  )
+  .transform((url) => url.origin);
+
+const Variables = z.object({
+  PORT: wholeNumber(0, 65535).default(8080),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: PublicUrl.optional(),
+  DATA_DIR: z
+    .string()
+    .default('data')
+    .transform((folder) => resolve(folder)),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(/^[^\n]*\S@\S[^\n]*$/, 'must hold an email address')
+    .optional(),
+  TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
+  RATE_LIMIT_FACTOR: wholeNumber(1, 100_000).default(1),
+});
+export type Settings = z.output<typeof Variables>;
+
+/** Settings that are of no use without others. */
+const NEEDS: Partial<Record<keyof Settings, (keyof Settings)[]>> = { SMTP_URL: ['MAIL_FROM'] };
+
+/** Messages name a variable and never quote it, since several hold passwords. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(
+    Object.keys(Variables.shape).map((name) => [name, environment[name]?.trim() || undefined]),
+  );
+  const { data, error } = Variables.safeParse(given);
+  const problems = [
+    ...(error?.issues ?? []).map(({ path, message }) => `${path.join('.')} ${message}.`),
+    ...Object.entries(NEEDS).flatMap(([name, needed]) =>
+      needed
+        .filter((other) => given[name] && !given[other])
+        .map((other) => `${other} must be set when ${name} is.`),
+    ),
+  ];
+  if (!data || problems.length > 0) throw new OperatorError([...new Set(problems)].join('\n'));
+  return data;
+}

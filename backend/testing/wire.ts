@@ -1,0 +1,41 @@
+import { type RouteName, type RouteOutput, type RouteRequest, ROUTES } from '@/types/routes';
+
+export type Answer = { status: number; body: any; headers: Headers };
+
+/** One route over plain HTTP, with no client logic in between. `bytes` is an upload's body. */
+export async function request(
+  url: string,
+  token: string | null,
+  name: RouteName,
+  input: any = {},
+): Promise<Answer> {
+  const { method, path } = ROUTES[name];
+  const { bytes, ...fields } = input;
+  const address = path.replace(/:(\w+)/g, (_, field) => {
+    const part = encodeURIComponent(fields[field]);
+    delete fields[field];
+    return part;
+  });
+  const hasBody = method === 'POST' || method === 'PUT';
+  const given = Object.entries<string>(fields).filter(([, value]) => value !== undefined);
+  const response = await fetch(url + address + (hasBody ? '' : `?${new URLSearchParams(given)}`), {
+    method,
+    headers: token ? { authorization: `Bearer ${token}` } : {},
+    body: hasBody ? (bytes ?? JSON.stringify(fields)) : undefined,
+  });
+  const isJson = response.headers.get('content-type') === 'application/json';
+  const body = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
+  return { status: response.status, body, headers: response.headers };
+}
+
+/** Throws the refusal's code, and holds every answer to the route's schema. */
+export async function call<Name extends RouteName>(
+  url: string,
+  token: string | null,
+  name: Name,
+  input?: RouteRequest<Name> & { bytes?: Uint8Array },
+): Promise<RouteOutput<Name>> {
+  const { status, body } = await request(url, token, name, input);
+  if (status >= 300) throw Object.assign(new Error(`${body.code}: ${body.message}`), { refusal: body });
+  return name === 'download' ? body : (ROUTES[name].output.parse(body) as RouteOutput<Name>);
+}
