@@ -122,12 +122,17 @@ const devices = {
 };
 
 const conversations = {
-  /** Teams are those that the caller is in. */
+  /** Teams are those that the caller is in. The epoch changes when the server is restored from a backup. */
   overview: route(
     'GET /conversations',
     'device',
     Empty,
-    z.object({ account: Account, conversations: z.array(Conversation), teams: z.array(Team) }),
+    z.object({
+      epoch: z.string(),
+      account: Account,
+      conversations: z.array(Conversation),
+      teams: z.array(Team),
+    }),
   ),
   directory: route('GET /schools/:schoolId/people', 'device', InSchool, SchoolDirectory),
   openDirect: route('POST /conversations', 'device', OfMember, Conversation),

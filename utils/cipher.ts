@@ -39,6 +39,7 @@ type HashPurpose =
   | 'ciphertext'
   | 'file-chunk'
   | 'file'
+  | 'blob-name'
   | 'box-seed'
   | 'sign-seed'
   | 'safety-code';

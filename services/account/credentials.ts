@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import type { Cipher } from '@/utils/cipher';
+import { parseJson } from '@/utils/parseJson';
+import type { Platform, TextStore } from '../ports';
+import { erasePersonalStores } from '../storage/personalStores';
+
+const SavedSession = z.object({ token: z.string(), userId: z.string(), hasDevice: z.boolean() });
+export type SavedSession = z.infer<typeof SavedSession>;
+
+const DeviceSecrets = z.object({ seed: z.string(), storageKey: z.string() });
+export type DeviceSecrets = z.infer<typeof DeviceSecrets>;
+
+const Revocation = z.object({ token: z.string(), deviceId: z.string() });
+
+const Ending = z.object({
+  reason: z.enum(['expired', 'revoked', 'removed', 'storageLost']),
+  /** The school that the person was removed from. */
+  schoolName: z.string().optional(),
+});
+/** Why a person who did not sign out is signed out. */
+export type Ending = z.infer<typeof Ending>;
+
+class Slot<Schema extends z.ZodType> {
+  constructor(
+    private readonly store: TextStore,
+    private readonly key: string,
+    private readonly schema: Schema,
+  ) {}
+
+  async get(): Promise<z.output<Schema> | null> {
+    return parseJson(this.schema, (await this.store.get(this.key)) ?? '');
+  }
+
+  set(value: z.output<Schema> | null): Promise<void> {
+    return value === null ? this.store.remove(this.key) : this.store.set(this.key, JSON.stringify(value));
+  }
+}
+
+/** What the device keeps outside a person's sealed database. */
+export class Credentials {
+  readonly session: Slot<typeof SavedSession>;
+  /** A sign-out that the server has yet to hear of. */
+  readonly revocation: Slot<typeof Revocation>;
+  /** What to say if the next start finds no session. It is kept apart from the secrets, and so outlives them. */
+  readonly ending: Slot<typeof Ending>;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly cipher: Cipher,
+  ) {
+    this.session = new Slot(platform.secrets, 'session', SavedSession);
+    this.revocation = new Slot(platform.secrets, 'revocation', Revocation);
+    this.ending = new Slot(platform.notes, 'ending', Ending);
+  }
+
+  device(userId: string): Slot<typeof DeviceSecrets> {
+    return new Slot(this.platform.secrets, `device.${userId}`, DeviceSecrets);
+  }
+
+  async createDevice(userId: string): Promise<DeviceSecrets> {
+    await this.eraseDevice(userId);
+    const secrets = { seed: this.cipher.randomText(32), storageKey: this.cipher.randomText(32) };
+    await this.device(userId).set(secrets);
+    return secrets;
+  }
+
+  /** The keys go first: without them, whatever an interruption leaves is noise. */
+  async eraseDevice(userId: string): Promise<void> {
+    await this.device(userId).set(null);
+    await erasePersonalStores(this.platform, userId);
+  }
+}

@@ -1,0 +1,106 @@
+import { cleanCode, codeFrom } from '@/utils/codes';
+import type { Context } from '../context';
+import { identityFrom } from '../crypto/identity';
+import type { Keyring } from '../keys/keyring';
+import type { Inbox } from '../log/inbox';
+import { ownDevices } from '../people/knownDevices';
+import type { KnownDevice } from '../storage/state';
+
+/** Five bits each, so at least 128 in all. */
+export const RECOVERY_CODE_LENGTH = 26;
+
+/** Each group takes five bytes, which leaves next to no bias. */
+function digitsOf(hash: Uint8Array): string {
+  return Array.from({ length: 6 }, (_, group) => {
+    const value = hash.subarray(group * 5, group * 5 + 5).reduce((sum, byte) => sum * 256 + byte, 0);
+    return String(value % 100_000).padStart(5, '0');
+  }).join('');
+}
+
+/** A person's own devices, and the ways in which history reaches a new one. */
+export class Devices {
+  constructor(
+    private readonly context: Context,
+    private readonly keyring: Keyring,
+    private readonly inbox: Inbox,
+    private readonly sync: () => Promise<void>,
+  ) {}
+
+  /** The 30 digits that the owner compares before approving. */
+  codeOf(deviceId: string): string {
+    return digitsOf(this.context.cipher.decode(deviceId));
+  }
+
+  /** 30 digits for each of two colleagues, which match on both screens only if both know the same devices. */
+  safetyCode(schoolId: string, colleagueId: string): string {
+    const { cipher, database, me } = this.context;
+    const people = database.state.schools[schoolId]?.people;
+    const halves = [me.userId, colleagueId].sort().map((userId) => {
+      const deviceIds = (people?.[userId]?.devices ?? [])
+        .filter(({ revoked }) => !revoked)
+        .map(({ id }) => id);
+      return digitsOf(cipher.hashBytes('safety-code', [userId, ...deviceIds.sort()].join('\n')));
+    });
+    return halves.join('');
+  }
+
+  /** The keys go first, so that an approved device always has its history. */
+  async approve(deviceId: string): Promise<void> {
+    const { api, cipher, me } = this.context;
+    await this.sync();
+    const device = this.own().find(({ id }) => id === deviceId);
+    if (!device) throw new Error('That device is no longer linked');
+    await this.keyring.shareHistory(device.id, device.boxKey);
+    await api.call('approveDevice', {
+      deviceId,
+      by: me.deviceId,
+      signature: cipher.sign('approval', deviceId, me.sign),
+    });
+    await this.sync();
+  }
+
+  async revoke(deviceId: string): Promise<void> {
+    await this.context.api.call('revokeDevice', { deviceId });
+    await this.sync();
+  }
+
+  /** Makes a code that can bring the history back, and only then ends the earlier one. */
+  async createRecoveryCode(): Promise<string> {
+    const { api, cipher, me } = this.context;
+    const code = codeFrom(cipher.random(RECOVERY_CODE_LENGTH));
+    const { deviceId, publicKeys } = identityFrom(cipher, me.userId, code);
+    try {
+      await api.call('addDevice', {
+        ...publicKeys,
+        kind: 'recovery',
+        signature: cipher.sign('approval', deviceId, me.sign),
+      });
+      await this.sync();
+      await this.keyring.shareHistory(deviceId, publicKeys.boxKey);
+    } catch (error) {
+      // Nobody has seen this code, so it must not pass for one that is safely on paper.
+      this.context.inBackground(this.revoke(deviceId));
+      throw error;
+    }
+    const earlier = this.own().filter(({ id, kind }) => kind === 'recovery' && id !== deviceId);
+    await Promise.allSettled(earlier.map(({ id }) => this.revoke(id)));
+    return code;
+  }
+
+  /** Approves this device and opens its history. False if that is not this person's current code. */
+  async recover(typedCode: string): Promise<boolean> {
+    const { api, cipher, me } = this.context;
+    const paper = identityFrom(cipher, me.userId, cleanCode(typedCode));
+    await this.sync();
+    if (!this.own().some(({ id }) => id === paper.deviceId)) return false;
+    await this.inbox.unlock(paper);
+    const signature = cipher.sign('approval', me.deviceId, paper.sign);
+    await api.call('approveDevice', { deviceId: me.deviceId, by: paper.deviceId, signature });
+    await this.sync();
+    return true;
+  }
+
+  private own(): KnownDevice[] {
+    return ownDevices(this.context.database.state);
+  }
+}

@@ -1,0 +1,146 @@
+import { LIMITS } from '@/constants/limits';
+import { FileDetails, MessageBody, ReactionBody, VoteBody, Wording } from '@/types/content';
+import type { Context } from '../context';
+import type { Attachments, NewAttachment, SkippedFile } from '../files/attachments';
+import { findMessage } from '../log/history';
+import type { Action, OutgoingMessage } from '../outbox/items';
+import type { Outbox } from '../outbox/outbox';
+import { canSendAhead, enqueue, queueOf } from '../outbox/queue';
+import { announceReaders } from '../people/announce';
+import type { ChatMarks, KnownConversation } from '../storage/state';
+import type { Transaction } from '../storage/transaction';
+import { ChatWindow } from './chatWindow';
+import { previewOf } from './preview';
+import { type SearchHit, searchMessages, type SharedFile, sharedFiles } from './search';
+import type { Preview } from './views';
+
+export type NewMessage = Omit<OutgoingMessage, 'attachments'> & { attachments?: NewAttachment[] };
+
+/** What a person does in conversations. Each call is done once it is stored here, whatever the network does. */
+export class Chats {
+  constructor(
+    private readonly context: Context,
+    private readonly outbox: Outbox,
+    private readonly attachments: Attachments,
+  ) {}
+
+  /** The id of the direct chat with a colleague. The server hears of the chat with its first message. */
+  directWith(schoolId: string, colleagueId: string): Promise<string> {
+    const { cipher, database, me } = this.context;
+    const id = cipher.directId(schoolId, me.userId, colleagueId);
+    return database.transact(async (change) => {
+      if (change.state.conversations[id]) return id;
+      const conversation: KnownConversation = {
+        id,
+        schoolId,
+        type: 'direct',
+        listed: false,
+        teamId: null,
+        name: null,
+        topic: null,
+        keyVersion: 0,
+        head: 0,
+        lastMessageAt: null,
+        members: [me.userId, colleagueId].map((userId) => ({
+          userId,
+          active: true,
+          since: 0,
+          delivered: 0,
+          read: 0,
+        })),
+      };
+      change.setRow('conversations', id, conversation);
+      await announceReaders(this.context, change, conversation);
+      return id;
+    });
+  }
+
+  window(conversationId: string): ChatWindow {
+    return new ChatWindow(this.context, conversationId);
+  }
+
+  /** Returns the files that were left out. Throws, and queues nothing, if the message is past a limit. */
+  async send(conversationId: string, { attachments = [], ...message }: NewMessage): Promise<SkippedFile[]> {
+    const body = MessageBody.parse(message) as OutgoingMessage;
+    FileDetails.array().max(LIMITS.filesPerMessage).parse(attachments);
+    return this.attachments.seal(attachments, async (sealed) => {
+      if (sealed.length > 0) body.attachments = sealed;
+      if (!body.text.trim() && !body.poll && !body.attachments) return;
+      await this.context.database.transact((change) => {
+        enqueue(this.context, change, conversationId, { kind: 'message', body });
+        // In the same write, so that a crash leaves the text in exactly one place.
+        const draft = change.state.marks[conversationId]?.draft;
+        if (draft?.text.trim() === body.text.trim())
+          this.setMarks(change, conversationId, { draft: undefined });
+      });
+    });
+  }
+
+  async edit(conversationId: string, target: string, wording: Wording): Promise<void> {
+    await this.queue(conversationId, { kind: 'edit', target, body: Wording.parse(wording) });
+  }
+
+  /** A person has one reaction per message. Null takes it back. */
+  async react(conversationId: string, target: string, emoji: string | null): Promise<void> {
+    await this.queue(conversationId, { kind: 'reaction', target, body: ReactionBody.parse({ emoji }) });
+  }
+
+  async vote(conversationId: string, target: string, options: number[]): Promise<void> {
+    await this.queue(conversationId, { kind: 'vote', target, body: VoteBody.parse({ options }) });
+  }
+
+  /**
+   * Also cancels a message that is still in the outbox. The deletion is sent even then, since the server may
+   * have stored the message without its answer arriving.
+   */
+  delete(conversationId: string, target: string): Promise<void> {
+    return this.context.database.transact((change) => {
+      for (const item of queueOf(change.state, conversationId)) {
+        if (item.id === target || item.target === target) change.setRow('outbox', item.id, undefined);
+      }
+      enqueue(this.context, change, conversationId, { kind: 'deletion', target });
+      change.afterCommit(() => this.context.inBackground(this.attachments.sweep()));
+    });
+  }
+
+  retry(outboxId: string): Promise<void> {
+    return this.outbox.retry(({ id }) => id === outboxId);
+  }
+
+  /** Lets an item pass those that have failed or are still uploading. */
+  sendAhead(outboxId: string): Promise<void> {
+    return this.context.database.transact((change) => {
+      const item = change.state.outbox[outboxId];
+      const queue = item ? queueOf(change.state, item.conversationId) : [];
+      if (!item || !canSendAhead(queue, item)) return;
+      change.setRow('outbox', item.id, { ...item, order: (queue[0]?.order ?? 0) - 1 });
+    });
+  }
+
+  /** Pin, mute, mark as unread, or keep a draft. These stay on this device. */
+  mark(conversationId: string, marks: ChatMarks): Promise<void> {
+    return this.context.database.transact((change) => this.setMarks(change, conversationId, marks));
+  }
+
+  async preview(conversationId: string, messageId: string): Promise<Preview | null> {
+    const message = await findMessage(this.context.database.records, conversationId, messageId);
+    return message ? previewOf(message) : null;
+  }
+
+  search(schoolId: string, query: string): Promise<SearchHit[]> {
+    return searchMessages(this.context.database, schoolId, query);
+  }
+
+  sharedFiles(conversationId: string): Promise<SharedFile[]> {
+    return sharedFiles(this.context.database, conversationId);
+  }
+
+  private queue(conversationId: string, action: Action): Promise<string> {
+    return this.context.database.transact((change) => enqueue(this.context, change, conversationId, action));
+  }
+
+  private setMarks(change: Transaction, conversationId: string, marks: ChatMarks): void {
+    if (!change.state.conversations[conversationId]) return;
+    change.setRow('marks', conversationId, { ...change.state.marks[conversationId], ...marks });
+  }
+}

@@ -1,0 +1,133 @@
+import { deleted } from '../log/applyEntry';
+import { type MessageItem, type TimelineItem, wordingOf } from '../log/items';
+import type { OutboxItem, OutgoingMessage } from '../outbox/items';
+import { queueOf } from '../outbox/queue';
+import { deviceIn } from '../people/knownDevices';
+import type { KnownConversation, LocalState } from '../storage/state';
+import { deliveryOf, ticksFor } from './delivery';
+import { previewOf } from './preview';
+import type { ChatRow, MessageRow } from './views';
+
+/** A message of the log, or one of the outbox dressed as such. */
+type Shown = Omit<MessageItem, 'body'> & { body?: OutgoingMessage & { waitedMs?: number } };
+
+const UNSENT = -1;
+
+/** Shows a change that is still in the outbox as if it had been sent. */
+function withUnsent(item: Shown, change: OutboxItem, userId: string): Shown {
+  if (item.status !== 'readable') return item;
+  const arrival = Infinity;
+  switch (change.kind) {
+    case 'edit':
+      return { ...item, edit: { ...change.body, arrival } };
+    case 'reaction':
+      return { ...item, reactions: { ...item.reactions, [userId]: { ...change.body, arrival } } };
+    case 'vote':
+      return { ...item, votes: { ...item.votes, [userId]: { ...change.body, arrival } } };
+    default:
+      return deleted(item as MessageItem);
+  }
+}
+
+function reactionsOf({ reactions = {} }: Shown): MessageRow['reactions'] {
+  const byEmoji = new Map<string, string[]>();
+  for (const [userId, { emoji }] of Object.entries(reactions)) {
+    if (emoji) byEmoji.set(emoji, [...(byEmoji.get(emoji) ?? []), userId]);
+  }
+  return [...byEmoji].map(([emoji, userIds]) => ({ emoji, userIds }));
+}
+
+function pollOf({ body, votes = {} }: Shown): MessageRow['poll'] {
+  const votersFor = (option: number): string[] =>
+    Object.keys(votes).filter((id) => votes[id]?.options.includes(option));
+  return body?.poll
+    ? { ...body.poll, voters: body.poll.options.map((_, option) => votersFor(option)) }
+    : null;
+}
+
+export type RowSources = {
+  state: LocalState;
+  conversation: KnownConversation;
+  items: TimelineItem[];
+  /** Messages that `items` reply to and do not include. */
+  quoted: MessageItem[];
+  /** Whether `items` reach the end, where the outbox follows. */
+  withOutbox: boolean;
+};
+
+export function buildRows({ state, conversation, items, quoted, withOutbox }: RowSources): ChatRow[] {
+  const { userId } = state.account;
+  const queue = queueOf(state, conversation.id);
+  const messages = new Map<string, Shown>();
+  for (const item of [...quoted, ...items]) if (item.type === 'message') messages.set(item.id, item);
+
+  const unsent = new Map<string, OutboxItem>();
+  for (const item of queue) {
+    const { id, createdAt: sentAt } = item;
+    const target = item.target && messages.get(item.target);
+    if (item.kind === 'message') {
+      const own = { senderId: userId, senderDeviceId: '', status: 'readable', body: item.body } as const;
+      messages.set(id, { type: 'message', index: UNSENT, position: null, id, sentAt, ...own });
+    } else if (target) {
+      messages.set(target.id, withUnsent(target, item, userId));
+    }
+    if (!unsent.has(item.target ?? id)) unsent.set(item.target ?? id, item);
+  }
+
+  const rowOf = (id: string): MessageRow[] => {
+    const message = messages.get(id) as MessageItem;
+    const { body, senderId, sentAt, status } = message;
+    if (status === 'erased' || status === 'locked') return [];
+    const [waiting, original] = [
+      unsent.get(id),
+      messages.get(body?.replyTo ?? '') as MessageItem | undefined,
+    ];
+    const indexOf = ({ index }: Shown): number | null => (index === UNSENT ? null : index);
+    const own = senderId === userId;
+    return [
+      {
+        type: 'message',
+        key: id,
+        index: indexOf(message),
+        senderId,
+        own,
+        sentAt,
+        writtenAt: body?.waitedMs ? Math.max(0, sentAt - body.waitedMs) : null,
+        status,
+        text: wordingOf(message)?.text ?? '',
+        edited: !!message.edit,
+        mentions: wordingOf(message)?.mentions ?? [],
+        attachments: body?.attachments ?? [],
+        poll: pollOf(message),
+        quote: body?.replyTo
+          ? {
+              id: body.replyTo,
+              original: original ? { ...previewOf(original), index: indexOf(original) } : null,
+            }
+          : null,
+        reactions: reactionsOf(message),
+        delivery: waiting
+          ? deliveryOf(waiting, queue)
+          : own && body
+            ? ticksFor(message, conversation.members)
+            : null,
+        fromNewDevice:
+          deviceIn(state.schools[conversation.schoolId], message.senderDeviceId)?.approved === false,
+      },
+    ];
+  };
+
+  const rows: ChatRow[] = [];
+  for (const item of items) {
+    const { index } = item;
+    const afterLocked = rows.at(-1)?.type === 'locked';
+    if (item.type === 'notice') rows.push({ ...item, key: `notice-${index}` });
+    else if (item.status === 'locked' && !afterLocked)
+      rows.push({ type: 'locked', key: `locked-${index}`, index });
+    // A deleted message amid locked ones would split their one notice in two.
+    else if (!afterLocked || item.status !== 'deleted') rows.push(...rowOf(item.id));
+  }
+  return withOutbox
+    ? [...rows, ...queue.flatMap(({ kind, id }) => (kind === 'message' ? rowOf(id) : []))]
+    : rows;
+}

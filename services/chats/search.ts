@@ -1,0 +1,76 @@
+import { matcherFor } from '@/utils/foldText';
+import { inBatches } from '@/utils/inBatches';
+import { HISTORY, PAGE_ITEMS, readItem, type SearchPage } from '../log/history';
+import type { MessageItem } from '../log/items';
+import type { LocalAttachment } from '../outbox/items';
+import type { Database } from '../storage/database';
+import { Transaction } from '../storage/transaction';
+import { previewOf } from './preview';
+import type { Preview } from './views';
+
+export const MAX_HITS = 50;
+const PAGES_PER_READ = 128;
+
+export type SearchHit = Preview & { conversationId: string; index: number; sentAt: number };
+type Place = Pick<SearchHit, 'conversationId' | 'index' | 'sentAt'>;
+
+async function messagesAt<At extends Omit<Place, 'sentAt'>>(
+  database: Database,
+  places: At[],
+): Promise<[At, MessageItem][]> {
+  // A transaction that is never committed, so that each page is unsealed once.
+  const reader = new Transaction(database.records, database.state);
+  const found: [At, MessageItem][] = [];
+  for (const place of places) {
+    const item = await readItem(reader, place.conversationId, place.index);
+    if (item?.type === 'message' && item.body) found.push([place, item]);
+  }
+  return found;
+}
+
+/** The newest messages of a school that hold every word of the query, whatever its case and accents. */
+export async function searchMessages(
+  database: Database,
+  schoolId: string,
+  query: string,
+): Promise<SearchHit[]> {
+  if (!query.trim()) return [];
+  const matches = matcherFor(query);
+  const { conversations, progress } = database.state;
+  const pages = Object.values(conversations)
+    .filter((conversation) => conversation.schoolId === schoolId)
+    .flatMap(({ id }) =>
+      Array.from({ length: Math.ceil((progress[id]?.length ?? 0) / PAGE_ITEMS) }, (_, page) => ({
+        id,
+        page,
+      })),
+    );
+
+  let places: Place[] = [];
+  for (const batch of inBatches(pages, PAGES_PER_READ)) {
+    const read = await database.records.getMany<SearchPage>(
+      batch.map(({ id, page }) => HISTORY.words(id, page)),
+    );
+    batch.forEach(({ id }, offset) => {
+      for (const [index, sentAt, text] of read[offset] ?? [])
+        if (matches(text)) places.push({ conversationId: id, index, sentAt });
+    });
+    places = places
+      .sort((one, other) => other.sentAt - one.sentAt || other.index - one.index)
+      .slice(0, MAX_HITS);
+  }
+  return (await messagesAt(database, places)).map(([place, item]) => ({ ...previewOf(item), ...place }));
+}
+
+export type SharedFile = { attachment: LocalAttachment; index: number; senderId: string; sentAt: number };
+
+/** A conversation's photos and files, newest first. */
+export async function sharedFiles(database: Database, conversationId: string): Promise<SharedFile[]> {
+  const prefix = HISTORY.files(conversationId);
+  const places = (await database.records.keys(prefix))
+    .map((key) => ({ conversationId, index: Number(key.slice(prefix.length)) }))
+    .sort((one, other) => other.index - one.index);
+  return (await messagesAt(database, places)).flatMap(([, { body, index, senderId, sentAt }]) =>
+    (body?.attachments ?? []).map((attachment) => ({ attachment, index, senderId, sentAt })),
+  );
+}

@@ -1,0 +1,92 @@
+import type { Membership } from '@/types/account';
+import type { OutboxItem } from '../outbox/items';
+import { type Hindrance, hindranceIn, queueOf } from '../outbox/queue';
+import type { Colleague, KnownConversation, LocalState } from '../storage/state';
+import { ticksFor } from './delivery';
+import { previewOf, previewOfBody } from './preview';
+import type { Delivery, Preview } from './views';
+
+export type ChatSummary = {
+  id: string;
+  schoolId: string;
+  type: 'channel' | 'direct';
+  teamId: string | null;
+  /** The colleague's name, or the channel's. */
+  title: string;
+  topic: string | null;
+  /** The other person of a direct chat. */
+  colleague: Colleague | null;
+  /** `ticks` is set for one's own sent message. */
+  last: (Preview & { at: number; ticks: Delivery | null }) | null;
+  unread: number;
+  markedUnread: boolean;
+  pinned: boolean;
+  muted: boolean;
+  draft: string;
+  unsent: 'queued' | 'failed' | null;
+  hindrance: Hindrance | null;
+  /** The conversation had entries before this person joined it. */
+  joinedLate: boolean;
+};
+
+function lastOf(
+  state: LocalState,
+  conversation: KnownConversation,
+  queue: OutboxItem[],
+): ChatSummary['last'] {
+  const { userId } = state.account;
+  const queued = queue.findLast((item) => item.kind === 'message');
+  if (queued) return { ...previewOfBody(userId, queued.body), at: queued.createdAt, ticks: null };
+  const last = state.progress[conversation.id]?.last;
+  if (!last) return null;
+  const ticks = last.senderId === userId && last.body ? ticksFor(last, conversation.members) : null;
+  return { ...previewOf(last), at: last.sentAt, ticks };
+}
+
+export function summaryOf(state: LocalState, conversation: KnownConversation): ChatSummary {
+  const { id, schoolId, type, teamId, topic, members } = conversation;
+  const { userId } = state.account;
+  const otherId = type === 'direct' && members.find((member) => member.userId !== userId)?.userId;
+  const colleague = (otherId && state.schools[schoolId]?.people[otherId]) || null;
+  const marks = state.marks[id];
+  const queue = queueOf(state, id);
+  return {
+    id,
+    schoolId,
+    type,
+    teamId,
+    topic,
+    colleague,
+    title: (type === 'direct' ? colleague?.displayName : conversation.name) ?? '',
+    last: lastOf(state, conversation, queue),
+    unread: state.progress[id]?.unread ?? 0,
+    markedUnread: !!marks?.markedUnread,
+    pinned: !!marks?.pinned,
+    muted: !!marks?.muted,
+    draft: marks?.draft?.text ?? '',
+    unsent: queue.some(({ failure }) => failure) ? 'failed' : queue.length > 0 ? 'queued' : null,
+    hindrance: hindranceIn(state, conversation),
+    joinedLate: members.some((member) => member.userId === userId && member.since > 0),
+  };
+}
+
+/** Pinned first, then newest first. A direct chat shows once there is something in it. */
+export function chatsOf(state: LocalState, schoolId: string): ChatSummary[] {
+  return Object.values(state.conversations)
+    .filter((conversation) => conversation.schoolId === schoolId)
+    .map((conversation) => summaryOf(state, conversation))
+    .filter((chat) => (chat.type === 'channel' ? !chat.hindrance : chat.last || chat.draft || chat.pinned))
+    .sort(
+      (one, other) =>
+        Number(other.pinned) - Number(one.pinned) || (other.last?.at ?? 0) - (one.last?.at ?? 0),
+    );
+}
+
+/** The chosen school, which may be one that the person has since been removed from. */
+export function currentSchool({ account, preferences }: LocalState): Membership | undefined {
+  const { memberships } = account;
+  return (
+    memberships.find(({ schoolId }) => schoolId === preferences.schoolId) ??
+    memberships.find(({ status }) => status === 'active')
+  );
+}

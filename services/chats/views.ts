@@ -1,0 +1,53 @@
+import type { Poll } from '@/types/content';
+import type { NoticeItem } from '../log/items';
+import type { LocalAttachment } from '../outbox/items';
+
+// What screens show. Nothing here is stored.
+
+export type Delivery =
+  | { state: 'queued' | 'failed'; outboxId: string; canSendAhead: boolean }
+  | { state: 'sent' | 'delivered' | 'read'; /** Of `readers` others. */ readBy: number; readers: number };
+
+/** A message in one line, for Home and for quotes. */
+export type Preview = {
+  senderId: string;
+  kind: 'text' | 'photo' | 'file' | 'voice' | 'poll' | 'deleted' | 'locked' | 'unreadable';
+  /** The text, else the poll's question or the file's name. */
+  text: string;
+  attachmentCount: number;
+};
+
+export type PollView = Poll & { /** Per option, who chose it. */ voters: string[][] };
+
+export type MessageRow = {
+  type: 'message';
+  /** The message's id, which stays the same from the outbox to the log. */
+  key: string;
+  /** Null while it is in the outbox. */
+  index: number | null;
+  senderId: string;
+  own: boolean;
+  sentAt: number;
+  /** Set if it was written well before it could be sent. */
+  writtenAt: number | null;
+  status: 'readable' | 'deleted' | 'unreadable';
+  text: string;
+  edited: boolean;
+  mentions: string[];
+  attachments: LocalAttachment[];
+  poll: PollView | null;
+  /** `original` is null if this device does not hold that message. */
+  quote: { id: string; original: (Preview & { index: number | null }) | null } | null;
+  reactions: { emoji: string; userIds: string[] }[];
+  /** For one's own messages, and for any message with a change of one's own still in the outbox. */
+  delivery: Delivery | null;
+  /** Its device has yet to be approved by its owner. */
+  fromNewDevice: boolean;
+};
+
+export type NoticeRow = Omit<NoticeItem, 'index'> & { key: string; index: number };
+
+/** Stands for a run of messages whose keys this device lacks. */
+export type LockedRow = { type: 'locked'; key: string; index: number };
+
+export type ChatRow = MessageRow | NoticeRow | LockedRow;

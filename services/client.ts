@@ -1,0 +1,199 @@
+import { createStore } from 'zustand/vanilla';
+import type { Account, NewSession } from '@/types/account';
+import type { Language } from '@/types/fields';
+import type { Profile } from '@/types/people';
+import type { Refusal } from '@/types/refusals';
+import type { RouteRequest } from '@/types/routes';
+import { Cipher } from '@/utils/cipher';
+import { Listeners } from '@/utils/listeners';
+import { Credentials, type Ending, type SavedSession } from './account/credentials';
+import { linkDevice } from './account/linkDevice';
+import { identityFrom } from './crypto/identity';
+import { Messenger, PACE } from './messenger';
+import { Api } from './network/api';
+import { isPassing, isRefused } from './network/errors';
+import { type Transport, transportTo } from './network/transport';
+import type { Platform } from './ports';
+import { Database } from './storage/database';
+import { openPersonalStores } from './storage/personalStores';
+import { SealedRecords } from './storage/sealedRecords';
+
+export type Session =
+  | { phase: 'starting' }
+  | { phase: 'signedOut'; ending: Ending | null }
+  /** The address is proven and invited, and the person belongs to no school yet. */
+  | { phase: 'joining'; account: Account }
+  | { phase: 'ready'; messenger: Messenger };
+
+/** One installation of the app, from signing in to signing out. Its calls throw `Refused` or `Unreachable`. */
+export class Client {
+  readonly session = createStore<Session>(() => ({ phase: 'starting' }));
+  /** Failures of background work that the person should hear of, such as a full disk. */
+  readonly faults = new Listeners<unknown>();
+  private readonly cipher: Cipher;
+  private readonly credentials: Credentials;
+  private hasNetwork = true;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly transport: Transport = transportTo(platform.serverUrl),
+    private readonly pace = PACE,
+  ) {
+    this.cipher = new Cipher(platform.sodium);
+    this.credentials = new Credentials(platform, this.cipher);
+  }
+
+  /** Needs no network for a person who is signed in. */
+  async start(): Promise<void> {
+    void this.sendRevocation();
+    const saved = await this.credentials.session.get();
+    if (saved?.hasDevice && (await this.open(saved, null))) return;
+    try {
+      if (saved) return await this.proceed(saved, await this.apiFor(saved).call('account', {}));
+    } catch (error) {
+      if (isRefused(error, 'signedOut', 'revoked', 'removed')) await this.credentials.session.set(null);
+      else if (!isPassing(error) && !isRefused(error, 'notFound')) throw error;
+    }
+    this.session.setState({ phase: 'signedOut', ending: await this.credentials.ending.get() }, true);
+  }
+
+  /** Lets go of the stores, as when another tab takes over. */
+  async stop(): Promise<void> {
+    const { messenger } = this;
+    this.session.setState({ phase: 'starting' }, true);
+    await messenger?.stop();
+  }
+
+  /** Call on every change of the network, and on each return to the foreground. */
+  setNetwork(hasNetwork: boolean): void {
+    this.hasNetwork = hasNetwork;
+    this.messenger?.sync.setNetwork(hasNetwork);
+    if (hasNetwork) void this.sendRevocation();
+  }
+
+  async createFirstSchool(request: RouteRequest<'createFirstSchool'>): Promise<void> {
+    await this.begin(await new Api(this.transport).call('createFirstSchool', request));
+  }
+
+  async requestLink(email: string, language: Language): Promise<void> {
+    await new Api(this.transport).call('requestLink', { email, language });
+  }
+
+  /** With the link's token, or with the address and the mailed code. */
+  async signIn(proof: RouteRequest<'verify'>): Promise<void> {
+    await this.begin(await new Api(this.transport).call('verify', proof));
+  }
+
+  /** For the first school, and for further ones. */
+  async join(invitationId: string, profile: Profile): Promise<void> {
+    const saved = await this.credentials.session.get();
+    if (!saved) return this.end(null, { erase: false });
+    const { messenger } = this;
+    const invitations = messenger?.state.getState().account.invitations;
+    const account = await this.apiFor(saved)
+      .call('join', { invitationId, ...profile })
+      .catch(async (error: unknown): Promise<never> => {
+        if (isRefused(error, 'signedOut')) await this.end({ reason: 'expired' }, { erase: false });
+        throw error;
+      });
+    if (!messenger) return this.proceed(saved, account);
+    await messenger.sync.now();
+    await messenger.prefer({
+      schoolId: invitations?.find(({ id }) => id === invitationId)?.schoolId ?? null,
+    });
+  }
+
+  /** Revokes this device and erases it. Offline it is erased at once, and the server is told later. */
+  async signOut(): Promise<void> {
+    const [saved, { messenger }] = [await this.credentials.session.get(), this];
+    if (saved && messenger)
+      await this.credentials.revocation.set({ token: saved.token, deviceId: messenger.deviceId });
+    await this.end(null, { erase: true });
+    await this.sendRevocation();
+  }
+
+  private get messenger(): Messenger | undefined {
+    const session = this.session.getState();
+    return session.phase === 'ready' ? session.messenger : undefined;
+  }
+
+  private apiFor({ token }: { token: string }): Api {
+    return new Api(this.transport, { token });
+  }
+
+  private async begin({ token, account }: NewSession): Promise<void> {
+    if (this.messenger) await this.stop();
+    await this.sendRevocation();
+    const saved = { token, userId: account.userId, hasDevice: false };
+    await this.credentials.session.set(saved);
+    await this.proceed(saved, account);
+  }
+
+  private async proceed(saved: SavedSession, account: Account): Promise<void> {
+    if (!account.memberships.some(({ status }) => status === 'active')) {
+      return this.session.setState({ phase: 'joining', account }, true);
+    }
+    const { cipher, credentials, platform } = this;
+    await linkDevice({ api: this.apiFor(saved), cipher, credentials, device: platform.device }, saved);
+    await this.open(saved, account);
+  }
+
+  /** False if the device's keys or its database are gone. */
+  private async open({ token, userId }: SavedSession, account: Account | null): Promise<boolean> {
+    const { cipher, credentials, platform, transport, pace } = this;
+    const secrets = await credentials.device(userId).get();
+    if (!secrets) return false;
+    const stores = await openPersonalStores(platform, userId);
+    const database = await Database.open(
+      new SealedRecords(cipher, stores.records, cipher.decode(secrets.storageKey)),
+      account,
+    );
+    if (!database) return stores.records.close().then(() => false);
+
+    await credentials.ending.set({ reason: 'storageLost' });
+    const messenger: Messenger = new Messenger({
+      cipher,
+      database,
+      stores,
+      transport,
+      pace,
+      me: identityFrom(cipher, userId, secrets.seed),
+      server: { url: platform.serverUrl, token },
+      onEnded: (refusal) =>
+        void this.onEnded(messenger, refusal).catch((error: unknown) => this.faults.notify(error)),
+      onFault: (error) => this.faults.notify(error),
+    });
+    this.session.setState({ phase: 'ready', messenger }, true);
+    messenger.sync.setNetwork(this.hasNetwork);
+    return true;
+  }
+
+  private onEnded(messenger: Messenger, { code, schoolId }: Refusal): Promise<void> {
+    if (code === 'signedOut') return this.end({ reason: 'expired' }, { erase: false });
+    const school = messenger.state.getState().account.memberships.find((held) => held.schoolId === schoolId);
+    return this.end(
+      { reason: code === 'removed' ? 'removed' : 'revoked', schoolName: school?.schoolName },
+      { erase: true },
+    );
+  }
+
+  private async end(ending: Ending | null, { erase }: { erase: boolean }): Promise<void> {
+    const userId = this.messenger?.userId;
+    await this.stop();
+    await this.credentials.ending.set(ending);
+    if (erase && userId) await this.credentials.eraseDevice(userId);
+    await this.credentials.session.set(null);
+    this.session.setState({ phase: 'signedOut', ending }, true);
+  }
+
+  private async sendRevocation(): Promise<void> {
+    try {
+      const pending = await this.credentials.revocation.get();
+      if (!pending || pending.deviceId === this.messenger?.deviceId) return;
+      await this.apiFor(pending).call('revokeDevice', { deviceId: pending.deviceId });
+    } catch (error) {
+      if (isPassing(error)) return;
+    }
+    await this.credentials.revocation.set(null);
+  }
+}

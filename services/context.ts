@@ -1,0 +1,17 @@
+import type { Cipher } from '@/utils/cipher';
+import type { Listeners } from '@/utils/listeners';
+import type { Identity } from './crypto/identity';
+import type { TimelineChange } from './log/items';
+import type { Api } from './network/api';
+import type { Database } from './storage/database';
+
+/** What every part of a signed-in messenger works with. */
+export type Context = {
+  api: Api;
+  cipher: Cipher;
+  database: Database;
+  me: Identity;
+  timelineChanges: Listeners<TimelineChange>;
+  /** For work that nobody waits for. What the network failed, the next sync does again. */
+  inBackground(work: Promise<unknown>): void;
+};

@@ -1,0 +1,56 @@
+import type { z } from 'zod';
+import { ENTRY_FORMAT, type EntryHeader, type LogEntry, type SealedEntry } from '@/types/entries';
+import type { Cipher } from '@/utils/cipher';
+import { orNull } from '@/utils/orNull';
+import { parseJson } from '@/utils/parseJson';
+import type { Identity } from './identity';
+
+const SMALLEST_BODY = 256;
+const SPACE = 0x20;
+const encoder = new TextEncoder();
+const decoder = new TextDecoder();
+
+/** Every reaction, vote and short text has one size. Longer bodies grow in steps of at most an eighth. */
+export function paddedLength(length: number): number {
+  const step = Math.max(SMALLEST_BODY, 2 ** (Math.floor(Math.log2(length)) - 3));
+  return Math.ceil(length / step) * step;
+}
+
+function paddedJson(body: object): Uint8Array {
+  const json = encoder.encode(JSON.stringify(body));
+  const padded = new Uint8Array(paddedLength(json.length)).fill(SPACE);
+  padded.set(json);
+  return padded;
+}
+
+/** `content` is null for a deletion. */
+export function sealEntry(
+  cipher: Cipher,
+  sender: Identity,
+  fields: Omit<EntryHeader, 'format' | 'device'>,
+  content: { body: object; key: Uint8Array } | null,
+): SealedEntry {
+  const header = JSON.stringify({
+    format: ENTRY_FORMAT,
+    device: sender.deviceId,
+    ...fields,
+  } satisfies EntryHeader);
+  const ciphertext = content ? cipher.encode(cipher.seal(paddedJson(content.body), header, content.key)) : '';
+  const hash = cipher.hash('ciphertext', ciphertext);
+  return { header, ciphertext, hash, signature: cipher.sign('entry', `${header}\n${hash}`, sender.sign) };
+}
+
+export function isSignedBy(cipher: Cipher, entry: LogEntry, signKey: string): boolean {
+  const intact = entry.ciphertext === null || cipher.hash('ciphertext', entry.ciphertext) === entry.hash;
+  return intact && cipher.verify('entry', `${entry.header}\n${entry.hash}`, entry.signature, signKey);
+}
+
+export function openBody<Schema extends z.ZodType>(
+  cipher: Cipher,
+  { header, ciphertext }: { header: string; ciphertext: string },
+  key: Uint8Array,
+  schema: Schema,
+): z.output<Schema> | null {
+  const json = orNull(() => cipher.open(cipher.decode(ciphertext), header, key));
+  return json && parseJson(schema, decoder.decode(json));
+}

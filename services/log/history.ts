@@ -1,0 +1,67 @@
+import type { MessageItem, TimelineItem } from './items';
+
+// How a conversation's history is laid out in the local database.
+
+/** Items are stored in pages, so that opening or searching a chat unseals few records. */
+export const PAGE_ITEMS = 64;
+
+export const pageOf = (index: number): number => Math.floor(index / PAGE_ITEMS);
+
+export const HISTORY = {
+  /** `TimelineItem[]`, by page number. */
+  page: (conversationId: string, page: number | '' = ''): string => `page/${conversationId}/${page}`,
+  /** `SearchPage`, by page number. */
+  words: (conversationId: string, page: number | '' = ''): string => `words/${conversationId}/${page}`,
+  /** By entry id: a message's index, or null for another kind of entry. */
+  entry: (conversationId: string, entryId = ''): string => `entry/${conversationId}/${entryId}`,
+  /** The keys of a message's files, by its index. */
+  files: (conversationId: string, index: number | '' = ''): string => `files/${conversationId}/${index}`,
+  /** A conversation key, by version. */
+  key: (conversationId: string, version: number | '' = ''): string => `key/${conversationId}/${version}`,
+};
+
+export const ALL_FILES = 'files/';
+export const ALL_KEYS = 'key/';
+
+export type SearchPage = [index: number, sentAt: number, foldedText: string][];
+
+type Reader = { get<Value>(key: string): Promise<Value | undefined> };
+
+/** The items from index `from` up to, but not including, `to`. */
+export async function readItems(
+  reader: Reader,
+  conversationId: string,
+  from: number,
+  to: number,
+): Promise<TimelineItem[]> {
+  if (to <= from) return [];
+  const numbers = Array.from(
+    { length: pageOf(to - 1) - pageOf(from) + 1 },
+    (_, offset) => pageOf(from) + offset,
+  );
+  const pages = await Promise.all(
+    numbers.map((page) => reader.get<TimelineItem[]>(HISTORY.page(conversationId, page))),
+  );
+  return pages.flatMap((page) => page ?? []).filter(({ index }) => index >= from && index < to);
+}
+
+export async function readItem(
+  reader: Reader,
+  conversationId: string,
+  index: number,
+): Promise<TimelineItem | undefined> {
+  return (await reader.get<TimelineItem[]>(HISTORY.page(conversationId, pageOf(index))))?.[
+    index % PAGE_ITEMS
+  ];
+}
+
+export async function findMessage(
+  reader: Reader,
+  conversationId: string,
+  id: string,
+): Promise<MessageItem | undefined> {
+  const index = await reader.get<number | null>(HISTORY.entry(conversationId, id));
+  return typeof index === 'number'
+    ? ((await readItem(reader, conversationId, index)) as MessageItem)
+    : undefined;
+}

@@ -1,0 +1,165 @@
+import { LIMITS } from '@/constants/limits';
+import { EntryHeader, type LogEntry, type LogPage } from '@/types/entries';
+import type { KeyRef } from '@/types/keys';
+import { coalesceByKey } from '@/utils/coalesce';
+import { inBatches } from '@/utils/inBatches';
+import { parseJson } from '@/utils/parseJson';
+import type { Context } from '../context';
+import type { Keyring } from '../keys/keyring';
+import { deviceIn } from '../people/knownDevices';
+import type { KnownConversation } from '../storage/state';
+import { applyWaiting } from './applyEntry';
+import { type Incoming, LogWriter } from './logWriter';
+import { Timeline } from './timeline';
+
+/** Few enough for the screen to stay responsive between two writes. */
+const ENTRIES_PER_WRITE = 128;
+
+type Run = { conversationId: string; entries: LogEntry[] };
+
+/** Brings entries from the server into the local history. */
+export class Inbox {
+  private readonly live = new Map<string, LogEntry[]>();
+  private readonly takeLive = coalesceByKey((conversationId) => this.takeLiveEntries(conversationId));
+
+  constructor(
+    private readonly context: Context,
+    private readonly keyring: Keyring,
+    private readonly refreshOverview: () => Promise<void>,
+  ) {}
+
+  /** For a socket event or the answer to a send. If it is not the next entry, the log is fetched instead. */
+  receive(conversationId: string, entry: LogEntry): Promise<void> {
+    const waiting = this.live.get(conversationId) ?? [];
+    waiting.push(entry);
+    this.live.set(conversationId, waiting);
+    return this.takeLive(conversationId);
+  }
+
+  async fetchLog(conversationId: string): Promise<void> {
+    for (let more = true; more;) {
+      const page = await this.context.api.call('readLog', this.cursorOf(conversationId));
+      more = (await this.takePages([{ ...page, conversationId }])) && page.more;
+    }
+  }
+
+  /** Fetches every log whose head is past its cursor. */
+  async catchUp(): Promise<void> {
+    for (let moved = true; moved;) {
+      const behind = Object.values(this.context.database.state.conversations).filter(
+        (conversation) => conversation.listed && conversation.head > this.heldUpTo(conversation),
+      );
+      if (behind.length === 0) return;
+      const cursors = behind.slice(0, LIMITS.batchItems).map(({ id }) => this.cursorOf(id));
+      moved = await this.takePages((await this.context.api.call('readLogs', { cursors })).pages);
+    }
+  }
+
+  /** Asks for the keys that entries are waiting for, in this device's boxes or a recovery code's. */
+  async unlock(recipient = this.context.me): Promise<void> {
+    const wanted = Object.entries(this.context.database.state.progress).flatMap(
+      ([conversationId, { locked }]) =>
+        Object.keys(locked).map((version) => ({ conversationId, version: Number(version) })),
+    );
+    await this.keyring.load(wanted, recipient);
+    const arrived = wanted.filter((ref) => this.keyring.held(ref));
+    for (const ref of arrived) await this.openWaiting(ref);
+    // An opened message may have edits or reactions under further keys.
+    if (arrived.length > 0) await this.unlock(recipient);
+  }
+
+  private cursorOf(conversationId: string): { conversationId: string; after?: string } {
+    return {
+      conversationId,
+      after: this.context.database.state.progress[conversationId]?.cursor ?? undefined,
+    };
+  }
+
+  private heldUpTo({ id, members }: KnownConversation): number {
+    const since = members.find(({ userId }) => userId === this.context.me.userId)?.since ?? 0;
+    return Math.max(since, this.context.database.state.progress[id]?.position ?? 0);
+  }
+
+  private async takeLiveEntries(conversationId: string): Promise<void> {
+    const { database } = this.context;
+    const received = this.live.get(conversationId) ?? [];
+    this.live.delete(conversationId);
+    if (!database.state.conversations[conversationId]?.listed) await this.refreshOverview();
+    const conversation = database.state.conversations[conversationId];
+    if (!conversation?.listed) return;
+
+    const byPosition = new Map(received.map((entry) => [entry.position, entry]));
+    const entries: LogEntry[] = [];
+    let held = this.heldUpTo(conversation);
+    for (let next; (next = byPosition.get(held + 1)); held++) entries.push(next);
+    await this.take([{ conversationId, entries }]);
+    if (received.some(({ position }) => position > held)) await this.fetchLog(conversationId);
+  }
+
+  /** Whether any cursor moved. A server that sends the same page again must not keep the client busy. */
+  private async takePages(pages: LogPage[]): Promise<boolean> {
+    const cursors = (): string =>
+      JSON.stringify(pages.map(({ conversationId }) => this.cursorOf(conversationId)));
+    const before = cursors();
+    await this.take(pages);
+    return cursors() !== before;
+  }
+
+  private async take(runs: Run[]): Promise<void> {
+    const { database } = this.context;
+    const parsed = runs.map(({ conversationId, entries }) => ({
+      conversationId,
+      incoming: entries.map((entry): Incoming => ({ entry, header: parseJson(EntryHeader, entry.header) })),
+    }));
+    const headers = parsed.flatMap(({ conversationId, incoming }) =>
+      incoming.flatMap(({ header }) => (header?.conversation === conversationId ? [header] : [])),
+    );
+    if (headers.some((header) => !this.knowsSenderOf(header))) await this.refreshOverview();
+    await this.keyring.load(
+      headers
+        .filter(({ kind }) => kind !== 'deletion')
+        .map((header) => ({ conversationId: header.conversation, version: header.keyVersion })),
+    );
+
+    for (const { conversationId, incoming } of parsed) {
+      for (const batch of inBatches(incoming, ENTRIES_PER_WRITE)) {
+        await database.transact(async (change) => {
+          const conversation = change.state.conversations[conversationId];
+          if (!conversation) return;
+          await new LogWriter(this.context, change, conversation, this.keyring.lookup(conversationId)).write(
+            batch,
+          );
+        });
+      }
+    }
+  }
+
+  private knowsSenderOf(header: EntryHeader): boolean {
+    const { conversations, schools } = this.context.database.state;
+    return !!deviceIn(schools[conversations[header.conversation]?.schoolId ?? ''], header.device);
+  }
+
+  private async openWaiting({ conversationId, version }: KeyRef): Promise<void> {
+    const { database, cipher } = this.context;
+    const keyFor = this.keyring.lookup(conversationId);
+
+    for (let done = false; !done;) {
+      done = await database.transact(async (change) => {
+        const range = change.state.progress[conversationId]?.locked[version];
+        if (!range) return true;
+        const [first, last] = range;
+        const next = Math.min(first + ENTRIES_PER_WRITE, last + 1);
+        const timeline = new Timeline(this.context, change, conversationId);
+        for (let index = first; index < next; index++) {
+          const item = await timeline.at(index);
+          if (item?.type === 'message' && item.waiting)
+            await timeline.put(applyWaiting(cipher, item, keyFor));
+        }
+        const { [version]: _opened, ...others } = timeline.progress.locked;
+        timeline.progress.locked = next > last ? others : { ...others, [version]: [next, last] };
+        timeline.save();
+        return next > last;
+      });
+    }
+  }
+}

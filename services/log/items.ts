@@ -1,0 +1,99 @@
+import type { MessageBody, Wording } from '@/types/content';
+import type { EntryKind } from '@/types/entries';
+
+/** An entry whose signature has been checked, and which only lacks its key or its target's. */
+export type SignedEntry = {
+  kind: Exclude<EntryKind, 'deletion'>;
+  keyVersion: number;
+  header: string;
+  ciphertext: string;
+  senderId: string;
+  sentAt: number;
+  /** Counts arrivals on this device, so that an entry that opens late cannot undo a later one. */
+  arrival: number;
+};
+
+type Latest<Value> = Value & { arrival: number };
+
+/** A message with everything that later entries did to it. */
+export type MessageItem = {
+  type: 'message';
+  /** Its place in this device's timeline. Unlike a position, it survives the server's restore from a backup. */
+  index: number;
+  id: string;
+  /** Null for a message that the server has lost. */
+  position: number | null;
+  sentAt: number;
+  senderId: string;
+  senderDeviceId: string;
+  /** `erased` is a stub whose signed deletion has yet to arrive, and is not shown. */
+  status: 'readable' | 'locked' | 'unreadable' | 'erased' | 'deleted';
+  body?: MessageBody;
+  edit?: Latest<Wording>;
+  reactions?: Record<string, Latest<{ emoji: string | null }>>;
+  votes?: Record<string, Latest<{ options: number[] }>>;
+  waiting?: SignedEntry[];
+};
+
+export type ReaderNotice = 'joined' | 'newDevice' | 'recoveryCode';
+
+export type NoticeItem = {
+  type: 'notice';
+  index: number;
+  /** `unverified` stands for an entry that no known device signed as it arrived. */
+  notice: ReaderNotice | 'unverified';
+  userIds: string[];
+  at: number;
+};
+
+export type TimelineItem = MessageItem | NoticeItem;
+
+export type LogProgress = {
+  /** The last entry held. */
+  cursor: string | null;
+  position: number;
+  arrivals: number;
+  /** The number of timeline items. */
+  length: number;
+  /** Positions for this person's receipt. */
+  delivered: number;
+  read: number;
+  /** No item before this index is unread. */
+  readIndex: number;
+  unread: number;
+  /** Per missing key version, the first and last index that wait for it. */
+  locked: Record<number, [number, number]>;
+  last: MessageItem | null;
+};
+
+export const NO_PROGRESS: LogProgress = {
+  cursor: null,
+  position: 0,
+  arrivals: 0,
+  length: 0,
+  delivered: 0,
+  read: 0,
+  readIndex: 0,
+  unread: 0,
+  locked: {},
+  last: null,
+};
+
+export type TimelineChange = {
+  conversationId: string;
+  /** New or changed. */
+  items: TimelineItem[];
+  /** New, from someone else, and unread. */
+  arrived: MessageItem[];
+};
+
+export const wordingOf = (item: MessageItem): Wording | undefined => item.edit ?? item.body;
+
+export function isUnread(item: TimelineItem | undefined, userId: string, read: number): boolean {
+  return (
+    item?.type === 'message' &&
+    item.status === 'readable' &&
+    item.senderId !== userId &&
+    (item.position ?? 0) > read
+  );
+}

@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import type { EntryHeader, LogEntry } from '@/types/entries';
+import { EntryId } from '@/types/fields';
+import { isDirectId } from '@/utils/cipher';
+import { parseJson } from '@/utils/parseJson';
+import type { Context } from '../context';
+import { isSignedBy } from '../crypto/sealEntry';
+import { enqueue } from '../outbox/queue';
+import { deviceIn } from '../people/knownDevices';
+import type { KnownConversation, KnownDevice } from '../storage/state';
+import type { Transaction } from '../storage/transaction';
+import { applyEntry, deleted, type KeyLookup } from './applyEntry';
+import { HISTORY } from './history';
+import type { MessageItem } from './items';
+import { Timeline } from './timeline';
+
+export type Incoming = { entry: LogEntry; header: EntryHeader | null };
+
+/** What even a later format's header has. */
+const AnyHeader = z.object({ id: EntryId });
+
+/** Checks entries and adds them to a conversation's history, in the same write as its cursor. */
+export class LogWriter {
+  private readonly timeline: Timeline;
+
+  constructor(
+    private readonly context: Context,
+    private readonly change: Transaction,
+    private readonly conversation: KnownConversation,
+    private readonly keyFor: KeyLookup,
+  ) {
+    this.timeline = new Timeline(context, change, conversation.id);
+  }
+
+  async write(batch: Incoming[]): Promise<void> {
+    const { progress } = this.timeline;
+    const ids = batch.flatMap(({ header }) => (header ? [header.id, header.target ?? header.id] : []));
+    await this.change.prefetch([...new Set(ids)].map((id) => HISTORY.entry(this.conversation.id, id)));
+
+    for (const { entry, header } of batch) {
+      if (entry.position <= progress.position) continue;
+      progress.position = entry.position;
+      progress.cursor = (header ?? parseJson(AnyHeader, entry.header))?.id ?? progress.cursor;
+
+      const sender = header && this.senderOf(entry, header);
+      if (sender) await this.accept(entry, header, sender);
+      else
+        await this.timeline.append({ type: 'notice', notice: 'unverified', userIds: [], at: entry.sentAt });
+    }
+    this.timeline.save();
+  }
+
+  private senderOf(entry: LogEntry, header: EntryHeader): KnownDevice | undefined {
+    const { id, schoolId, members } = this.conversation;
+    const device = deviceIn(this.change.state.schools[schoolId], header.device);
+    if (!device || header.conversation !== id) return undefined;
+    if (isDirectId(id) && !members.some(({ userId }) => userId === device.userId)) return undefined;
+    return isSignedBy(this.context.cipher, entry, device.signKey) ? device : undefined;
+  }
+
+  private async accept(entry: LogEntry, header: EntryHeader, sender: KnownDevice): Promise<void> {
+    const { change, timeline } = this;
+    if (sender.id === this.context.me.deviceId && change.state.outbox[header.id]) {
+      change.setRow('outbox', header.id, undefined);
+    }
+    const seenKey = HISTORY.entry(this.conversation.id, header.id);
+    if ((await change.get(seenKey)) !== undefined) return this.acceptAgain(entry, header);
+
+    if (header.target === null) {
+      const message: MessageItem = {
+        type: 'message',
+        index: timeline.progress.length,
+        id: header.id,
+        position: entry.position,
+        sentAt: entry.sentAt,
+        senderId: sender.userId,
+        senderDeviceId: sender.id,
+        status: entry.ciphertext === null ? 'erased' : 'locked',
+      };
+      return change.put(seenKey, await timeline.append(this.applied(message, entry, header, sender)));
+    }
+    change.put(seenKey, null);
+    const target = await timeline.find(header.target);
+    if (target) await timeline.put(this.applied(target, entry, header, sender));
+  }
+
+  private applied(
+    item: MessageItem,
+    entry: LogEntry,
+    { kind, keyVersion }: EntryHeader,
+    sender: KnownDevice,
+  ): MessageItem {
+    if (kind === 'deletion') return sender.userId === item.senderId ? deleted(item) : item;
+    const { header, ciphertext, sentAt } = entry;
+    if (ciphertext === null) return item;
+    const arrival = this.timeline.progress.arrivals++;
+    const signed = { kind, keyVersion, header, ciphertext, sentAt, arrival, senderId: sender.userId };
+    return applyEntry(this.context.cipher, item, signed, this.keyFor);
+  }
+
+  /** A replay changes nothing. After the server's restore, though, a held message learns its position anew. */
+  private async acceptAgain(entry: LogEntry, header: EntryHeader): Promise<void> {
+    const held = await this.timeline.find(header.id);
+    if (held?.position !== null) return;
+    await this.timeline.put({ ...held, position: entry.position });
+    if (held.status === 'deleted' && held.senderId === this.context.me.userId && entry.ciphertext !== null) {
+      enqueue(this.context, this.change, this.conversation.id, { kind: 'deletion', target: held.id });
+    }
+  }
+}

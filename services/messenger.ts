@@ -1,0 +1,149 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { SECOND } from '@/constants/limits';
+import type { Refusal } from '@/types/refusals';
+import type { Cipher } from '@/utils/cipher';
+import { coalesce } from '@/utils/coalesce';
+import { Listeners } from '@/utils/listeners';
+import { Devices } from './account/devices';
+import { Chats } from './chats/chats';
+import type { Context } from './context';
+import type { Identity } from './crypto/identity';
+import { Attachments } from './files/attachments';
+import { SealedFiles } from './files/sealedFiles';
+import { Keyring } from './keys/keyring';
+import { Inbox } from './log/inbox';
+import type { TimelineChange } from './log/items';
+import { Api } from './network/api';
+import { isRefused, Refused, Unreachable } from './network/errors';
+import type { Transport } from './network/transport';
+import { Courier } from './outbox/courier';
+import { Outbox } from './outbox/outbox';
+import type { Database } from './storage/database';
+import type { PersonalStores } from './storage/personalStores';
+import type { LocalState, Preferences } from './storage/state';
+import { applyOverview } from './sync/overview';
+import { Receipts } from './sync/receipts';
+import { Sync } from './sync/sync';
+
+export const PACE = { syncEveryMs: 30 * SECOND, retryDelayMs: SECOND };
+
+export type MessengerSetup = {
+  cipher: Cipher;
+  me: Identity;
+  database: Database;
+  stores: PersonalStores;
+  transport: Transport;
+  server: { url: string; token: string };
+  pace: typeof PACE;
+  /** The server has ended this session. */
+  onEnded(refusal: Refusal): void;
+  /** Background work failed for a reason other than the network or the server's answer. */
+  onFault(error: unknown): void;
+};
+
+/** The door to a signed-in person's messaging. Encryption and sync stay behind it. */
+export class Messenger {
+  readonly userId: string;
+  readonly deviceId: string;
+  readonly state: StoreApi<LocalState>;
+  readonly timelineChanges = new Listeners<TimelineChange>();
+  /** For plain server lists and commands, such as the admin's. Call `sync.now()` after one that changes the state. */
+  readonly api: Api;
+  readonly sync: Sync;
+  readonly chats: Chats;
+  readonly attachments: Attachments;
+  readonly devices: Devices;
+  private readonly outbox: Outbox;
+  private stopped = false;
+
+  constructor(private readonly setup: MessengerSetup) {
+    const { cipher, me, database, stores, transport, server, pace } = setup;
+    this.userId = me.userId;
+    this.deviceId = me.deviceId;
+    this.state = database.store;
+    this.api = new Api(transport, { token: server.token, onRefusal: (refusal) => this.onRefusal(refusal) });
+
+    const inBackground = (work: Promise<unknown>): void =>
+      void work.catch((error: unknown) => this.onError(error));
+    const context: Context = {
+      api: this.api,
+      cipher,
+      database,
+      me,
+      timelineChanges: this.timelineChanges,
+      inBackground,
+    };
+    const refresh = coalesce(() => this.refreshOverview(context));
+    const keyring = new Keyring(context, refresh);
+    const inbox = new Inbox(context, keyring, refresh);
+    const receipts = new Receipts(context);
+
+    this.attachments = new Attachments(context, new SealedFiles(cipher, stores.attachments), server);
+    this.outbox = new Outbox(context, new Courier(context, keyring, inbox, refresh), this.attachments, {
+      isOnline: () => this.sync.isOnline,
+      retryDelayMs: pace.retryDelayMs,
+    });
+    this.sync = new Sync(context, {
+      inbox,
+      receipts,
+      refreshOverview: refresh,
+      link: (listener) => transport.link(server.token, listener),
+      onReconnect: () => inBackground(this.outbox.retry(({ failure }) => failure === 'network')),
+      everyMs: pace.syncEveryMs,
+    });
+    this.chats = new Chats(context, this.outbox, this.attachments);
+    this.devices = new Devices(context, keyring, inbox, this.sync.now);
+
+    this.sync.connection.subscribe(() => this.outbox.wake());
+    this.state.subscribe((state, before) => {
+      if (
+        state.outbox !== before.outbox ||
+        state.schools !== before.schools ||
+        state.conversations !== before.conversations
+      ) {
+        this.outbox.wake();
+      }
+      if (state.progress !== before.progress && this.sync.isOnline) inBackground(receipts.send());
+    });
+    this.timelineChanges.add(({ items }) => {
+      if (items.some((item) => item.type === 'message' && item.status === 'deleted'))
+        inBackground(this.attachments.sweep());
+    });
+    inBackground(this.attachments.sweep());
+  }
+
+  prefer(preferences: Partial<Preferences>): Promise<void> {
+    return this.setup.database.transact((change) =>
+      change.setValue('preferences', { ...change.state.preferences, ...preferences }),
+    );
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    this.sync.stop();
+    this.outbox.stop();
+    this.attachments.stop();
+    await this.setup.database.close();
+    await this.setup.stores.records.close();
+  }
+
+  private async refreshOverview(context: Context): Promise<void> {
+    const overview = await this.api.call('overview', {}).catch((error: unknown): never => {
+      // Anywhere else this refusal is about one school. Here it means that none is left.
+      if (isRefused(error, 'removed') && !this.stopped) this.setup.onEnded(error.refusal);
+      throw error;
+    });
+    if (await applyOverview(context, overview)) await this.attachments.sweep();
+  }
+
+  private onRefusal(refusal: Refusal): void {
+    if (this.stopped) return;
+    if (refusal.code === 'signedOut' || refusal.code === 'revoked') this.setup.onEnded(refusal);
+    else if (refusal.code === 'removed') this.sync.soon();
+  }
+
+  private onError(error: unknown): void {
+    if (!this.stopped && !(error instanceof Unreachable || error instanceof Refused))
+      this.setup.onFault(error);
+  }
+}

@@ -1,0 +1,63 @@
+import axios from 'axios';
+import { io } from 'socket.io-client';
+import { SECOND } from '@/constants/limits';
+import type { Method } from '@/types/routes';
+
+export type HttpRequest = { method: Method; path: string; token?: string; fields: Record<string, unknown> };
+export type HttpAnswer = { status: number; body: unknown };
+
+export interface SocketListener {
+  onConnect(): void;
+  onDisconnect(): void;
+  onEvent(name: string, payload: unknown): void;
+}
+
+export interface SocketLink {
+  /** Connects at once, unless it is connected. */
+  open(): void;
+  close(): void;
+}
+
+export interface Transport {
+  /** Rejects only when no answer comes. */
+  request(request: HttpRequest): Promise<HttpAnswer>;
+  link(token: string, listener: SocketListener): SocketLink;
+}
+
+export function transportTo(serverUrl: string): Transport {
+  const http = axios.create({ baseURL: serverUrl, timeout: 20 * SECOND, validateStatus: null });
+
+  return {
+    async request({ method, path, token, fields }) {
+      const { status, data } = await http.request<unknown>({
+        method,
+        url: path,
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
+        [method === 'GET' || method === 'DELETE' ? 'params' : 'data']: fields,
+      });
+      return { status, body: data };
+    },
+
+    link(token, listener) {
+      const socket = io(serverUrl, {
+        auth: { token },
+        autoConnect: false,
+        forceNew: true,
+        // Some school proxies block WebSockets.
+        transports: ['websocket', 'polling'],
+        tryAllTransports: true,
+        reconnectionDelay: SECOND / 2,
+        reconnectionDelayMax: 10 * SECOND,
+      });
+      socket
+        .on('connect', listener.onConnect)
+        .on('disconnect', listener.onDisconnect)
+        .onAny(listener.onEvent);
+      return {
+        // Disconnecting first ends a pending backoff.
+        open: () => void (socket.connected || socket.disconnect().connect()),
+        close: () => void socket.disconnect(),
+      };
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { MINUTE } from '@/constants/limits';
+import { ENTRY_ROUTE } from '@/types/routes';
+import type { Context } from '../context';
+import { sealEntry } from '../crypto/sealEntry';
+import { filesOf } from '../files/filesOf';
+import type { Keyring } from '../keys/keyring';
+import type { Inbox } from '../log/inbox';
+import { isRefused, Unreachable } from '../network/errors';
+import type { KnownConversation } from '../storage/state';
+import { attachmentsOf, type OutboxItem } from './items';
+import { hindranceIn } from './queue';
+
+/** Members do not change this often within one send, so by then the server is at fault. */
+const KEY_CHANGES_PER_TRY = 8;
+
+function bodyOf(item: Exclude<OutboxItem, { kind: 'deletion' }>): object {
+  const waitedMs = Date.now() - item.createdAt;
+  return item.kind === 'message' && waitedMs >= MINUTE ? { ...item.body, waitedMs } : item.body;
+}
+
+/** Makes one try at getting an outbox item into the log. Key changes on the way are part of that try. */
+export class Courier {
+  constructor(
+    private readonly context: Context,
+    private readonly keyring: Keyring,
+    private readonly inbox: Inbox,
+    private readonly refreshOverview: () => Promise<void>,
+  ) {}
+
+  /** Returns once the item has left the outbox, or if it turns out that it must wait. */
+  async deliver(item: OutboxItem): Promise<void> {
+    const { database } = this.context;
+    for (let round = 0; round < KEY_CHANGES_PER_TRY; round++) {
+      const conversation = database.state.conversations[item.conversationId];
+      if (!conversation || !database.state.outbox[item.id]) return;
+      if (item.kind !== 'deletion' && hindranceIn(database.state, conversation)) return;
+      try {
+        if (await this.post(item, conversation)) return;
+      } catch (error) {
+        if (!isRefused(error, 'staleKey')) throw error;
+      }
+      await this.refreshOverview();
+    }
+    throw new Unreachable('The server accepts no key');
+  }
+
+  /** False if the overview must be read again first. */
+  private async post(item: OutboxItem, conversation: KnownConversation): Promise<boolean> {
+    const { api, cipher, database, me } = this.context;
+    const other = conversation.members.find(({ userId }) => userId !== me.userId);
+    if (!conversation.listed && item.kind !== 'deletion' && other) {
+      await api.call('openDirect', { schoolId: conversation.schoolId, userId: other.userId });
+      return false;
+    }
+
+    let content = null;
+    if (item.kind !== 'deletion') {
+      const key = await this.keyring.forSending(conversation);
+      if (!key) return false;
+      content = { key, body: bodyOf(item) };
+    }
+    const fields = {
+      conversation: conversation.id,
+      id: item.id,
+      kind: item.kind,
+      target: item.target ?? null,
+      keyVersion: conversation.keyVersion,
+      objects: filesOf(attachmentsOf(item)).flatMap(({ objectKey }) => objectKey ?? []),
+    };
+    const sealed = sealEntry(cipher, me, fields, content);
+    const { position, sentAt, repeat } = await api.call(ENTRY_ROUTE[item.kind], sealed);
+
+    // The item leaves the outbox in the write that adds its entry to the history.
+    if (!repeat) await this.inbox.receive(conversation.id, { ...sealed, position, sentAt });
+    if (database.state.outbox[item.id]) await this.inbox.fetchLog(conversation.id);
+    if (database.state.outbox[item.id]) throw new Unreachable('The entry is not in the log');
+    return true;
+  }
+}

@@ -1,0 +1,97 @@
+import type { Device, Person, SchoolDirectory } from '@/types/people';
+import type { Cipher } from '@/utils/cipher';
+import type { Colleague, KnownConversation, KnownDevice, KnownSchool, LocalState } from '../storage/state';
+
+export const isInUse = (device: Device): boolean => !device.revoked && device.kind !== 'recovery';
+
+/** The server's word that a device is approved counts only with a signature, or if its owner had no other. */
+function checkApprovals(cipher: Cipher, devices: KnownDevice[], listed: Map<string, Device>): void {
+  for (let changed = true; changed;) {
+    changed = false;
+    for (const [index, device] of devices.entries()) {
+      const claim = listed.get(device.id);
+      if (device.approved || !claim?.approved) continue;
+      const { approval } = claim;
+      const approver = devices.find(({ id, approved }) => approved && id === approval?.by);
+      const holds = approval
+        ? approver && cipher.verify('approval', device.id, approval.signature, approver.signKey)
+        : !devices.slice(0, index).some(isInUse);
+      if (!holds) continue;
+      devices[index] = {
+        ...device,
+        approval,
+        approved: true,
+        vouched: device.vouched || !!approver?.vouched,
+      };
+      changed = true;
+    }
+  }
+}
+
+function mergeDevices(cipher: Cipher, known: KnownDevice[], person: Person): KnownDevice[] {
+  const genuine = person.devices.filter((device) => device.id === cipher.deviceId(person.id, device));
+  const listed = new Map(genuine.map((device) => [device.id, device]));
+  const devices = known.map((device) => ({
+    ...device,
+    revoked: device.revoked || (listed.get(device.id)?.revoked ?? true),
+  }));
+  for (const device of listed.values()) {
+    if (known.some(({ id }) => id === device.id)) continue;
+    devices.push({
+      ...device,
+      userId: person.id,
+      approved: false,
+      vouched: known.length === 0 && !device.approval && device.approved,
+    });
+  }
+  checkApprovals(cipher, devices, listed);
+  return devices;
+}
+
+/** Adds the server's list to what this client remembers. It cannot change a key or undo a revocation. */
+export function mergeDirectory(
+  cipher: Cipher,
+  schools: LocalState['schools'],
+  schoolId: string,
+  directory: SchoolDirectory,
+): KnownSchool {
+  const people: Record<string, Colleague> = {};
+  for (const known of Object.values(schools[schoolId]?.people ?? {}))
+    people[known.id] = { ...known, status: 'removed' };
+  for (const person of directory.people) {
+    const known =
+      people[person.id] ??
+      Object.values(schools).find((school) => school.people[person.id])?.people[person.id];
+    people[person.id] = { ...person, devices: mergeDevices(cipher, known?.devices ?? [], person) };
+  }
+  return { version: directory.version, people };
+}
+
+const deviceIndexes = new WeakMap<KnownSchool, Map<string, KnownDevice>>();
+
+export function deviceIn(school: KnownSchool | undefined, deviceId: string): KnownDevice | undefined {
+  if (!school) return undefined;
+  let index = deviceIndexes.get(school);
+  if (!index) {
+    index = new Map(
+      Object.values(school.people).flatMap(({ devices }) => devices.map((device) => [device.id, device])),
+    );
+    deviceIndexes.set(school, index);
+  }
+  return index.get(deviceId);
+}
+
+/** The devices that a new key is wrapped for. */
+export function readersOf(state: LocalState, conversation: KnownConversation): KnownDevice[] {
+  const people = state.schools[conversation.schoolId]?.people;
+  return conversation.members
+    .filter(({ active }) => active)
+    .flatMap(({ userId }) => people?.[userId]?.devices ?? [])
+    .filter(({ revoked }) => !revoked);
+}
+
+/** Active ones, as every school's directory lists them. */
+export function ownDevices(state: LocalState): KnownDevice[] {
+  const devices = Object.values(state.schools)[0]?.people[state.account.userId]?.devices ?? [];
+  return devices.filter(({ revoked }) => !revoked);
+}

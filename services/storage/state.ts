@@ -1,0 +1,74 @@
+import type { Account } from '@/types/account';
+import type { Conversation, Team } from '@/types/conversations';
+import type { Device, Person } from '@/types/people';
+import type { LogProgress } from '../log/items';
+import type { OutboxItem } from '../outbox/items';
+
+export type KnownDevice = Device & {
+  userId: string;
+  /** There when this client first saw its owner, or approved by a device that was. */
+  vouched: boolean;
+};
+
+/** Devices are in the order in which this client learned of them, and none is ever forgotten. */
+export type Colleague = Omit<Person, 'devices'> & { devices: KnownDevice[] };
+export type KnownSchool = { version: number; people: Record<string, Colleague> };
+
+export type KnownConversation = Conversation & {
+  /** False for a direct chat that the server has yet to hear of, and for a channel that this person has left. */
+  listed: boolean;
+};
+
+export type Draft = { text: string; replyTo?: string };
+export type ChatMarks = { pinned?: boolean; muted?: boolean; markedUnread?: boolean; draft?: Draft };
+
+/** Per person: whether they were in the conversation, and how many of their devices it has shown. */
+export type Announced = Record<string, { active: boolean; devices: number }>;
+
+export type Preferences = {
+  /** The school that Home shows. */
+  schoolId: string | null;
+  retentionDays: 1 | 7 | 30 | 90;
+  aiHelpOn: boolean;
+  notifyMode: 'all' | 'mentions' | 'off';
+  recoveryOfferDismissed: boolean;
+};
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  schoolId: null,
+  retentionDays: 7,
+  aiHelpOn: false,
+  notifyMode: 'all',
+  recoveryOfferDismissed: false,
+};
+
+export type Values = { account: Account; teams: Team[]; preferences: Preferences; epoch: string | null };
+
+/** Rows by id: a school's, an outbox item's, or else a conversation's. */
+export type Rows = {
+  schools: KnownSchool;
+  outbox: OutboxItem;
+  conversations: KnownConversation;
+  progress: LogProgress;
+  marks: ChatMarks;
+  announced: Announced;
+};
+export type Tables = { [Table in keyof Rows]: Record<string, Rows[Table]> };
+
+/** The part of the local database that is also held in memory. History and keys are read when needed. */
+export type LocalState = Values & Tables;
+
+export function initialState(account: Account): LocalState {
+  return {
+    account,
+    teams: [],
+    preferences: DEFAULT_PREFERENCES,
+    epoch: null,
+    schools: {},
+    outbox: {},
+    conversations: {},
+    progress: {},
+    marks: {},
+    announced: {},
+  };
+}

@@ -1,0 +1,33 @@
+import type { Context } from '../context';
+import { HISTORY } from '../log/history';
+import { Timeline } from '../log/timeline';
+import { queueOf } from '../outbox/queue';
+import type { Transaction } from '../storage/transaction';
+
+export async function eraseSchool(change: Transaction, schoolId: string): Promise<void> {
+  change.setRow('schools', schoolId, undefined);
+  for (const { id } of Object.values(change.state.conversations).filter(
+    (held) => held.schoolId === schoolId,
+  )) {
+    for (const item of queueOf(change.state, id)) change.setRow('outbox', item.id, undefined);
+    for (const table of ['conversations', 'progress', 'marks', 'announced'] as const)
+      change.setRow(table, id, undefined);
+    for (const prefixOf of Object.values(HISTORY)) await change.removeAll(prefixOf(id));
+  }
+}
+
+/** After the server's restore from a backup, its positions may name other entries. What is held stays. */
+export async function forgetPositions(context: Context, change: Transaction): Promise<void> {
+  for (const conversation of Object.values(change.state.conversations)) {
+    const members = conversation.members.map((member) => ({ ...member, delivered: 0, read: 0 }));
+    change.setRow('conversations', conversation.id, { ...conversation, members, head: 0 });
+
+    const timeline = new Timeline(context, change, conversation.id);
+    for (let index = 0; index < timeline.progress.length; index++) {
+      const item = await timeline.at(index);
+      if (item?.type === 'message') await timeline.put({ ...item, position: null });
+    }
+    Object.assign(timeline.progress, { cursor: null, position: 0, delivered: 0, read: 0 });
+    timeline.save();
+  }
+}

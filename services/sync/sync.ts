@@ -1,0 +1,116 @@
+import { createStore } from 'zustand/vanilla';
+import { ENTRY_EVENT, EntryEvent, ReceiptEvent } from '@/types/events';
+import { coalesce } from '@/utils/coalesce';
+import type { Context } from '../context';
+import type { Inbox } from '../log/inbox';
+import { isPassing } from '../network/errors';
+import type { SocketLink, SocketListener } from '../network/transport';
+import type { Receipts } from './receipts';
+
+export type Connection = {
+  /** `connecting` lasts only until the first answer, or the lack of one. */
+  status: 'connecting' | 'online' | 'offline';
+  /** Whether a sync has run to its end since the start. */
+  caughtUp: boolean;
+};
+
+type Parts = {
+  inbox: Inbox;
+  receipts: Receipts;
+  refreshOverview(): Promise<void>;
+  link(listener: SocketListener): SocketLink;
+  onReconnect(): void;
+  everyMs: number;
+};
+
+const ENTRY_EVENTS: string[] = Object.values(ENTRY_EVENT);
+
+/** Keeps the device level with the server. Socket events are the fast path, and a full pass mends what they miss. */
+export class Sync {
+  readonly connection = createStore<Connection>(() => ({ status: 'connecting', caughtUp: false }));
+  /** Rejects if the server cannot be reached. */
+  readonly now = coalesce(() => this.pass());
+  private readonly socket: SocketLink;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private failures = 0;
+  private hasNetwork = true;
+  private stopped = false;
+
+  constructor(
+    private readonly context: Context,
+    private readonly parts: Parts,
+  ) {
+    this.socket = parts.link({
+      onConnect: () => {
+        parts.onReconnect();
+        this.soon();
+      },
+      onDisconnect: () => this.soon(),
+      onEvent: (name, payload) => this.onEvent(name, payload),
+    });
+  }
+
+  get isOnline(): boolean {
+    return !this.stopped && this.connection.getState().status === 'online';
+  }
+
+  soon(): void {
+    if (this.hasNetwork && !this.stopped) this.context.inBackground(this.now());
+  }
+
+  /** For the start, a return to the foreground, and every change that the system reports. */
+  setNetwork(hasNetwork: boolean): void {
+    if (this.stopped) return;
+    this.hasNetwork = hasNetwork;
+    if (hasNetwork) {
+      this.socket.open();
+      this.soon();
+    } else {
+      this.connection.setState({ status: 'offline' });
+      this.socket.close();
+    }
+  }
+
+  stop(): void {
+    this.stopped = true;
+    clearTimeout(this.timer);
+    this.socket.close();
+  }
+
+  private async pass(): Promise<void> {
+    const { inbox, receipts, refreshOverview, onReconnect, everyMs } = this.parts;
+    clearTimeout(this.timer);
+    try {
+      await refreshOverview().catch((error: unknown) => {
+        if (isPassing(error)) this.connection.setState({ status: 'offline' });
+        throw error;
+      });
+      if (this.hasNetwork && !this.stopped && !this.isOnline) {
+        this.connection.setState({ status: 'online' });
+        onReconnect();
+      }
+      await inbox.catchUp();
+      await inbox.unlock();
+      await receipts.send();
+      this.failures = 0;
+      if (!this.connection.getState().caughtUp) this.connection.setState({ caughtUp: true });
+    } catch (error) {
+      this.failures++;
+      throw error;
+    } finally {
+      // The spread keeps a whole school from calling at the same moment.
+      const backoff = (everyMs / 30) * 2 ** this.failures * (0.5 + Math.random() / 2);
+      const delay = this.failures > 0 ? Math.min(everyMs, backoff) : everyMs;
+      if (!this.stopped) this.timer = setTimeout(() => this.setNetwork(this.hasNetwork), delay);
+    }
+  }
+
+  private onEvent(name: string, payload: unknown): void {
+    const { inbox, receipts } = this.parts;
+    const entry = ENTRY_EVENTS.includes(name) ? EntryEvent.safeParse(payload).data : undefined;
+    const receipt = name === 'receipt:update' ? ReceiptEvent.safeParse(payload).data : undefined;
+    if (entry) this.context.inBackground(inbox.receive(entry.conversationId, entry.entry));
+    else if (receipt) this.context.inBackground(receipts.receive(receipt));
+    else this.soon();
+  }
+}

@@ -1,0 +1,78 @@
+import sodium from 'libsodium-wrappers';
+import type { BlobStore, Platform, RecordStore, TextStore } from '../ports';
+
+function textStore(values: Map<string, string>): TextStore {
+  return {
+    get: async (key) => values.get(key) ?? null,
+    set: async (key, value) => void values.set(key, value),
+    remove: async (key) => void values.delete(key),
+  };
+}
+
+function recordStore(records: Map<string, Uint8Array>): RecordStore {
+  return {
+    get: async (keys) => keys.map((key) => records.get(key)),
+    keys: async (prefix) => [...records.keys()].filter((key) => key.startsWith(prefix)).sort(),
+    write: async (changes) =>
+      changes.forEach((value, key) => (value ? records.set(key, value) : records.delete(key))),
+    close: async () => undefined,
+    erase: async () => records.clear(),
+  };
+}
+
+function blobStore(blobs: Map<string, Uint8Array>): BlobStore {
+  const held = (name: string) => blobs.get(name) ?? Promise.reject(new Error('No such blob'));
+  return {
+    async write(name, chunks) {
+      const parts = [];
+      for await (const chunk of chunks) parts.push(chunk);
+      blobs.set(name, new Uint8Array(Buffer.concat(parts)));
+    },
+    read: async (name, offset, length) => (await held(name)).slice(offset, offset + length),
+    has: async (name) => blobs.has(name),
+    names: async () => [...blobs.keys()],
+    remove: async (name) => void blobs.delete(name),
+    erase: async () => blobs.clear(),
+    async upload(name, { url, token, signal }) {
+      const body = (await held(name)) as Uint8Array<ArrayBuffer>;
+      const answer = await fetch(url, {
+        method: 'PUT',
+        body,
+        signal,
+        headers: { Authorization: `Bearer ${token}` },
+      });
+      return { status: answer.status, body: await answer.text() };
+    },
+    async download(name, { url, token, signal }) {
+      const answer = await fetch(url, { signal, headers: { Authorization: `Bearer ${token}` } });
+      if (!answer.ok) return { status: answer.status, body: await answer.text() };
+      blobs.set(name, new Uint8Array(await answer.arrayBuffer()));
+      return { status: answer.status, body: '' };
+    },
+  };
+}
+
+/** A device's storage. It outlives a client, so that a test can restart the app or search what it stored. */
+export class Disk {
+  readonly secrets = new Map<string, string>();
+  readonly notes = new Map<string, string>();
+  readonly stores = new Map<string, Map<string, Uint8Array>>();
+
+  store(name: string): Map<string, Uint8Array> {
+    if (!this.stores.has(name)) this.stores.set(name, new Map());
+    return this.stores.get(name)!;
+  }
+}
+
+export async function memoryPlatform(serverUrl: string, disk = new Disk()): Promise<Platform> {
+  await sodium.ready;
+  return {
+    serverUrl,
+    sodium,
+    device: { kind: 'phone', label: 'Test phone' },
+    secrets: textStore(disk.secrets),
+    notes: textStore(disk.notes),
+    openRecords: async (name) => recordStore(disk.store(name)),
+    openBlobs: async (name) => blobStore(disk.store(name)),
+  };
+}
