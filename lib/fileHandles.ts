@@ -1,0 +1,30 @@
+import { type File, FileMode } from 'expo-file-system';
+
+// Phones only: a file's bytes, a piece at a time.
+
+/** Shorter than `length` at the file's end. */
+export function readRange(file: File, offset: number, length: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    const available = Math.min(length, (handle.size ?? 0) - offset);
+    if (available <= 0) return new Uint8Array();
+    handle.offset = offset;
+    return handle.readBytes(available);
+  } finally {
+    handle.close();
+  }
+}
+
+export async function writeChunks(file: File, chunks: AsyncIterable<Uint8Array>): Promise<void> {
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    for await (const chunk of chunks) {
+      handle.writeBytes(chunk);
+      // Reading, sealing and writing are all synchronous here. Without a pause, a large file freezes the screen.
+      await new Promise((resume) => setTimeout(resume));
+    }
+  } finally {
+    handle.close();
+  }
+}
