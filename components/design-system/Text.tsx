@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import type { ColorName, TypeVariant } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
 
-export type TextProps = NativeTextProps & {
+export type TextProps = Omit<NativeTextProps, 'numberOfLines'> & {
   variant?: TypeVariant;
   color?: ColorName;
   strong?: boolean;
@@ -12,6 +12,8 @@ export type TextProps = NativeTextProps & {
   heading?: 1 | 2 | 3;
   /** Only for bars and badges that must leave room for the content. */
   maxScale?: number;
+  /** Shortens an excerpt to this many lines. The whole text must be reachable elsewhere. */
+  lines?: number;
   ref?: Ref<NativeText>;
 };
 
@@ -22,6 +24,7 @@ export function Text({
   centered,
   heading,
   maxScale,
+  lines,
   style,
   ...rest
 }: TextProps): ReactNode {
@@ -29,6 +32,7 @@ export function Text({
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...(lines && { numberOfLines: lines, dataSet: { shortened: true } })}
       {...rest}
       style={[
         styles.wrapping,

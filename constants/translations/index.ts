@@ -1,10 +1,16 @@
 import { common } from './common';
 import { dates } from './dates';
+import { entrance } from './entrance';
+import { failures } from './failures';
+import { previews } from './previews';
 
 const AREAS = {
   // One line per area, in alphabetical order.
   common,
   dates,
+  entrance,
+  failures,
+  previews,
 };
 
 export type Texts = { [Area in keyof typeof AREAS]: (typeof AREAS)[Area]['en'] };

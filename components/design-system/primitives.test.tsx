@@ -1,0 +1,51 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
+import { confirm } from '@/contexts/dialogs';
+import { TextField } from '../form';
+import { renderScreen } from '../testing/renderScreen';
+import { Button, GroupedCode, Text } from '.';
+
+test('a busy button ignores presses', () => {
+  const onPress = jest.fn();
+  renderScreen(<Button label="Save" busy onPress={onPress} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Save', busy: true }));
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('the app’s text size multiplies the system’s, up to the largest that iOS has', () => {
+  const { fontScale } = Dimensions.get('window');
+  const drawnSize = (textScale) => {
+    renderScreen(<Text>Hello</Text>, { appearance: { textScale } });
+    return StyleSheet.flatten(screen.getByText('Hello').props.style).fontSize * fontScale;
+  };
+  expect(fontScale).toBe(2);
+  expect(drawnSize(1)).toBeCloseTo(17 * 2);
+  expect(drawnSize(1.5)).toBeCloseTo(17 * 3);
+  expect(drawnSize(3.5)).toBeCloseTo(17 * 3.571);
+});
+
+test('a question hides the app from the screen reader until it is answered', async () => {
+  renderScreen(<Text>Behind</Text>);
+  let answer;
+  act(() => void (answer = confirm({ title: 'Remove Ben?', confirmLabel: 'Remove' })));
+  expect(screen.queryByText('Behind')).toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
+  expect(await answer).toBe(true);
+  expect(screen.getByText('Behind')).toBeOnTheScreen();
+});
+
+test('a field’s error is spoken, and stays with the field', () => {
+  renderScreen(<TextField label="Email address" error="That is no address." />);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('That is no address.', {
+    queue: true,
+  });
+  expect(screen.getByLabelText('Email address').props.accessibilityHint).toBe('That is no address.');
+});
+
+test('a code is spoken in groups, character by character', () => {
+  renderScreen(<GroupedCode label="Code" code="1234567890" />);
+  expect(screen.getAllByRole('img').map(({ props }) => props['aria-label'])).toEqual([
+    '1 2 3 4 5',
+    '6 7 8 9 0',
+  ]);
+});

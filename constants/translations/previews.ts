@@ -1,0 +1,40 @@
+import { inBothLanguages } from './inBothLanguages';
+
+type Kind = 'photo' | 'file' | 'voice' | 'poll' | 'deleted' | 'locked' | 'unreadable';
+type Preview = { kind: Kind | 'text'; text: string; attachmentCount: number };
+
+/** More than any row or quote shows, and little enough for a screen reader to get through. */
+const EXCERPT = /^.{0,160}/u;
+
+/** `line` is a message in one line, such as "3 photos: Sports day". */
+function lines(names: Record<Kind, (count: number) => string>): { line(preview: Preview): string } {
+  return {
+    line({ kind, text, attachmentCount }) {
+      const whole = text.replace(/\s+/g, ' ').trim();
+      const excerpt = EXCERPT.exec(whole)?.[0] ?? '';
+      const words = excerpt.length < whole.length ? `${excerpt}…` : whole;
+      return [kind !== 'text' && names[kind](attachmentCount), words].filter(Boolean).join(': ');
+    },
+  };
+}
+
+export const previews = inBothLanguages(
+  lines({
+    photo: (count) => (count > 1 ? `${count} photos` : 'Photo'),
+    file: (count) => (count > 1 ? `${count} files` : 'File'),
+    voice: () => 'Voice message',
+    poll: () => 'Poll',
+    deleted: () => 'Message deleted',
+    locked: () => 'Not on this device yet',
+    unreadable: () => 'This message could not be opened',
+  }),
+  lines({
+    photo: (count) => (count > 1 ? `${count} Fotos` : 'Foto'),
+    file: (count) => (count > 1 ? `${count} Dateien` : 'Datei'),
+    voice: () => 'Sprachnachricht',
+    poll: () => 'Umfrage',
+    deleted: () => 'Nachricht gelöscht',
+    locked: () => 'Noch nicht auf diesem Gerät',
+    unreadable: () => 'Diese Nachricht ließ sich nicht öffnen',
+  }),
+);

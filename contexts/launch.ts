@@ -1,0 +1,82 @@
+import { create } from 'zustand';
+import { watchNetwork } from '@/lib/connectivity';
+import { sweepPlainFiles } from '@/lib/plainFiles';
+import { openPlatform } from '@/lib/platform';
+import { saveServerAddress, serverAddress } from '@/lib/serverAddress';
+import { becomeSoleInstance, IS_SECURE_CONTEXT, restartApp } from '@/lib/soleInstance';
+import { Client } from '@/services/client';
+import { currentTexts, loadAppearance } from './appearance';
+import { notify } from './dialogs';
+import { showClient } from './session';
+import { useForeground } from './useForeground';
+
+export type Launch =
+  | { stage: 'loading' | 'insecure' | 'needsServer' | 'running' | 'replaced' }
+  | { stage: 'broken'; error: unknown };
+
+export const useLaunch = create<Launch>(() => ({ stage: 'loading' }));
+
+const isReplaced = (): boolean => useLaunch.getState().stage === 'replaced';
+let stopClient = (): void => {};
+
+function enter(launch: Launch): void {
+  if (!isReplaced()) useLaunch.setState(launch, true);
+}
+
+function followNetwork(client: Client): () => void {
+  let connected = true;
+  const stopWatching = watchNetwork((now) => client.setNetwork((connected = now)));
+  const stopFollowing = useForeground.subscribe((visible) => visible && client.setNetwork(connected));
+  return () => {
+    stopWatching();
+    stopFollowing();
+  };
+}
+
+async function startClient(serverUrl: string): Promise<void> {
+  if (isReplaced()) return;
+  const client = new Client(await openPlatform(serverUrl));
+  if (isReplaced()) return;
+  const stops = [
+    showClient(client, serverUrl),
+    followNetwork(client),
+    client.faults.add(() => notify(currentTexts().failures.storage, 'failure')),
+  ];
+  stopClient = () => {
+    stops.forEach((stop) => stop());
+    void client.stop();
+  };
+  await client.start();
+  if (isReplaced()) stopClient();
+  enter({ stage: 'running' });
+}
+
+async function launchInOrder(): Promise<void> {
+  await loadAppearance();
+  if (!IS_SECURE_CONTEXT) return enter({ stage: 'insecure' });
+  await becomeSoleInstance(() => {
+    enter({ stage: 'replaced' });
+    stopClient();
+  });
+  await sweepPlainFiles();
+  const serverUrl = await serverAddress();
+  if (serverUrl) await startClient(serverUrl);
+  else enter({ stage: 'needsServer' });
+}
+
+let launching: Promise<void> | undefined;
+
+/** Starts the app once, however often it is called. `useLaunch` tells how that went. */
+export function launch(): Promise<void> {
+  return (launching ??= launchInOrder().catch((error: unknown) => enter({ stage: 'broken', error })));
+}
+
+export async function chooseServer(serverUrl: string): Promise<void> {
+  await saveServerAddress(serverUrl);
+  await startClient(serverUrl);
+}
+
+export async function forgetServer(): Promise<void> {
+  await saveServerAddress(null);
+  restartApp();
+}

@@ -1,0 +1,62 @@
+import { useRef, useState } from 'react';
+import { MINUTE } from '@/constants/limits';
+import { Refused, Unreachable } from '@/services/network/errors';
+import type { RefusalCode } from '@/types/refusals';
+import { currentTexts } from './appearance';
+import { notify } from './dialogs';
+
+/** A screen's own words for the refusals that it expects. */
+type Wordings = Partial<Record<RefusalCode, string>>;
+
+export function describeFailure(error: unknown, wordings?: Wordings): string {
+  const { failures } = currentTexts();
+  if (error instanceof Unreachable) return failures.unreachable;
+  if (!(error instanceof Refused)) return failures.other;
+  const { code, retryAfterMs = MINUTE } = error.refusal;
+  const known: Wordings = {
+    rateLimited: failures.rateLimited(Math.max(1, Math.ceil(retryAfterMs / MINUTE))),
+    notFound: failures.notAllowed,
+    lastAdmin: failures.lastAdmin,
+    tooManyDevices: failures.tooManyDevices,
+    ...wordings,
+  };
+  return known[code] ?? failures.other;
+}
+
+/** For work that a press starts and no form waits for: its failure shows as a notice. */
+export function attempt(work: Promise<unknown>): void {
+  work.catch((error: unknown) => notify(describeFailure(error), 'failure'));
+}
+
+export type Action = {
+  /** Does nothing while earlier work is still running. */
+  run(work: () => Promise<unknown>, wordings?: Wordings): void;
+  busy: boolean;
+  /** Why the last work failed, in the reader's words. */
+  error: string | null;
+  setError(error: string | null): void;
+};
+
+/** The state of a form's main button. */
+export function useAction(): Action {
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string | null>(null);
+  const running = useRef(false);
+
+  async function run(work: () => Promise<unknown>, wordings?: Wordings): Promise<void> {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    setError(null);
+    try {
+      await work();
+    } catch (failure) {
+      setError(describeFailure(failure, wordings));
+    } finally {
+      running.current = false;
+      setBusy(false);
+    }
+  }
+
+  return { run, busy, error, setError };
+}

@@ -1,0 +1,102 @@
+import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** The text size and so on for the page's next load. */
+export function saveAppearance(page: Page, appearance: { textScale?: number; language?: string }) {
+  return page.evaluate((saved) => localStorage.setItem('appearance', saved), JSON.stringify(appearance));
+}
+
+/** Reloads the page 320 px wide with 350% text. */
+export async function showLargestText(page: Page) {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await saveAppearance(page, { textScale: 3.5 });
+  await page.reload();
+}
+
+async function switchTheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForFunction(
+    (dark) => Number(/\d+/.exec(document.documentElement.style.backgroundColor)) < 128 === dark,
+    colorScheme === 'dark',
+  );
+}
+
+/** What is on the screen now passes axe, in the dark and in the light theme. */
+export async function expectAccessible(page: Page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  for (const theme of ['dark', 'light'] as const) {
+    await switchTheme(page, theme);
+    const violations = await page.evaluate(async (runOnly) => {
+      const result = await window.axe.run({ runOnly, resultTypes: ['violations'], preload: false });
+      return result.violations.flatMap(({ id, nodes }) =>
+        nodes.map(
+          (node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')} ${node.failureSummary}`,
+        ),
+      );
+    }, WCAG_22_AA);
+    expect(violations, `axe in the ${theme} theme`).toEqual([]);
+  }
+}
+
+/** Runs in the page. Lists the texts and controls that are cut off and that no vertical scrolling brings in. */
+function findLost() {
+  const SLACK = 1.5;
+  const lost: string[] = [];
+
+  function cutBy(element: Element, box: DOMRect) {
+    let { top, bottom } = box;
+    for (let around: Element | null = element; around; around = around.parentElement) {
+      const { overflowX, overflowY, display } = getComputedStyle(around);
+      if (display === 'inline' || display === 'contents') continue;
+      const frame = around.getBoundingClientRect();
+      if (overflowX !== 'visible' && (box.left < frame.left - SLACK || box.right > frame.right + SLACK)) {
+        return 'at the side';
+      }
+      if (overflowY === 'auto' || overflowY === 'scroll') {
+        if (frame.height < Math.min(44, box.height)) return 'in a scroller with no room';
+        ({ top, bottom } = frame);
+      } else if (overflowY !== 'visible' && (top < frame.top - SLACK || bottom > frame.bottom + SLACK)) {
+        return 'at the top or bottom';
+      }
+    }
+    return null;
+  }
+
+  for (const element of document.querySelectorAll('#root *')) {
+    if (element.closest('[inert], [data-shortened]') || !element.checkVisibility()) continue;
+    const isControl = element.matches('button, input, textarea, [tabindex="0"]');
+    const hasText = [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
+    const box = element.getBoundingClientRect();
+    if ((!isControl && !hasText) || box.width <= 1) continue;
+    const name = element.getAttribute('aria-label') ?? element.textContent;
+    const overflows =
+      !isControl &&
+      (element.scrollWidth > element.clientWidth + 2 || element.scrollHeight > element.clientHeight * 1.2);
+    const problem = overflows && element.clientWidth > 0 ? 'by its own box' : cutBy(element, box);
+    if (problem) lost.push(`"${name}" is cut off ${problem}`);
+  }
+  return lost;
+}
+
+/**
+ * No text or control on the screen is cut off or needs sideways scrolling. An excerpt that is
+ * shortened on purpose, and can be opened in full, is a `Text` with `lines`.
+ */
+export async function expectNothingLost(page: Page) {
+  await expect.poll(() => page.evaluate(findLost), { timeout: 5000 }).toEqual([]);
+}
+
+/** Presses Tab until the control has the focus, as someone without a mouse would. */
+export async function tabTo(control: ReturnType<Page['locator']>, limit = 60) {
+  await control.waitFor();
+  for (let presses = 0; presses < limit; presses++) {
+    if (await control.evaluate((element) => element === document.activeElement)) return;
+    await control.page().keyboard.press('Tab');
+  }
+  throw new Error(`Tab does not reach ${control}`);
+}
+
+/** What a screen reader was told in the last ten seconds. */
+export const announcements = (page: Page) => page.locator('#announcements p');

@@ -1,0 +1,3 @@
+export function showUnreadInTitle(count: number, appName: string): void {
+  document.title = count > 0 ? `(${count}) ${appName}` : appName;
+}
