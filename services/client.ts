@@ -17,6 +17,7 @@ import type { Platform } from './ports';
 import { Database } from './storage/database';
 import { openPersonalStores } from './storage/personalStores';
 import { SealedRecords } from './storage/sealedRecords';
+import { eraseExpiredFiles } from './vault/expiry';
 
 export type Session =
   | { phase: 'starting' }
@@ -48,6 +49,7 @@ export class Client {
     void this.sendRevocation();
     const saved = await this.credentials.session.get();
     if (saved?.hasDevice && (await this.open(saved, null))) return;
+    await eraseExpiredFiles(this.platform);
     try {
       if (saved) return await this.proceed(saved, await this.apiFor(saved).call('account', {}));
     } catch (error) {
@@ -68,6 +70,7 @@ export class Client {
   setNetwork(hasNetwork: boolean): void {
     this.hasNetwork = hasNetwork;
     this.messenger?.sync.setNetwork(hasNetwork);
+    this.messenger?.vault.expire();
     if (hasNetwork) void this.sendRevocation();
   }
 

@@ -24,6 +24,7 @@ import type { LocalState, Preferences } from './storage/state';
 import { applyOverview } from './sync/overview';
 import { Receipts } from './sync/receipts';
 import { Sync } from './sync/sync';
+import { Vault } from './vault/vault';
 
 export const PACE = { syncEveryMs: 30 * SECOND, retryDelayMs: SECOND };
 
@@ -53,6 +54,7 @@ export class Messenger {
   readonly chats: Chats;
   readonly attachments: Attachments;
   readonly devices: Devices;
+  readonly vault: Vault;
   private readonly outbox: Outbox;
   private stopped = false;
 
@@ -93,6 +95,7 @@ export class Messenger {
     });
     this.chats = new Chats(context, this.outbox, this.attachments);
     this.devices = new Devices(context, keyring, inbox, this.sync.now);
+    this.vault = new Vault(context, stores.vault);
 
     this.sync.connection.subscribe(() => this.outbox.wake());
     this.state.subscribe((state, before) => {
@@ -110,6 +113,7 @@ export class Messenger {
         inBackground(this.attachments.sweep());
     });
     inBackground(this.attachments.sweep());
+    inBackground(this.vault.tidy());
   }
 
   prefer(preferences: Partial<Preferences>): Promise<void> {
@@ -123,6 +127,7 @@ export class Messenger {
     this.sync.stop();
     this.outbox.stop();
     this.attachments.stop();
+    this.vault.stop();
     await this.setup.database.close();
     await this.setup.stores.records.close();
   }
@@ -133,7 +138,8 @@ export class Messenger {
       if (isRefused(error, 'removed') && !this.stopped) this.setup.onEnded(error.refusal);
       throw error;
     });
-    if (await applyOverview(context, overview)) await this.attachments.sweep();
+    if (await applyOverview(context, overview))
+      await Promise.all([this.attachments.sweep(), this.vault.tidy()]);
   }
 
   private onRefusal(refusal: Refusal): void {

@@ -9,6 +9,8 @@ type ScreenProps = {
   header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Like `footer`, but from edge to edge. */
+  bar?: ReactNode;
   /** False for a screen that lays itself out, such as a list or a photo: no padding and no width limit. */
   scroll?: boolean;
   /** A short form in the middle of the page. */
@@ -17,7 +19,7 @@ type ScreenProps = {
 };
 
 /** Keeps a screen clear of the system's bars and the keyboard, and scrolls it in a column of readable width. */
-export function Screen({ header, footer, scroll = true, centered, children }: ScreenProps): ReactNode {
+export function Screen({ header, footer, bar, scroll = true, centered, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -39,6 +41,7 @@ export function Screen({ header, footer, scroll = true, centered, children }: Sc
           <View style={styles.fill}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {bar}
       </KeyboardAvoidingView>
     </View>
   );

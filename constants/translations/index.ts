@@ -1,4 +1,5 @@
 import { common } from './common';
+import { conversationPicker } from './conversationPicker';
 import { dates } from './dates';
 import { entrance } from './entrance';
 import { failures } from './failures';
@@ -7,6 +8,7 @@ import { previews } from './previews';
 const AREAS = {
   // One line per area, in alphabetical order.
   common,
+  conversationPicker,
   dates,
   entrance,
   failures,

@@ -3,6 +3,7 @@ import type { Conversation, Team } from '@/types/conversations';
 import type { Device, Person } from '@/types/people';
 import type { LogProgress } from '../log/items';
 import type { OutboxItem } from '../outbox/items';
+import type { RETENTION_DAYS, VaultPhoto } from '../vault/photos';
 
 export type KnownDevice = Device & {
   userId: string;
@@ -28,7 +29,7 @@ export type Announced = Record<string, { active: boolean; devices: number }>;
 export type Preferences = {
   /** The school that Home shows. */
   schoolId: string | null;
-  retentionDays: 1 | 7 | 30 | 90;
+  retentionDays: (typeof RETENTION_DAYS)[number];
   aiHelpOn: boolean;
   notifyMode: 'all' | 'mentions' | 'off';
   recoveryOfferDismissed: boolean;
@@ -44,10 +45,11 @@ export const DEFAULT_PREFERENCES: Preferences = {
 
 export type Values = { account: Account; teams: Team[]; preferences: Preferences; epoch: string | null };
 
-/** Rows by id: a school's, an outbox item's, or else a conversation's. */
+/** Rows by id: a school's, an outbox item's, a photo's, or else a conversation's. */
 export type Rows = {
   schools: KnownSchool;
   outbox: OutboxItem;
+  vault: VaultPhoto;
   conversations: KnownConversation;
   progress: LogProgress;
   marks: ChatMarks;
@@ -66,6 +68,7 @@ export function initialState(account: Account): LocalState {
     epoch: null,
     schools: {},
     outbox: {},
+    vault: {},
     conversations: {},
     progress: {},
     marks: {},

@@ -6,6 +6,9 @@ import type { Transaction } from '../storage/transaction';
 
 export async function eraseSchool(change: Transaction, schoolId: string): Promise<void> {
   change.setRow('schools', schoolId, undefined);
+  for (const photo of Object.values(change.state.vault)) {
+    if (photo.schoolId === schoolId) change.setRow('vault', photo.id, undefined);
+  }
   for (const { id } of Object.values(change.state.conversations).filter(
     (held) => held.schoolId === schoolId,
   )) {

@@ -1,0 +1,67 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hash from 'lucide-react-native/icons/hash';
+import { type ReactNode, useState } from 'react';
+import { useTexts } from '@/contexts/appearance';
+import { type Destination, useDestinations } from '@/contexts/useDestinations';
+import { Button, Icon, Row, type RowProps, Section, Text } from './design-system';
+import { SearchField } from './form';
+
+const ROWS_AT_ONCE = 50;
+
+export function DestinationRow({ place, ...rest }: { place: Destination } & Partial<RowProps>): ReactNode {
+  const picture = place.type === 'channel' ? { icon: Hash } : { avatar: place.title };
+  return <Row title={place.title} subtitle={place.subtitle} {...picture} {...rest} />;
+}
+
+type Choice = { chosen: Destination | null; onChoose(place: Destination): void };
+
+function Group({
+  label,
+  places,
+  chosen,
+  onChoose,
+}: Choice & { label: string; places: Destination[] }): ReactNode {
+  const { showMore } = useTexts().conversationPicker;
+  const [shown, setShown] = useState(ROWS_AT_ONCE);
+  if (places.length === 0) return null;
+  return (
+    <Section label={label}>
+      {places.slice(0, shown).map((place) => {
+        const selected = place.key === chosen?.key;
+        return (
+          <DestinationRow
+            key={place.key}
+            place={place}
+            // Phones read the first, and browsers the second.
+            accessibilityState={{ selected }}
+            aria-pressed={selected}
+            onPress={() => onChoose(place)}
+            mark={<Icon shape={selected ? CircleCheck : Circle} color={selected ? 'link' : 'outline'} />}
+          />
+        );
+      })}
+      {places.length > shown && (
+        <Button label={showMore} kind="quiet" onPress={() => setShown(shown + ROWS_AT_ONCE)} />
+      )}
+    </Section>
+  );
+}
+
+export function DestinationList(choice: Choice): ReactNode {
+  const texts = useTexts().conversationPicker;
+  const [query, setQuery] = useState('');
+  const { conversations, colleagues } = useDestinations(query);
+  return (
+    <>
+      <SearchField value={query} onChangeText={setQuery} />
+      <Group label={texts.conversations} places={conversations} {...choice} />
+      <Group label={texts.colleagues} places={colleagues} {...choice} />
+      {conversations.length + colleagues.length === 0 && (
+        <Text color="textSoft" centered aria-live="polite">
+          {query.trim() ? texts.noMatch : texts.nobody}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { DAY, MINUTE } from '@/constants/limits';
+import type { Context } from '../context';
+import { joinChunks, sourceOf } from '../files/sealedFiles';
+import type { Photo } from '../images/pictures';
+import type { BlobStore } from '../ports';
+import { Edits, NO_EDITS } from '../redaction/edits';
+import { ExpiringFiles } from './expiry';
+import type { VaultPhoto } from './photos';
+
+/** The class camera's photos, sealed on this device until they expire. They are listed in `state.vault`. */
+export class Vault {
+  private queue: Promise<unknown> = Promise.resolve();
+  private readonly timer = setInterval(() => this.expire(), MINUTE);
+
+  constructor(
+    private readonly context: Context,
+    private readonly blobs: BlobStore,
+  ) {}
+
+  /** The photo keeps the retention period that is chosen now. */
+  add(schoolId: string, { bytes, width, height, thumbnail }: Photo): Promise<VaultPhoto> {
+    const { cipher, database } = this.context;
+    return this.inTurn(async () => {
+      const takenAt = Date.now();
+      const expiresAt = takenAt + database.state.preferences.retentionDays * DAY;
+      const files = this.filesOf({ expiresAt });
+      try {
+        const photo: VaultPhoto = {
+          ...{ id: cipher.randomText(12), schoolId, takenAt, expiresAt, width, height, edits: NO_EDITS },
+          original: await files.seal(sourceOf(bytes)),
+          thumbnail: await files.seal(sourceOf(thumbnail.bytes)),
+        };
+        await database.transact((change) => {
+          if (!change.state.schools[schoolId]) throw new Error('This person has left the school');
+          change.setRow('vault', photo.id, photo);
+        });
+        return photo;
+      } catch (error) {
+        await this.eraseOrphans();
+        throw error;
+      }
+    });
+  }
+
+  /** The unredacted JPEG, for the screen and for `images.redact`. */
+  read(photo: Omit<VaultPhoto, 'edits'>, part: 'original' | 'thumbnail'): Promise<Uint8Array> {
+    return joinChunks(this.filesOf(photo).chunks(photo[part]), photo[part].size);
+  }
+
+  keepEdits(id: string, edits: Edits): Promise<void> {
+    return this.context.database.transact((change) => {
+      const photo = change.state.vault[id];
+      if (photo) change.setRow('vault', id, { ...photo, edits: Edits.parse(edits) });
+    });
+  }
+
+  /** The records go first, since they hold the files' keys. */
+  remove(ids: string[]): Promise<void> {
+    return this.inTurn(async () => {
+      await this.context.database.transact((change) => {
+        for (const id of ids) change.setRow('vault', id, undefined);
+      });
+      await this.eraseOrphans();
+    });
+  }
+
+  /** Erases expired photos, and files that no photo names. */
+  tidy(): Promise<void> {
+    return this.remove(this.expiredIds());
+  }
+
+  /** Cheap when nothing has expired. */
+  expire(): void {
+    if (this.expiredIds().length > 0) this.context.inBackground(this.tidy());
+  }
+
+  stop(): void {
+    clearInterval(this.timer);
+  }
+
+  private expiredIds(): string[] {
+    return Object.values(this.context.database.state.vault)
+      .filter(({ expiresAt }) => expiresAt <= Date.now())
+      .map(({ id }) => id);
+  }
+
+  private filesOf({ expiresAt }: Pick<VaultPhoto, 'expiresAt'>): ExpiringFiles {
+    return new ExpiringFiles(this.context.cipher, this.blobs, expiresAt);
+  }
+
+  private async eraseOrphans(): Promise<void> {
+    const orphans = new Set(await this.blobs.names());
+    for (const photo of Object.values(this.context.database.state.vault)) {
+      for (const file of [photo.original, photo.thumbnail]) orphans.delete(this.filesOf(photo).nameOf(file));
+    }
+    for (const name of orphans) await this.blobs.remove(name);
+  }
+
+  /** One at a time, or the files of a photo that is being added would pass for orphans. */
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const done = this.queue.then(work);
+    this.queue = done.catch(() => undefined);
+    return done;
+  }
+}
