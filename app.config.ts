@@ -9,6 +9,17 @@ const INTER = Object.entries({ 400: 'Regular', 500: 'Medium', 600: 'SemiBold', 7
   }),
 );
 
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription: 'The class camera takes photos that stay in this app until you share them.',
+    NSMicrophoneUsageDescription: 'The microphone records your voice messages.',
+  },
+  de: {
+    NSCameraUsageDescription: 'Die Klassenkamera macht Fotos, die in dieser App bleiben, bis Sie sie teilen.',
+    NSMicrophoneUsageDescription: 'Das Mikrofon nimmt Ihre Sprachnachrichten auf.',
+  },
+};
+
 const config: ExpoConfig = {
   name: 'School Staff Messaging',
   slug: 'school-staff-messaging',
@@ -16,7 +27,8 @@ const config: ExpoConfig = {
   version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: PERMISSION_TEXTS.en },
+  locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -48,6 +60,11 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     'expo-sqlite',
+    ['expo-camera', { barcodeScannerEnabled: false }],
+    // The system's picker hands over only what was picked, and needs no right to the library.
+    ['expo-image-picker', { photosPermission: false }],
+    './modules/plugins/withoutAndroidBackup',
+    './modules/plugins/withoutMlKitReporting',
   ],
   experiments: { typedRoutes: true },
   // A school that builds its own phone app sets this. Without it, the app asks for the address once.

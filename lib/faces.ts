@@ -27,7 +27,7 @@ export function findFaces(bytes: Uint8Array, signal?: AbortSignal): Promise<Box[
         if (signal?.aborted) throw new ImageError('failed');
         passes.push(await look(picture, area));
       }
-      return mergeSightings(passes);
+      return mergeSightings(passes, picture.size);
     }),
   );
 }

@@ -30,6 +30,6 @@ export function findFaces(bytes: Uint8Array, signal?: AbortSignal): Promise<Box[
       const passes = await Promise.all(plans.map((plan) => preparePass(picture, plan)));
       return askWorker<Sighting[][]>('faceFinder', passes, signal);
     });
-    return mergeSightings((await Promise.all(answers)).flat());
+    return mergeSightings((await Promise.all(answers)).flat(), picture.size);
   });
 }

@@ -1,13 +1,27 @@
-import { areaOf, centredOn, centreOf, intersect, sharedArea, type Rect } from '../images/geometry';
+import {
+  areaOf,
+  centredOn,
+  centreOf,
+  clamp,
+  coveredShare,
+  intersect,
+  longSideOf,
+  scaleRect,
+  sharedArea,
+  type Rect,
+  type Size,
+} from '../images/geometry';
 import { WHOLE_PHOTO, type Box } from '../redaction/boxes';
 
 /** What one pass over the photo saw, in fractions of it, with a score from 0 to 1. */
 export type Sighting = { box: Box; score: number };
 
 const SAME_FACE_OVERLAP = 0.3;
-const ENOUGH_VOTES = 0.16;
-/** Detectors frame the eyes and the mouth. Hair, ears and chin identify a child too. */
-const GROWTH = 1.5;
+/** A large face is easy to see, so a faint large sighting is rarely one. Sides are shares of the long side. */
+const VOTES = { smallFace: 0.22, smallSide: 0.03, anyFace: 0.45 };
+const MOSTLY_HIDDEN = 0.9;
+/** Detectors frame the eyes and the mouth, and place small faces loosely. Hair and ears identify a child too. */
+const GROWTH = { factor: 1.45, shareOfLongSide: 0.0045 };
 
 type Vote = Sighting & { pass: number };
 
@@ -41,14 +55,29 @@ function meanBox(group: Vote[]): Box {
   return { x: mean('x'), y: mean('y'), width: mean('width'), height: mean('height') };
 }
 
-function grow(box: Box): Box | null {
-  const size = { width: box.width * GROWTH, height: box.height * GROWTH };
-  return intersect(centredOn(centreOf(box), size), WHOLE_PHOTO);
+function votesNeeded(box: Box, photo: Size): number {
+  const side = Math.sqrt(areaOf(scaleRect(box, photo))) / longSideOf(photo);
+  return clamp(VOTES.smallFace * Math.sqrt(side / VOTES.smallSide), VOTES.smallFace, VOTES.anyFace);
+}
+
+function grow(box: Box, photo: Size): Box | null {
+  const grown = (side: keyof Size): number =>
+    box[side] * GROWTH.factor + (GROWTH.shareOfLongSide * longSideOf(photo)) / photo[side];
+  return intersect(centredOn(centreOf(box), { width: grown('width'), height: grown('height') }), WHOLE_PHOTO);
 }
 
 /** One box for each face that the passes, taken together, are sure enough of. */
-export function mergeSightings(passes: Sighting[][]): Box[] {
-  return groupByFace(passes)
-    .filter((group) => tally(group) >= ENOUGH_VOTES)
-    .flatMap((group) => grow(meanBox(group)) ?? []);
+export function mergeSightings(passes: Sighting[][], photo: Size): Box[] {
+  const candidates = groupByFace(passes)
+    .map((group) => ({ box: meanBox(group), votes: tally(group) }))
+    .filter(({ box, votes }) => votes >= votesNeeded(box, photo))
+    .sort((a, b) => b.votes - a.votes);
+
+  const placed: Box[] = [];
+  for (const { box, votes } of candidates) {
+    const isEcho = votes < VOTES.anyFace && coveredShare(box, placed) >= MOSTLY_HIDDEN;
+    const grown = grow(box, photo);
+    if (grown && !isEcho) placed.push(grown);
+  }
+  return placed;
 }

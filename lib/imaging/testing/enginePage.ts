@@ -1,0 +1,66 @@
+import { once } from 'node:events';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { serve } from '@hono/node-server';
+import { serveStatic } from '@hono/node-server/serve-static';
+import type { Page } from '@playwright/test';
+import { build } from 'esbuild';
+import { Hono } from 'hono';
+import { buildImageWorkers } from '@/scripts/build/imageWorkers';
+import type { Photo } from '@/services/images/pictures';
+import type { Edits } from '@/services/redaction/edits';
+import type { Outcome } from './engine';
+
+const POLICY = "default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; img-src blob: data:";
+
+/** Serves a page that holds the web app's image code and workers, and none of its screens. */
+export async function serveEngine() {
+  const root = await mkdtemp(join(tmpdir(), 'engine-'));
+  await buildImageWorkers(root);
+  await build({ entryPoints: ['lib/imaging/testing/engine.ts'], outdir: root, bundle: true });
+  await writeFile(join(root, 'index.html'), '<!doctype html><script src="engine.js"></script>');
+
+  const app = new Hono().use((context, next) => {
+    context.header('Content-Security-Policy', POLICY);
+    return next();
+  }, serveStatic({ root }));
+  const server = serve({ fetch: app.fetch, port: 0, hostname: '127.0.0.1' });
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/`,
+    async stop() {
+      server.close();
+      await rm(root, { recursive: true });
+    },
+  };
+}
+
+function unwrap<T>(outcome: Outcome<T>) {
+  if ('reason' in outcome) throw new Error(outcome.reason);
+  return outcome;
+}
+
+const base64 = (bytes: Uint8Array) => Buffer.from(bytes).toString('base64');
+
+/** `prepare`, or `redact` when there are edits. Rejects with the ImageError's reason as its message. */
+export async function renderIn(page: Page, bytes: Uint8Array, edits?: Edits) {
+  const { value, ms } = unwrap(
+    await page.evaluate(([file, edits]) => window.engine.render(file, edits), [
+      base64(bytes),
+      edits,
+    ] as const),
+  );
+  const photo: Photo = {
+    ...value,
+    bytes: Buffer.from(value.bytes, 'base64'),
+    thumbnail: { ...value.thumbnail, bytes: Buffer.from(value.thumbnail.bytes, 'base64') },
+  };
+  return { ...photo, ms };
+}
+
+export async function findFacesIn(page: Page, bytes: Uint8Array) {
+  const { value, ms } = unwrap(await page.evaluate((file) => window.engine.findFaces(file), base64(bytes)));
+  return { boxes: value, ms };
+}
