@@ -1,0 +1,124 @@
+import { describe, expect, test } from 'vitest';
+import { inGroups } from '@/utils/codes';
+import { schoolForTests } from '../testing/testSchool';
+
+const school = schoolForTests();
+
+async function chatWithHistory() {
+  const pair = await school.pair();
+  const { ann, bob, chat } = pair;
+  const id = await ann.say(chat, 'One');
+  await bob.sync();
+  await bob.say(chat, 'Two');
+  await ann.chats.edit(chat, id, { text: 'One, edited' });
+  await ann.sent();
+  return { ...pair, id };
+}
+
+describe('a new device', () => {
+  test('is announced and labelled, and has no history until it is approved', async () => {
+    const { ann, bob, chat, id } = await chatWithHistory();
+    await bob.client.stop();
+    const tablet = await school.newDevice(bob);
+    await tablet.say(chat, 'From the tablet');
+    await ann.chats.react(chat, id, '👍');
+    await ann.sent();
+    await Promise.all([ann.sync(), tablet.sync()]);
+    expect(await tablet.shown(chat)).toEqual(['[locked]', 'From the tablet']);
+    expect(await ann.shown(chat)).toEqual(['One, edited', 'Two', '[newDevice]', 'From the tablet']);
+    expect((await ann.messages(chat))[2].fromNewDevice).toBe(true);
+
+    await tablet.launch();
+    await bob.launch();
+    expect(bob.messenger.devices.codeOf(tablet.deviceId)).toMatch(/^\d{30}$/);
+    await bob.messenger.devices.approve(tablet.deviceId);
+    await expect.poll(() => tablet.shown(chat)).toEqual(['One, edited', 'Two', 'From the tablet']);
+    await expect
+      .poll(async () => (await tablet.messages(chat))[0].reactions)
+      .toEqual([{ emoji: '👍', userIds: [ann.userId] }]);
+    await expect.poll(async () => (await ann.messages(chat))[2].fromNewDevice).toBe(false);
+  });
+
+  test('may revoke only itself, and can neither approve itself nor make a recovery code', async () => {
+    const { bob } = await school.pair();
+    const tablet = await school.newDevice(bob);
+    const { devices } = tablet.messenger;
+    await expect(devices.revoke(bob.deviceId)).rejects.toMatchObject({ name: 'Refused' });
+    await expect(devices.approve(tablet.deviceId)).rejects.toMatchObject({ name: 'Refused' });
+    await expect(devices.createRecoveryCode()).rejects.toMatchObject({ name: 'Refused' });
+    await tablet.client.signOut();
+    await bob.sync();
+    expect(bob.state.account.devices.map(({ id }) => id)).toEqual([bob.deviceId]);
+  });
+
+  test('learns what was read on another device', async () => {
+    const { ann, bob, chat } = await school.pair();
+    const tablet = await school.newDevice(bob);
+    await ann.say(chat, 'Hello');
+    await expect.poll(() => tablet.state.progress[chat]?.unread).toBe(1);
+    await bob.messenger.api.call('putReceipts', {
+      receipts: [{ conversationId: chat, delivered: 1, read: 1 }],
+    });
+    await expect.poll(() => tablet.state.progress[chat].unread).toBe(0);
+  });
+});
+
+describe('a revoked device', () => {
+  test('gets no key, entry or event made afterwards, and erases itself', async () => {
+    const { ann, bob, chat } = await school.pair();
+    const stolen = await school.newDevice(bob);
+    await ann.say(chat, 'Before');
+    await expect.poll(() => stolen.shown(chat)).toContain('Before');
+    const { deviceId, messenger } = stolen;
+    const old = await stolen.keyOf(chat);
+    // A thief's client ignores what it is told, and keeps listening.
+    stolen.network.dropsEvent = () => true;
+    stolen.network.intercept = () => new Promise(() => undefined);
+
+    await bob.messenger.devices.revoke(deviceId);
+    stolen.network.events.length = 0;
+    await ann.say(chat, 'After');
+    await expect.poll(() => bob.shown(chat)).toContain('After');
+    expect(stolen.network.events).not.toContain('message:new');
+    expect((await bob.keyOf(chat)).key).not.toEqual(old.key);
+    expect(await school.server.query(`select from key_boxes where device_id = '${deviceId}'`)).toEqual([]);
+
+    stolen.network.mend();
+    await expect(messenger.api.call('readLog', { conversationId: chat })).rejects.toMatchObject({
+      refusal: { code: 'revoked' },
+    });
+    await expect
+      .poll(() => stolen.session)
+      .toMatchObject({ phase: 'signedOut', ending: { reason: 'revoked' } });
+    expect([stolen.disk.secrets, ...stolen.disk.stores.values()].map(({ size }) => size)).toEqual([
+      0, 0, 0, 0,
+    ]);
+  });
+});
+
+describe('a recovery code', () => {
+  test('brings back the history from before and after it was made, however it is typed', async () => {
+    const { ann, bob, chat } = await chatWithHistory();
+    const code = await bob.messenger.devices.createRecoveryCode();
+    await ann.say(chat, 'Three');
+    expect(await ann.shown(chat)).toContain('[recoveryCode]');
+    await school.admin.messenger.api.call('signOutMember', { schoolId: school.id, userId: bob.userId });
+
+    const replacement = await school.newDevice(bob);
+    expect(await replacement.shown(chat)).toEqual(['[locked]']);
+    expect(await replacement.messenger.devices.recover([...code].reverse().join(''))).toBe(false);
+    const typed = ` ${inGroups(code).join(' – ').toLowerCase().replaceAll('0', 'O').replaceAll('1', 'l')}\n`;
+    expect(await replacement.messenger.devices.recover(typed)).toBe(true);
+    expect(await replacement.shown(chat)).toEqual(['One, edited', 'Two', 'Three']);
+  });
+
+  test('approves the device, which can then revoke the lost one; and a new code ends the old', async () => {
+    const { bob } = await chatWithHistory();
+    const first = await bob.messenger.devices.createRecoveryCode();
+    const second = await bob.messenger.devices.createRecoveryCode();
+    const { devices } = (await school.newDevice(bob)).messenger;
+    expect([await devices.recover(first), await devices.recover(second)]).toEqual([false, true]);
+    await devices.revoke(bob.deviceId);
+    await expect.poll(() => bob.session.phase).toBe('signedOut');
+  });
+});

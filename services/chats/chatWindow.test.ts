@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { schoolForTests } from '../testing/testSchool';
+
+const school = schoolForTests();
+
+const COUNT = 400;
+
+async function longChat() {
+  const pair = await school.pair();
+  for (let number = 0; number < COUNT; number++)
+    await pair.ann.chats.send(pair.chat, { text: String(number) });
+  await pair.ann.sent();
+  await pair.bob.sync();
+  return pair;
+}
+
+async function opened(device, chat, index?) {
+  const window = device.chats.window(chat);
+  const close = window.open(index);
+  await expect.poll(() => window.store.getState().loaded).toBe(true);
+  const numbers = () => window.store.getState().rows.map(({ text }) => Number(text));
+  return { window, close, numbers, state: window.store.getState };
+}
+
+test('a long chat opens at the first unread, and any way of moving shows a bounded run with no gap', async () => {
+  const { ann, bob, chat } = await longChat();
+  const first = await opened(bob, chat, 99);
+  first.window.markSeen(99);
+  await expect.poll(() => bob.summary(chat).unread).toBe(COUNT - 100);
+  first.close();
+
+  const { window, numbers, state } = await opened(bob, chat);
+  expect(state().firstUnread).toBe(100);
+  expect(numbers()).toEqual(expect.arrayContaining([99, 100]));
+
+  const move = fc.oneof(
+    fc.constantFrom('loadOlder', 'loadNewer'),
+    fc.constantFrom('loadOlder', 'loadNewer', 'revealNewest'),
+    fc.nat(COUNT - 1),
+  );
+  const moves = [
+    ...Array(12).fill('loadNewer'),
+    ...Array(12).fill('loadOlder'),
+    ...fc.sample(move, { seed: 7, numRuns: 150 }),
+  ];
+  for (const next of moves) {
+    await (typeof next === 'number' ? window.reveal(next) : window[next]());
+    const shown = numbers();
+    expect(shown).toEqual(shown.map((_, offset) => shown[0] + offset));
+    expect(shown.length).toBeLessThan(COUNT);
+    expect([state().hasOlder, state().hasNewer]).toEqual([shown[0] > 0, shown.at(-1) < COUNT - 1]);
+    if (typeof next === 'number') expect(shown).toContain(next);
+  }
+
+  const tablet = await school.newDevice(bob);
+  await ann.say(chat, String(COUNT));
+  await tablet.sync();
+  const withoutHistory = await opened(tablet, chat);
+  expect(withoutHistory.state()).toMatchObject({
+    hasOlder: false,
+    rows: [{ type: 'locked' }, { text: String(COUNT) }],
+  });
+});
+
+test('a sent message is one row all the way from the outbox to the log, and other rows keep their identity', async () => {
+  const { ann, chat } = await school.pair();
+  await ann.say(chat, '0');
+  await expect.poll(async () => (await ann.messages(chat))[0].delivery.state).toBe('delivered');
+  const { window, numbers, state } = await opened(ann, chat);
+  const [unchanged] = state().rows;
+  const seen = new Set();
+  window.store.subscribe(() => seen.add(numbers().join()));
+
+  await ann.say(chat, '1');
+  expect([...seen].filter((shown) => shown !== '0')).toEqual(['0,1']);
+  expect([...seen].at(-1)).toBe('0,1');
+  expect(state().rows[0]).toBe(unchanged);
+});

@@ -1,0 +1,141 @@
+import { expect, test } from 'vitest';
+import { LIFETIMES } from '@/constants/limits';
+import { MessageBody } from '@/types/content';
+import { openBody } from './crypto/sealEntry';
+import { lost } from './testing/faultyNetwork';
+import { schoolForTests } from './testing/testSchool';
+
+const school = schoolForTests();
+
+const storedCount = ({ disk }) =>
+  [disk.secrets, ...disk.stores.values()].reduce((sum, { size }) => sum + size, 0);
+const remove = (schoolId, userId) => school.admin.messenger.api.call('removeMember', { schoolId, userId });
+
+test('removal shows the school as unavailable and erases it; colleagues keep the chat', async () => {
+  const { ann, bob, chat } = await school.pair();
+  await ann.say(chat, 'Goodbye');
+  await remove(school.id, ann.userId);
+
+  const ending = { reason: 'removed', schoolName: 'Hillside' };
+  await expect.poll(() => ann.session).toEqual({ phase: 'signedOut', ending });
+  expect(storedCount(ann)).toBe(0);
+  expect((await ann.launch()).session).toEqual({ phase: 'signedOut', ending });
+  await bob.launch();
+  await bob.sync();
+  expect(await bob.shown(chat)).toEqual(['Goodbye']);
+  expect(bob.summary(chat).hindrance).toBe('colleagueLeft');
+});
+
+test('a removed member’s old keys do not open a new entry', async () => {
+  const { ann, bob } = await school.pair();
+  const { chat } = await school.channel(ann, bob);
+  await bob.say(chat, 'Before');
+  const { key } = await bob.keyOf(chat);
+  await remove(school.id, bob.userId);
+  await ann.say(chat, 'After');
+  const { entries } = await ann.messenger.api.call('readLog', { conversationId: chat });
+  expect(entries.map((entry) => openBody(ann.cipher, entry, key, MessageBody)?.text)).toEqual([
+    'Before',
+    undefined,
+  ]);
+});
+
+test('removal from one school erases that one, and leaves the other working', async () => {
+  const { ann, bob, chat } = await school.pair();
+  await ann.say(chat, 'At Hillside');
+  const { api } = school.admin.messenger;
+  const { id: schoolId } = await api.call('addSchool', { schoolId: school.id, name: 'Riverside' });
+  await api.call('invite', { schoolId, emails: [ann.email] });
+  await ann.sync();
+  await ann.client.join(ann.state.account.invitations[0].id, { displayName: 'Ann', jobRole: 'teacher' });
+  expect(ann.state.preferences.schoolId).toBe(schoolId);
+  const other = await ann.chats.directWith(schoolId, school.admin.userId);
+  await ann.say(other, 'At Riverside');
+  expect(await ann.chats.search(school.id, 'riverside')).toEqual([]);
+
+  await remove(schoolId, ann.userId);
+  await expect.poll(() => ann.state.conversations[other]).toBeUndefined();
+  expect(JSON.stringify(await ann.records.list(''))).not.toMatch(new RegExp(`at riverside|${other}`, 'i'));
+  await ann.say(chat, 'Still here');
+  await expect.poll(() => bob.shown(chat)).toEqual(['At Hillside', 'Still here']);
+});
+
+test.for([401, 403, 200])(
+  'a captive portal’s %i erases nothing and only looks like being offline',
+  async (status) => {
+    const { ann, chat } = await school.pair();
+    await ann.say(chat, 'Kept');
+    ann.network.intercept = async () => ({ status, body: '<html>Sign in to the guest network</html>' });
+    await expect(ann.sync()).rejects.toMatchObject({ name: 'Unreachable' });
+    expect(ann.messenger.sync.connection.getState().status).toBe('offline');
+    expect(await ann.shown(chat)).toEqual(['Kept']);
+  },
+);
+
+test('signing out offline erases at once, and revokes the device when the network is back', async () => {
+  const { ann, bob } = await school.pair();
+  const { userId } = ann;
+  ann.network.intercept = lost;
+  await ann.client.signOut();
+  expect([...ann.disk.stores.values()].map(({ size }) => size)).toEqual([0, 0, 0]);
+  expect(ann.session).toEqual({ phase: 'signedOut', ending: null });
+
+  ann.network.mend();
+  await ann.launch();
+  await expect
+    .poll(() => bob.state.schools[school.id].people[userId].devices)
+    .toMatchObject([{ revoked: true }]);
+  await expect.poll(() => storedCount(ann)).toBe(0);
+});
+
+test('a device whose storage was dropped says so', async () => {
+  const { ann } = await school.pair();
+  await ann.client.stop();
+  ann.disk.secrets.clear();
+  ann.disk.stores.clear();
+  expect((await ann.launch()).session).toEqual({ phase: 'signedOut', ending: { reason: 'storageLost' } });
+});
+
+test('after the server’s restore, a client keeps what it held, carries on, and deletes again', async () => {
+  const { ann, bob, chat } = await school.pair();
+  const { query } = school.server;
+  const regretted = await ann.say(chat, 'Regretted');
+  const [{ ciphertext }] = await query(`select ciphertext from entries where conversation_id = '${chat}'`);
+  await ann.say(chat, 'After the backup');
+  await ann.chats.delete(chat, regretted);
+  await ann.sent();
+  await bob.sync();
+  await Promise.all([ann.client.stop(), bob.client.stop()]);
+
+  await query(`delete from entries where conversation_id = '${chat}' and position > 1`);
+  await query(`update entries set ciphertext = '${ciphertext}' where conversation_id = '${chat}'`);
+  await query(`update conversations set head = 1, key_version = 1000, has_key = false where id = '${chat}'`);
+  await query(`update conversation_members set delivered = 0, read = 0 where conversation_id = '${chat}'`);
+  await query(`update installation set epoch = gen_random_uuid()`);
+  await school.server.restart();
+
+  await Promise.all([ann.launch(), bob.launch()]);
+  await bob.say(chat, 'After the restore');
+  for (const device of [ann, bob]) {
+    await expect
+      .poll(() => device.shown(chat))
+      .toEqual(['[deleted]', 'After the backup', 'After the restore']);
+  }
+  await expect
+    .poll(() => query(`select from entries where id = '${regretted}' and ciphertext is null`))
+    .toHaveLength(1);
+});
+
+// Last, since it ends every session.
+test('an expired session erases nothing, and signing in again keeps the device', async () => {
+  const { ann, chat } = await school.pair();
+  await ann.say(chat, 'Kept');
+  const { deviceId } = ann;
+  school.server.advanceClock(LIFETIMES.session + LIFETIMES.invitation);
+  await ann.sync().catch(() => undefined);
+  await expect.poll(() => ann.session).toEqual({ phase: 'signedOut', ending: { reason: 'expired' } });
+
+  await school.signIn(ann);
+  expect(ann.deviceId).toBe(deviceId);
+  expect(await ann.shown(chat)).toEqual(['Kept']);
+});

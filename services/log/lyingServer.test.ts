@@ -1,0 +1,140 @@
+import { describe, expect, test } from 'vitest';
+import { ENTRY_ROUTE } from '@/types/routes';
+import { sealEntry } from '../crypto/sealEntry';
+import { schoolForTests } from '../testing/testSchool';
+
+const school = schoolForTests();
+
+const flipped = (text) => `${text.slice(0, 10)}${text[10] === 'A' ? 'B' : 'A'}${text.slice(11)}`;
+
+function withHeader(entry, fields) {
+  return { ...entry, header: JSON.stringify({ ...JSON.parse(entry.header), ...fields }) };
+}
+
+/** The device comes back, and its server rewrites the entries that it missed. */
+async function catchUpThrough(device, chat, rewrite) {
+  device.network.lie((body) => {
+    for (const page of body.pages?.filter(({ conversationId }) => conversationId === chat) ?? []) {
+      const first = page.entries[0]?.position;
+      page.entries = first
+        ? rewrite(page.entries).map((entry, offset) => ({ ...entry, position: first + offset }))
+        : [];
+    }
+  });
+  await device.launch();
+  await device.sync();
+}
+
+async function forged(author, chat, fields, body) {
+  const { version, key } = await author.keyOf(chat);
+  const header = {
+    conversation: chat,
+    id: author.cipher.randomText(16),
+    keyVersion: version,
+    objects: [],
+    target: null,
+    ...fields,
+  };
+  return { ...sealEntry(author.cipher, author.identity, header, body && { body, key }), sentAt: Date.now() };
+}
+
+describe('a server that lies', () => {
+  test.for([
+    ['ciphertext', (entry) => ({ ...entry, ciphertext: flipped(entry.ciphertext) })],
+    ['hash', (entry) => ({ ...entry, hash: flipped(entry.hash) })],
+    ['signature', (entry) => ({ ...entry, signature: flipped(entry.signature) })],
+    ['id', (entry) => withHeader(entry, { id: flipped(JSON.parse(entry.header).id) })],
+    ['key version', (entry) => withHeader(entry, { keyVersion: 9 })],
+    ['sender', (entry) => withHeader(entry, { device: school.admin.deviceId })],
+    ['header', (entry) => ({ ...entry, header: 'nonsense' })],
+  ])('cannot change an entry’s %s, and the entry after it still opens', async ([, change]) => {
+    const { ann, bob, chat } = await school.pair();
+    await bob.client.stop();
+    await ann.say(chat, 'One');
+    await ann.say(chat, 'Two');
+    await catchUpThrough(bob, chat, ([one, two]) => [change(one), two]);
+    expect(await bob.shown(chat)).toEqual(['[unverified]', 'Two']);
+  });
+
+  test('cannot replay a message, a deleted message, an edit or a reaction', async () => {
+    const { ann, bob, chat } = await school.pair();
+    await bob.client.stop();
+    const [kept, gone] = [await ann.say(chat, 'Monday'), await ann.say(chat, 'Oops')];
+    const beforeDeletion = (await ann.messenger.api.call('readLog', { conversationId: chat })).entries;
+    for (const text of ['Tuesday', 'Wednesday']) await ann.chats.edit(chat, kept, { text });
+    for (const emoji of ['👎', null]) await ann.chats.react(chat, kept, emoji);
+    await ann.chats.delete(chat, gone);
+    await ann.sent();
+
+    await catchUpThrough(bob, chat, (entries) => [...entries, ...beforeDeletion, entries[2], entries[4]]);
+    expect(await bob.shown(chat)).toEqual(['Wednesday', '[deleted]']);
+    expect((await bob.messages(chat))[0].reactions).toEqual([]);
+    expect(bob.summary(chat).unread).toBe(1);
+  });
+
+  test('cannot move an entry to another conversation, or aim a deletion at another message', async () => {
+    const { ann, bob, chat } = await school.pair();
+    const { chat: channel } = await school.channel(ann, bob);
+    await ann.say(channel, 'For the team');
+    const [elsewhere] = (await ann.messenger.api.call('readLog', { conversationId: channel })).entries;
+    await bob.client.stop();
+    const kept = await ann.say(chat, 'Keep this');
+    await ann.chats.delete(chat, await ann.say(chat, 'Not this'));
+    await ann.sent();
+
+    await catchUpThrough(bob, chat, ([message, , deletion]) => [
+      message,
+      elsewhere,
+      withHeader(elsewhere, { conversation: chat }),
+      withHeader(deletion, { target: kept }),
+    ]);
+    expect(await bob.shown(chat)).toEqual(['Keep this', '[unverified]', '[unverified]', '[unverified]']);
+  });
+
+  test('cannot show a message as deleted without its author’s signed deletion', async () => {
+    const { ann, bob, chat } = await school.pair();
+    await bob.client.stop();
+    await ann.say(chat, 'One');
+    await ann.say(chat, 'Two');
+    await catchUpThrough(bob, chat, ([one, two]) => [{ ...one, ciphertext: null }, two]);
+    expect(await bob.shown(chat)).toEqual(['Two']);
+  });
+});
+
+describe('a member', () => {
+  test('cannot edit, delete, write or react as someone else, even with the server’s help', async () => {
+    const { ann, bob } = await school.pair();
+    const cat = await school.hire('Cat');
+    const { chat } = await school.channel(ann, bob, cat);
+    await cat.client.stop();
+    const target = await ann.say(chat, 'From Ann');
+    await bob.sync();
+
+    const attempts = [
+      ['edit', await forged(bob, chat, { kind: 'edit', target }, { text: 'Edited by Bob' })],
+      ['deletion', await forged(bob, chat, { kind: 'deletion', target }, null)],
+      ['message', await forged(bob, chat, { kind: 'message', device: ann.deviceId }, { text: 'As Ann' })],
+      [
+        'reaction',
+        await forged(bob, chat, { kind: 'reaction', target, device: ann.deviceId }, { emoji: '👎' }),
+      ],
+    ];
+    for (const [kind, entry] of attempts) {
+      await expect(bob.messenger.api.call(ENTRY_ROUTE[kind], entry)).rejects.toMatchObject({
+        name: 'Refused',
+      });
+    }
+
+    await catchUpThrough(cat, chat, (entries) => [...entries, ...attempts.map(([, entry]) => entry)]);
+    expect(await cat.shown(chat)).toEqual(['From Ann', '[unverified]', '[unverified]']);
+    expect(await cat.messages(chat)).toMatchObject([{ edited: false, reactions: [] }]);
+  });
+
+  test('cannot block the log with a body that is not a message', async () => {
+    const { ann, bob, chat } = await school.pair();
+    await ann.say(chat, 'One');
+    await ann.messenger.api.call('sendMessage', await forged(ann, chat, { kind: 'message' }, { text: 42 }));
+    await ann.say(chat, 'Three');
+    await expect.poll(() => bob.shown(chat)).toEqual(['One', '[unreadable]', 'Three']);
+  });
+});

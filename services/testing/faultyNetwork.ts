@@ -1,0 +1,48 @@
+import { type HttpAnswer, type HttpRequest, type Transport, transportTo } from '../network/transport';
+
+type Interceptor = (request: HttpRequest, send: () => Promise<HttpAnswer>) => Promise<any>;
+
+/** The real transport, with a place for a test to lose or rewrite what passes. */
+export class FaultyNetwork implements Transport {
+  readonly requests: HttpRequest[] = [];
+  readonly events: string[] = [];
+  intercept: Interceptor = (_, send) => send();
+  dropsEvent: (name: string) => boolean = () => false;
+  private readonly real: Transport;
+
+  constructor(serverUrl: string) {
+    this.real = transportTo(serverUrl);
+  }
+
+  request(request: HttpRequest): Promise<HttpAnswer> {
+    this.requests.push(request);
+    return this.intercept(request, () => this.real.request(request));
+  }
+
+  link: Transport['link'] = (token, listener) =>
+    this.real.link(token, {
+      ...listener,
+      onEvent: (name, payload) => {
+        this.events.push(name);
+        if (!this.dropsEvent(name)) listener.onEvent(name, payload);
+      },
+    });
+
+  /** Plays a lying server: socket events stop, and `rewrite` changes the body of each good answer. */
+  lie(rewrite: (body: any, request: HttpRequest) => void) {
+    this.dropsEvent = () => true;
+    this.intercept = async (request, send) => {
+      const answer = await send();
+      if (answer.status === 200) rewrite(answer.body, request);
+      return answer;
+    };
+  }
+
+  mend() {
+    this.dropsEvent = () => false;
+    this.intercept = (_, send) => send();
+  }
+}
+
+export const lost = () => Promise.reject(new Error('Lost on the way'));
+export const isAppend = ({ path }: HttpRequest) => ['/messages', '/reactions', '/votes'].includes(path);

@@ -1,0 +1,150 @@
+import { Cipher } from '@/utils/cipher';
+import { buildRows } from '../chats/rows';
+import { summaryOf } from '../chats/summaries';
+import { Client } from '../client';
+import { identityFrom } from '../crypto/identity';
+import { HISTORY, readItems } from '../log/history';
+import { SealedRecords } from '../storage/sealedRecords';
+import { FaultyNetwork } from './faultyNetwork';
+import { Disk, memoryPlatform } from './memoryPlatform';
+
+/** No sync on a timer, so that a test decides what a device has heard. */
+const TEST_PACE = { syncEveryMs: 3_600_000, retryDelayMs: 5 };
+
+/** The real client, on storage in memory. */
+export class TestDevice {
+  readonly disk = new Disk();
+  readonly network: FaultyNetwork;
+  readonly faults: unknown[] = [];
+  client!: Client;
+  cipher!: Cipher;
+
+  constructor(
+    private readonly serverUrl: string,
+    readonly email: string,
+  ) {
+    this.network = new FaultyNetwork(serverUrl);
+  }
+
+  /** Starts the app, or kills and starts it. */
+  async launch({ online = true } = {}) {
+    await this.client?.stop();
+    const platform = await memoryPlatform(this.serverUrl, this.disk);
+    this.cipher = new Cipher(platform.sodium);
+    this.client = new Client(platform, this.network, TEST_PACE);
+    this.client.faults.add((fault) => this.faults.push(fault));
+    this.client.setNetwork(online);
+    await this.client.start();
+    return this;
+  }
+
+  get session() {
+    return this.client.session.getState();
+  }
+
+  get messenger() {
+    if (this.session.phase !== 'ready') throw new Error(`${this.email} is ${this.session.phase}`);
+    return this.session.messenger;
+  }
+
+  get state() {
+    return this.messenger.state.getState();
+  }
+
+  get chats() {
+    return this.messenger.chats;
+  }
+
+  get userId() {
+    return this.messenger.userId;
+  }
+
+  get deviceId() {
+    return this.messenger.deviceId;
+  }
+
+  get outbox() {
+    return Object.values(this.state.outbox);
+  }
+
+  get identity() {
+    return identityFrom(this.cipher, this.userId, this.secrets.seed);
+  }
+
+  /** The local database, unsealed. */
+  get records() {
+    const held = this.disk.store(this.userId);
+    const store: any = {
+      get: async (keys: string[]) => keys.map((key) => held.get(key)),
+      keys: async (prefix: string) => [...held.keys()].filter((key) => key.startsWith(prefix)).sort(),
+    };
+    return new SealedRecords(this.cipher, store, this.cipher.decode(this.secrets.storageKey));
+  }
+
+  sync() {
+    return this.messenger.sync.now();
+  }
+
+  /** Resolves once the outbox is empty. */
+  sent() {
+    return new Promise<void>((resolve, reject) => {
+      const check = () => {
+        const failed = this.outbox.find(({ failure }) => failure);
+        if (this.outbox.length > 0 && !failed) return;
+        stop();
+        if (failed) reject(new Error(`A ${failed.kind} failed: ${failed.failure}`));
+        else resolve();
+      };
+      const stop = this.messenger.state.subscribe(check);
+      check();
+    });
+  }
+
+  /** Sends a text, and returns its id once it is ticked. */
+  async say(conversationId: string, text: string, more = {}) {
+    await this.chats.send(conversationId, { text, ...more });
+    await this.sent();
+    return (await this.messages(conversationId)).findLast(({ own }) => own)!.key;
+  }
+
+  /** The whole conversation, as a screen would get it. */
+  async rows(conversationId: string) {
+    const { state } = this;
+    const conversation = state.conversations[conversationId];
+    if (!conversation) return [];
+    const items = await readItems(
+      this.records,
+      conversationId,
+      0,
+      state.progress[conversationId]?.length ?? 0,
+    );
+    return buildRows({ state, conversation, items, quoted: [], withOutbox: true });
+  }
+
+  async messages(conversationId: string) {
+    return (await this.rows(conversationId)).filter((row) => row.type === 'message');
+  }
+
+  /** Each row in a word: its text, or what it stands for in brackets. */
+  async shown(conversationId: string) {
+    return (await this.rows(conversationId)).map((row) => {
+      if (row.type !== 'message') return `[${row.type === 'notice' ? row.notice : row.type}]`;
+      return row.status === 'readable' ? row.text : `[${row.status}]`;
+    });
+  }
+
+  summary(conversationId: string) {
+    return summaryOf(this.state, this.state.conversations[conversationId]!);
+  }
+
+  /** The newest key that this device holds. */
+  async keyOf(conversationId: string) {
+    const keys = await this.records.list<string>(HISTORY.key(conversationId));
+    const [version, key] = keys.sort(([one], [other]) => Number(one) - Number(other)).at(-1)!;
+    return { version: Number(version), key: this.cipher.decode(key) };
+  }
+
+  private get secrets() {
+    return JSON.parse(this.disk.secrets.get(`device.${this.userId}`)!);
+  }
+}
