@@ -8,14 +8,13 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import type { Page } from '@playwright/test';
 import { build } from 'esbuild';
 import { Hono } from 'hono';
+import { webAppHeaders } from '@/backend/http/headers';
 import { buildImageWorkers } from '@/scripts/build/imageWorkers';
 import type { Photo } from '@/services/images/pictures';
 import type { Edits } from '@/services/redaction/edits';
 import type { Outcome } from './engine';
 
-const POLICY = "default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; img-src blob: data:";
-
-/** Serves a page that holds the web app's image code and workers, and none of its screens. */
+/** Serves a page that holds the web app's image code and workers, under the server's own policy, with no screens. */
 export async function serveEngine() {
   const root = await mkdtemp(join(tmpdir(), 'engine-'));
   await buildImageWorkers(root);
@@ -23,7 +22,7 @@ export async function serveEngine() {
   await writeFile(join(root, 'index.html'), '<!doctype html><script src="engine.js"></script>');
 
   const app = new Hono().use((context, next) => {
-    context.header('Content-Security-Policy', POLICY);
+    for (const [name, value] of Object.entries(webAppHeaders(context.req.url))) context.header(name, value);
     return next();
   }, serveStatic({ root }));
   const server = serve({ fetch: app.fetch, port: 0, hostname: '127.0.0.1' });

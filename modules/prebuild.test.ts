@@ -1,0 +1,101 @@
+import { execFile } from 'node:child_process';
+import { cp, mkdtemp, readdir, readFile, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { AndroidConfig, XML } from 'expo/config-plugins';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+// Writes the native projects in a copy and reads them. Nothing is compiled, and no SDK is needed.
+
+let root;
+let manifest;
+let application;
+
+const read = (path) => readFile(join(root, path), 'utf8');
+const named = (nodes, removed) =>
+  nodes.filter(({ $ }) => ($['tools:node'] === 'remove') === removed).map(({ $ }) => $['android:name']);
+
+async function run(command, ...args) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+  return (await promisify(execFile)(resolve('node_modules/.bin', command), args, { cwd: root, env })).stdout;
+}
+
+const linked = async (platform) =>
+  JSON.parse(await run('expo-modules-autolinking', 'resolve', '--platform', platform, '--json'));
+
+beforeAll(async () => {
+  root = await mkdtemp(join(tmpdir(), 'prebuild-'));
+  for (const path of ['package.json', 'app.config.ts', 'assets', 'modules']) {
+    await cp(path, join(root, path), { recursive: true });
+  }
+  await symlink(resolve('node_modules'), join(root, 'node_modules'));
+  await run('expo', 'prebuild', '--no-install');
+  const path = join(root, 'android/app/src/main/AndroidManifest.xml');
+  ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(path));
+  [application] = manifest.application;
+});
+
+afterAll(() => rm(root, { recursive: true }));
+
+test('Android asks for no right to shared storage or the photo library', () => {
+  expect(
+    named(manifest['uses-permission'], false).filter((name) => /STORAGE|MEDIA_|ALERT/.test(name)),
+  ).toEqual([]);
+  expect(named(manifest['uses-permission'], true)).toEqual(
+    expect.arrayContaining([
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+    ]),
+  );
+  expect(named(manifest['uses-permission'], false)).toContain('android.permission.CAMERA');
+});
+
+test('iOS asks for no right to the photo library, and shares no folder with Files', async () => {
+  const project = (await readdir(join(root, 'ios'))).find((name) => name.endsWith('.xcodeproj'));
+  const plist = await read(`ios/${project.replace('.xcodeproj', '')}/Info.plist`);
+  expect(plist).toContain('The class camera takes photos');
+  expect(plist).not.toMatch(/NSPhotoLibrary|UIFileSharingEnabled/);
+});
+
+test('Android backs up nothing, to the cloud or to a new phone', async () => {
+  expect(application.$).toMatchObject({
+    'android:allowBackup': 'false',
+    'android:dataExtractionRules': '@xml/no_backup',
+  });
+  const xml = await XML.parseXMLAsync(await read('android/app/src/main/res/xml/no_backup.xml'));
+  for (const way of ['cloud-backup', 'device-transfer']) {
+    const [rules] = xml['data-extraction-rules'][way];
+    expect(rules.include).toBeUndefined();
+    expect(rules.exclude.map(({ $ }) => $.domain)).toEqual(
+      expect.arrayContaining(['root', 'file', 'database']),
+    );
+  }
+});
+
+test('iOS links the photo module and the one that marks its folders for no backup', async () => {
+  const { modules } = await linked('apple');
+  expect(modules.flatMap((module) => module.appDelegateSubscribers)).toContain('NoBackupSubscriber');
+  expect(modules.flatMap((module) => module.swiftModuleNames)).toContain('PhotoTools');
+});
+
+test("ML Kit's reporting components are removed", () => {
+  const removed = named([...application.service, ...application.receiver], true);
+  expect(removed.map((name) => name.replace(/^com\.google\.android\.datatransport\..*\./, ''))).toEqual(
+    expect.arrayContaining([
+      'TransportBackendDiscovery',
+      'JobInfoSchedulerService',
+      'AlarmManagerSchedulerBroadcastReceiver',
+    ]),
+  );
+});
+
+test('Android links the photo module, and builds the camera without its barcode scanner', async () => {
+  const { modules, configuration } = await linked('android');
+  expect(JSON.stringify(modules)).toContain('org.schoolstaffmessaging.phototools.PhotoToolsModule');
+  expect(configuration.buildFromSource).toContain('expo-camera');
+  expect(await read('android/gradle.properties')).toContain('expo.camera.barcode-scanner-enabled=false');
+  expect(await read('ios/Podfile.properties.json')).toContain(
+    '"expo.camera.barcode-scanner-enabled": "false"',
+  );
+});

@@ -1,0 +1,15 @@
+import fc from 'fast-check';
+import { boxBetween } from '../boxes';
+
+export const SEEDED = { seed: 4, numRuns: 200 };
+
+export const between = (min: number, max: number) =>
+  fc.integer({ min: 0, max: 9973 }).map((step) => min + ((max - min) * step) / 9973);
+
+export const pointIn = (min: number, max: number) =>
+  fc.record({ x: between(min, max), y: between(min, max) });
+
+export const sizeIn = (min: number, max: number) =>
+  fc.record({ width: fc.integer({ min, max }), height: fc.integer({ min, max }) });
+
+export const anyBox = fc.tuple(pointIn(0, 1), pointIn(0, 1)).map(([a, b]) => boxBetween(a, b));
