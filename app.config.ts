@@ -63,6 +63,21 @@ const config: ExpoConfig = {
     ['expo-camera', { barcodeScannerEnabled: false }],
     // The system's picker hands over only what was picked, and needs no right to the library.
     ['expo-image-picker', { photosPermission: false }],
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    [
+      'expo-share-intent',
+      {
+        androidIntentFilters: ['*/*'],
+        androidMultiIntentFilters: ['*/*'],
+        iosActivationRules: {
+          NSExtensionActivationSupportsText: true,
+          NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+          NSExtensionActivationSupportsImageWithMaxCount: 20,
+          NSExtensionActivationSupportsMovieWithMaxCount: 20,
+          NSExtensionActivationSupportsFileWithMaxCount: 20,
+        },
+      },
+    ],
     './modules/plugins/withoutAndroidBackup',
     './modules/plugins/withoutMlKitReporting',
   ],

@@ -28,7 +28,11 @@ export async function openBlobs(storeName: string): Promise<BlobStore> {
   }
 
   return {
-    write: (name, chunks) => fillThenName(name, (draft) => writeChunks(draft, chunks)),
+    write: (name, chunks) =>
+      fillThenName(name, (draft) => {
+        draft.create();
+        return writeChunks(draft, chunks);
+      }),
     read: async (name, offset, length) => readRange(new File(whole, name), offset, length),
     has: async (name) => new File(whole, name).exists,
     names: async () => (whole.exists ? whole.list().map((file) => file.name) : []),

@@ -1,4 +1,5 @@
 import { type File, FileMode } from 'expo-file-system';
+import type { PickedFile } from '@/services/files/pickedFile';
 
 // Phones only: a file's bytes, a piece at a time.
 
@@ -15,8 +16,8 @@ export function readRange(file: File, offset: number, length: number): Uint8Arra
   }
 }
 
+/** The file must exist, and be empty. */
 export async function writeChunks(file: File, chunks: AsyncIterable<Uint8Array>): Promise<void> {
-  file.create({ intermediates: true, overwrite: true });
   const handle = file.open(FileMode.WriteOnly);
   try {
     for await (const chunk of chunks) {
@@ -27,4 +28,17 @@ export async function writeChunks(file: File, chunks: AsyncIterable<Uint8Array>)
   } finally {
     handle.close();
   }
+}
+
+type Claims = { name: string; mimeType?: string | null; discard(): void };
+
+/** A file that is not there is still returned, and fails when it is read. */
+export function pickedFrom(file: File, { name, mimeType, discard }: Claims): PickedFile {
+  return {
+    name,
+    mimeType: mimeType ?? '',
+    size: file.size ?? 0,
+    read: async (offset, length) => readRange(file, offset, length),
+    discard,
+  };
 }

@@ -1,7 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-/** Where the camera, the pickers and the recorder put unencrypted files, inside the app's cache. */
-const FOLDERS = ['Camera', 'ImagePicker', 'DocumentPicker', 'ImageManipulator', 'Audio', 'ExpoAudio'];
+/** Where the camera, the pickers, the recorder and lib/plainFolder put unencrypted files, inside the app's cache. */
+const FOLDERS = [
+  'Camera',
+  'ImagePicker',
+  'DocumentPicker',
+  'ImageManipulator',
+  'Audio',
+  'ExpoAudio',
+  'Plain',
+];
 
 /** iOS names the same folder with and without `/private`. */
 const pathOf = (uri: string): string => uri.replace(/^file:\/+(private\/)?/, '/');

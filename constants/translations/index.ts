@@ -1,3 +1,4 @@
+import { attachments } from './attachments';
 import { common } from './common';
 import { conversationPicker } from './conversationPicker';
 import { dates } from './dates';
@@ -7,6 +8,7 @@ import { previews } from './previews';
 
 const AREAS = {
   // One line per area, in alphabetical order.
+  attachments,
   common,
   conversationPicker,
   dates,

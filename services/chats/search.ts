@@ -1,7 +1,7 @@
 import { matcherFor } from '@/utils/foldText';
 import { inBatches } from '@/utils/inBatches';
 import { HISTORY, PAGE_ITEMS, readItem, type SearchPage } from '../log/history';
-import type { MessageItem } from '../log/items';
+import { type MessageItem, wordingOf } from '../log/items';
 import type { LocalAttachment } from '../outbox/items';
 import type { Database } from '../storage/database';
 import { Transaction } from '../storage/transaction';
@@ -62,7 +62,14 @@ export async function searchMessages(
   return (await messagesAt(database, places)).map(([place, item]) => ({ ...previewOf(item), ...place }));
 }
 
-export type SharedFile = { attachment: LocalAttachment; index: number; senderId: string; sentAt: number };
+export type SharedFile = {
+  attachment: LocalAttachment;
+  messageId: string;
+  index: number;
+  senderId: string;
+  sentAt: number;
+  caption: string;
+};
 
 /** A conversation's photos and files, newest first. */
 export async function sharedFiles(database: Database, conversationId: string): Promise<SharedFile[]> {
@@ -70,7 +77,16 @@ export async function sharedFiles(database: Database, conversationId: string): P
   const places = (await database.records.keys(prefix))
     .map((key) => ({ conversationId, index: Number(key.slice(prefix.length)) }))
     .sort((one, other) => other.index - one.index);
-  return (await messagesAt(database, places)).flatMap(([, { body, index, senderId, sentAt }]) =>
-    (body?.attachments ?? []).map((attachment) => ({ attachment, index, senderId, sentAt })),
-  );
+  return (await messagesAt(database, places)).flatMap(([, message]) => {
+    const { id: messageId, body, index, senderId, sentAt } = message;
+    const caption = wordingOf(message)?.text ?? '';
+    return (body?.attachments ?? []).map((attachment) => ({
+      attachment,
+      messageId,
+      index,
+      senderId,
+      sentAt,
+      caption,
+    }));
+  });
 }

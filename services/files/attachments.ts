@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { MINUTE } from '@/constants/limits';
 import type { FileDetails, FileSeal } from '@/types/content';
+import { REFUSAL_STATUS } from '@/types/refusals';
 import { orNull } from '@/utils/orNull';
 import type { Context } from '../context';
 import { ALL_FILES } from '../log/history';
@@ -8,10 +9,10 @@ import { Unreachable } from '../network/errors';
 import { attachmentsOf, type LocalAttachment, type LocalFile } from '../outbox/items';
 import type { ByteSource, Transfer, TransferAnswer } from '../ports';
 import { filesOf } from './filesOf';
-import { FileProblem, joinChunks, type SealedFiles, sealedSize } from './sealedFiles';
+import { type FileFault, FileProblem, joinChunks, type SealedFiles, sealedSize } from './sealedFiles';
 
 export type NewAttachment = FileDetails & { source: ByteSource; thumbnail?: ByteSource };
-export type SkippedFile = { name: string; reason: FileProblem['reason'] };
+export type SkippedFile = { name: string; reason: FileFault };
 
 /** A transfer may take long, but not stand still for longer than this. */
 const STALL_MS = MINUTE;
@@ -37,6 +38,7 @@ export class Attachments {
   ): Promise<SkippedFile[]> {
     const sealed: LocalAttachment[] = [];
     const skipped: SkippedFile[] = [];
+    if (attachments.length === 0) return queue(sealed).then(() => skipped);
     this.holds++;
     try {
       for (const { source, thumbnail, ...details } of attachments) {
@@ -52,13 +54,16 @@ export class Attachments {
       return skipped;
     } finally {
       this.holds--;
-      if (attachments.length > 0) this.context.inBackground(this.sweep());
+      this.context.inBackground(this.sweep());
     }
   }
 
   async upload(file: Omit<FileSeal, 'hash'>, signal: AbortSignal): Promise<string> {
     const { objectKey } = await this.context.api.call('reserveUpload', { size: sealedSize(file.size) });
-    await this.transfer(file, objectKey, signal, (name, transfer) => this.files.blobs.upload(name, transfer));
+    const answer = await this.transfer(file, objectKey, signal, (name, transfer) =>
+      this.files.blobs.upload(name, transfer),
+    );
+    this.expectSuccess(answer);
     return objectKey;
   }
 
@@ -109,19 +114,40 @@ export class Attachments {
     const running = this.downloads.get(file.fileKey);
     if (running) return running.done;
     const abort = new AbortController();
-    const done = this.transfer(file, objectKey, abort.signal, (name, transfer) =>
-      this.files.blobs.download(name, transfer),
-    ).finally(() => this.downloads.delete(file.fileKey));
+    const done = this.fetchBlob(file, objectKey, abort.signal).finally(() =>
+      this.downloads.delete(file.fileKey),
+    );
     this.downloads.set(file.fileKey, { done, abort });
     return done;
   }
 
+  private async fetchBlob(file: FileSeal, objectKey: string, signal: AbortSignal): Promise<void> {
+    const { blobs } = this.files;
+    const answer = await this.transfer(file, objectKey, signal, (name, transfer) =>
+      blobs.download(name, transfer),
+    );
+    if (signal.aborted) {
+      // Its message may have been deleted just as the last byte arrived.
+      if (answer) await blobs.remove(this.files.nameOf(file));
+      throw new FileProblem('cancelled');
+    }
+    // A phone's library hands over a refused download's status, and not its body.
+    if (answer?.status === REFUSAL_STATUS.notFound) throw new FileProblem('gone');
+    this.expectSuccess(answer);
+  }
+
+  private expectSuccess(answer: TransferAnswer | null): void {
+    if (!answer) throw new Unreachable('The transfer broke off');
+    if (answer.status >= 300) throw this.context.api.errorFrom(orNull(() => JSON.parse(answer.body)));
+  }
+
+  /** Null if no answer came. */
   private async transfer(
     file: Omit<FileSeal, 'hash'>,
     objectKey: string,
     signal: AbortSignal,
     run: (name: string, transfer: Transfer) => Promise<TransferAnswer>,
-  ): Promise<void> {
+  ): Promise<TransferAnswer | null> {
     const abort = new AbortController();
     const stop = (): void => abort.abort();
     let stall: ReturnType<typeof setTimeout> | undefined;
@@ -148,8 +174,6 @@ export class Attachments {
     clearTimeout(stall);
     signal.removeEventListener('abort', stop);
     this.progress.setState(({ [file.fileKey]: _ended, ...others }) => others, true);
-
-    if (!answer) throw new Unreachable('The transfer broke off');
-    if (answer.status >= 300) throw this.context.api.errorFrom(orNull(() => JSON.parse(answer.body)));
+    return answer;
   }
 }

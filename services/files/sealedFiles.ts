@@ -5,10 +5,13 @@ import type { BlobStore, ByteSource } from '../ports';
 
 const SEALED_CHUNK_BYTES = FILE_CHUNK_BYTES + SEAL_OVERHEAD_BYTES;
 
+/** The first two befall a file that is sent, the others one that is fetched. */
+export type FileFault = 'tooLarge' | 'unreadable' | 'damaged' | 'gone' | 'cancelled';
+
 export class FileProblem extends Error {
   override name = 'FileProblem';
 
-  constructor(readonly reason: 'tooLarge' | 'unreadable' | 'damaged') {
+  constructor(readonly reason: FileFault) {
     super(`The file is ${reason}`);
   }
 }

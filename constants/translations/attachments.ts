@@ -1,0 +1,182 @@
+import { LIMITS, MEGABYTE } from '../limits';
+import { inBothLanguages } from './inBothLanguages';
+
+const MOST = LIMITS.filesPerMessage;
+const MOST_MB = LIMITS.fileBytes / MEGABYTE;
+
+function sizeIn(locale: string): (bytes: number) => string {
+  return (bytes) =>
+    bytes < MEGABYTE
+      ? `${Math.ceil(bytes / 1024)} KB`
+      : `${(bytes / MEGABYTE).toLocaleString(locale, { maximumFractionDigits: 1 })} MB`;
+}
+
+export const attachments = inBothLanguages(
+  {
+    attach: 'Attach',
+    photos: 'Photos',
+    photosHint: 'Sent without location or camera details',
+    files: 'Files',
+    filesHint: `Up to ${MOST} at once, ${MOST_MB} MB each`,
+    classCamera: 'Class camera photos',
+    classCameraHint: 'With faces and names hidden',
+    drop: 'Drop photos and files here',
+    size: sizeIn('en'),
+
+    sendTo: (title: string): string => `Send to ${title}`,
+    send: 'Send',
+    caption: 'Caption',
+    message: 'Message',
+    description: 'Description of this photo',
+    descriptionHint: 'Optional. Screen readers say it aloud.',
+    preparing: (count: number): string => `Preparing, ${count} to go`,
+    ready: (count: number): string => `${count} ready to send`,
+    addPhotos: 'Add photos',
+    addFiles: 'Add files',
+    hide: 'Hide faces and names',
+    remove: (name: string): string => `Remove ${name}`,
+    removed: (name: string): string => `${name} removed`,
+    leftOut: 'Left out',
+    andMore: (count: number): string => `And ${count} more.`,
+    discardTitle: 'Discard this message?',
+    discardMessage: 'What you wrote and hid here will be lost.',
+    discard: 'Discard',
+    keep: 'Keep',
+
+    photo: 'Photo',
+    photoOf: (number: number, count: number): string => (count > 1 ? `Photo ${number} of ${count}` : 'Photo'),
+    open: (what: string): string => `Open ${what}`,
+    notLoaded: 'not loaded',
+    save: (name: string): string => `Save ${name}`,
+    savePhoto: 'Save photo',
+    saved: (name: string): string => `${name} saved`,
+    cancelDownload: (name: string): string => `Cancel download of ${name}`,
+    downloading: 'Downloading',
+    sending: 'Sending',
+    waiting: 'Waiting to send',
+    percent: (percent: number): string => `${percent}%`,
+    cancelSending: 'Cancel sending',
+
+    previous: 'Previous photo',
+    next: 'Next photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    zoomed: (percent: number): string => `Zoom ${percent}%`,
+    look: { left: 'Look left', up: 'Look up', down: 'Look down', right: 'Look right' },
+
+    sharedTitle: 'Photos and files',
+    noPhotos: 'No photos yet. Photos sent in this conversation are collected here.',
+    noFiles: 'No files yet. Files sent in this conversation are collected here.',
+    showMore: 'Show more',
+    showInChat: 'Show in conversation',
+
+    shareTitle: 'Send to…',
+    shareFailed: 'What the other app shared could not be read. Save it as a file and attach it here.',
+
+    problems: {
+      photo: {
+        unreadable: (name: string): string =>
+          `${name} is damaged, or a kind of picture that this app cannot read. Save it as a JPEG or PNG.`,
+        tooLarge: (name: string): string => `${name} has more than 100 megapixels. Save a smaller copy.`,
+        canvasBlocked: (name: string): string =>
+          `${name} cannot be prepared, because this browser’s fingerprinting protection alters pictures. Turn it off for this site.`,
+        notLoaded: (name: string): string =>
+          `${name} needs a connection to be converted. Add it again when you are online.`,
+        failed: (name: string): string => `${name} could not be prepared. Please try again.`,
+      },
+      file: {
+        tooLarge: (name: string): string => `${name} is larger than ${MOST_MB} MB.`,
+        tooMany: (name: string): string => `${name} does not fit: a message holds ${MOST} photos and files.`,
+        unreadable: (name: string): string =>
+          `${name} could not be read. It may be a folder, or have been moved.`,
+        damaged: (name: string): string => `${name} did not arrive as it was sent, so it was not opened.`,
+        gone: (name: string): string => `${name} is no longer on the school’s server.`,
+        cancelled: (name: string): string => `The download of ${name} was cancelled.`,
+      },
+    },
+  },
+  {
+    attach: 'Anhängen',
+    photos: 'Fotos',
+    photosHint: 'Werden ohne Ort und Kameradaten gesendet',
+    files: 'Dateien',
+    filesHint: `Bis zu ${MOST} auf einmal, je ${MOST_MB} MB`,
+    classCamera: 'Fotos der Klassenkamera',
+    classCameraHint: 'Mit verdeckten Gesichtern und Namen',
+    drop: 'Fotos und Dateien hier ablegen',
+    size: sizeIn('de'),
+
+    sendTo: (title) => `An ${title} senden`,
+    send: 'Senden',
+    caption: 'Begleittext',
+    message: 'Nachricht',
+    description: 'Beschreibung dieses Fotos',
+    descriptionHint: 'Freiwillig. Screenreader lesen sie vor.',
+    preparing: (count) => `Wird vorbereitet, noch ${count}`,
+    ready: (count) => `${count} bereit zum Senden`,
+    addPhotos: 'Fotos hinzufügen',
+    addFiles: 'Dateien hinzufügen',
+    hide: 'Gesichter und Namen verdecken',
+    remove: (name) => `${name} entfernen`,
+    removed: (name) => `${name} entfernt`,
+    leftOut: 'Weggelassen',
+    andMore: (count) => `Und ${count} weitere.`,
+    discardTitle: 'Diese Nachricht verwerfen?',
+    discardMessage: 'Was Sie hier geschrieben und verdeckt haben, geht verloren.',
+    discard: 'Verwerfen',
+    keep: 'Behalten',
+
+    photo: 'Foto',
+    photoOf: (number, count) => (count > 1 ? `Foto ${number} von ${count}` : 'Foto'),
+    open: (what) => `${what} öffnen`,
+    notLoaded: 'nicht geladen',
+    save: (name) => `${name} speichern`,
+    savePhoto: 'Foto speichern',
+    saved: (name) => `${name} gespeichert`,
+    cancelDownload: (name) => `Download von ${name} abbrechen`,
+    downloading: 'Wird geladen',
+    sending: 'Wird gesendet',
+    waiting: 'Wartet auf Versand',
+    percent: (percent) => `${percent} %`,
+    cancelSending: 'Senden abbrechen',
+
+    previous: 'Vorheriges Foto',
+    next: 'Nächstes Foto',
+    zoomIn: 'Vergrößern',
+    zoomOut: 'Verkleinern',
+    zoomed: (percent) => `Zoom ${percent} %`,
+    look: { left: 'Nach links', up: 'Nach oben', down: 'Nach unten', right: 'Nach rechts' },
+
+    sharedTitle: 'Fotos und Dateien',
+    noPhotos: 'Noch keine Fotos. Hier sammeln sich die Fotos dieser Unterhaltung.',
+    noFiles: 'Noch keine Dateien. Hier sammeln sich die Dateien dieser Unterhaltung.',
+    showMore: 'Mehr anzeigen',
+    showInChat: 'In der Unterhaltung zeigen',
+
+    shareTitle: 'Senden an …',
+    shareFailed:
+      'Was die andere App geteilt hat, ließ sich nicht lesen. Speichern Sie es als Datei und hängen Sie es hier an.',
+
+    problems: {
+      photo: {
+        unreadable: (name) =>
+          `${name} ist beschädigt oder ein Bildformat, das diese App nicht lesen kann. Speichern Sie es als JPEG oder PNG.`,
+        tooLarge: (name) => `${name} hat mehr als 100 Megapixel. Speichern Sie eine kleinere Kopie.`,
+        canvasBlocked: (name) =>
+          `${name} lässt sich nicht vorbereiten, weil der Fingerprinting-Schutz dieses Browsers Bilder verändert. Schalten Sie ihn für diese Seite aus.`,
+        notLoaded: (name) =>
+          `Zum Umwandeln von ${name} ist eine Verbindung nötig. Fügen Sie es erneut hinzu, wenn Sie online sind.`,
+        failed: (name) => `${name} ließ sich nicht vorbereiten. Bitte versuchen Sie es erneut.`,
+      },
+      file: {
+        tooLarge: (name) => `${name} ist größer als ${MOST_MB} MB.`,
+        tooMany: (name) => `${name} passt nicht mehr: Eine Nachricht fasst ${MOST} Fotos und Dateien.`,
+        unreadable: (name) =>
+          `${name} ließ sich nicht lesen. Vielleicht ist es ein Ordner oder wurde verschoben.`,
+        damaged: (name) => `${name} kam nicht so an wie gesendet und wurde deshalb nicht geöffnet.`,
+        gone: (name) => `${name} liegt nicht mehr auf dem Server der Schule.`,
+        cancelled: (name) => `Der Download von ${name} wurde abgebrochen.`,
+      },
+    },
+  },
+);

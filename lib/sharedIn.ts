@@ -1,0 +1,83 @@
+import { File, Paths } from 'expo-file-system';
+import { addEventListener, getLinkingURL } from 'expo-linking';
+import { getShareExtensionKey, ShareIntentModule } from 'expo-share-intent';
+import { z } from 'zod';
+import type { PickedFile, Share } from '@/services/files/pickedFile';
+import { parseJson } from '@/utils/parseJson';
+import { pickedFrom } from './fileHandles';
+import { discardPlainFile } from './plainFiles';
+import { plainPlace } from './plainFolder';
+
+// The library's hook drops Android's content address, which alone is sure to be readable. So this reads its events.
+
+const words = z.string().nullish();
+const SharedItem = z.object({
+  path: words,
+  filePath: words,
+  contentUri: words,
+  fileName: words,
+  mimeType: words,
+});
+const Shared = z.object({
+  text: words,
+  weburls: z.array(z.object({ url: z.string() })).optional(),
+  // After a single file, Android's list has a stray entry.
+  files: z.array(SharedItem.catch({})).optional(),
+});
+
+/** How the iPhone's share extension opens the app. It names no screen. */
+export const isShareLink = (url: string | null): url is string => !!url?.includes('dataUrl=');
+
+async function adopt({
+  path,
+  contentUri,
+  fileName,
+  mimeType,
+}: z.infer<typeof SharedItem>): Promise<PickedFile> {
+  const { file, discard } = plainPlace('shared');
+  // A file that cannot be copied is named as unreadable later, and the others still go.
+  await (async () => new File(contentUri ?? path ?? '').copy(file))().catch(discard);
+  return pickedFrom(file, { name: fileName ?? '', mimeType, discard });
+}
+
+/** The iPhone's share extension leaves its plain copies in the folder that it shares with the app. */
+function clearExtensionCopies(): void {
+  for (const folder of Object.values(Paths.appleSharedContainers)) {
+    for (const entry of folder.list())
+      if (entry instanceof File && !entry.name.startsWith('.')) entry.delete();
+  }
+}
+
+async function read(value: unknown): Promise<Share> {
+  const {
+    text,
+    weburls = [],
+    files = [],
+  } = Shared.parse(typeof value === 'string' ? parseJson(Shared, value) : value);
+  const adopted = await Promise.all(files.filter((item) => item.contentUri ?? item.path).map(adopt));
+  for (const { filePath } of files)
+    if (filePath) discardPlainFile(`file://${filePath.split('/').map(encodeURIComponent).join('/')}`);
+  clearExtensionCopies();
+  return { files: adopted, text: text ?? weburls.map(({ url }) => url).join('\n') };
+}
+
+/** Takes what other apps share, including what the app was started for, until the result is called. */
+export function watchShares(onShare: (share: Share) => void, onFailure: () => void): () => void {
+  const native = ShareIntentModule;
+  if (!native) return () => {};
+  const subscriptions = [
+    native.addListener('onChange', ({ value }) => {
+      void native.clearShareIntent(getShareExtensionKey());
+      read(value).then(onShare, onFailure);
+    }),
+    native.addListener('onError', onFailure),
+    addEventListener('url', ({ url }) => isShareLink(url) && native.getShareIntent(url)),
+  ];
+
+  const startedBy = getLinkingURL();
+  if (isShareLink(startedBy)) native.getShareIntent(startedBy);
+  // Only Android ever says yes.
+  else if (native.hasShareIntent(getShareExtensionKey())) native.getShareIntent('');
+  else clearExtensionCopies();
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
