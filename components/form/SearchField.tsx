@@ -9,6 +9,7 @@ import { themedStyles, useTheme } from '@/contexts/theme';
 import { BareInput, type InputProps } from './TextField';
 
 type SearchFieldProps = Omit<InputProps, 'label' | 'ref'> & {
+  label?: string;
   value: string;
   onChangeText(text: string): void;
 };

@@ -1,4 +1,5 @@
 export { Checkbox, RadioGroup } from './Choices';
+export { DateTimeField } from './DateTimeField';
 export { FieldError } from './FieldError';
 export { SearchField } from './SearchField';
 export { SegmentedControl } from './SegmentedControl';

@@ -4,7 +4,9 @@ import { conversationPicker } from './conversationPicker';
 import { dates } from './dates';
 import { entrance } from './entrance';
 import { failures } from './failures';
+import { forms } from './forms';
 import { previews } from './previews';
+import { teams } from './teams';
 
 const AREAS = {
   // One line per area, in alphabetical order.
@@ -14,7 +16,9 @@ const AREAS = {
   dates,
   entrance,
   failures,
+  forms,
   previews,
+  teams,
 };
 
 export type Texts = { [Area in keyof typeof AREAS]: (typeof AREAS)[Area]['en'] };

@@ -1,0 +1,95 @@
+import { type ReactNode, useState } from 'react';
+import { useTexts } from '@/contexts/appearance';
+import { confirm } from '@/contexts/dialogs';
+import { useAction } from '@/contexts/useAction';
+import { line } from '@/types/fields';
+import { Button, Sheet } from './design-system';
+import { FieldError, TextField } from './form';
+
+/** Closes a form's sheet, after a question if something was entered. */
+export function useDiscardQuestion(onClose: () => void): { close(): void; setEntered(yes: boolean): void } {
+  const { discard } = useTexts().forms;
+  const [entered, setEntered] = useState(false);
+  async function close(): Promise<void> {
+    if (!entered || (await confirm({ ...discard, danger: true }))) onClose();
+  }
+  return { close: () => void close(), setEntered };
+}
+
+type Field = {
+  label: string;
+  maxLength: number;
+  hint?: string;
+  /** Makes the field a name: it must be filled, and differ from these. */
+  takenNames?: string[];
+};
+
+type FormSheetProps = {
+  title: string;
+  fields: Field[];
+  submitLabel: string;
+  /** Gets each field's tidied text. The sheet closes if it resolves, and otherwise shows why not. */
+  onSubmit(...texts: string[]): Promise<unknown>;
+  onClose(): void;
+};
+
+function Form({
+  fields,
+  submitLabel,
+  onSubmit,
+  onClose,
+  setEntered,
+}: FormSheetProps & { setEntered(yes: boolean): void }): ReactNode {
+  const { failures, forms } = useTexts();
+  const action = useAction();
+  const [typed, setTyped] = useState(() => fields.map(() => ''));
+  const [checked, setChecked] = useState(false);
+  const texts = fields.map(({ maxLength }, index) => line(maxLength).safeParse(typed[index]).data);
+  const problems = fields.map(({ maxLength, takenNames }, index) => {
+    const text = texts[index];
+    if (text === undefined) return failures.tooLong(maxLength);
+    if (takenNames && !text) return forms.nameMissing;
+    return takenNames?.some((name) => name.toLowerCase() === text.toLowerCase()) ? forms.nameTaken : null;
+  });
+
+  function change(changed: number, text: string): void {
+    const next = typed.map((held, index) => (index === changed ? text : held));
+    setTyped(next);
+    setEntered(next.some((held) => held.trim()));
+  }
+
+  function submit(): void {
+    const refused = problems.some(Boolean);
+    setChecked(refused);
+    if (!refused) action.run(() => onSubmit(...(texts as string[])).then(onClose));
+  }
+
+  return (
+    <>
+      {fields.map(({ label, hint }, index) => (
+        <TextField
+          key={label}
+          label={label}
+          hint={hint}
+          value={typed[index]}
+          error={checked ? problems[index] : null}
+          autoComplete="off"
+          onChangeText={(text) => change(index, text)}
+          onSubmitEditing={submit}
+        />
+      ))}
+      <FieldError message={action.error} />
+      <Button label={submitLabel} busy={action.busy} onPress={submit} />
+    </>
+  );
+}
+
+/** A sheet with a few one-line fields and a button. It is open while it is mounted. */
+export function FormSheet(props: FormSheetProps): ReactNode {
+  const { close, setEntered } = useDiscardQuestion(props.onClose);
+  return (
+    <Sheet open title={props.title} onClose={close}>
+      <Form {...props} setEntered={setEntered} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { foldText, matcherFor } from '@/utils/foldText';
+import { SectionLabel, Text } from './design-system';
+import { SearchField } from './form';
+import { PagedSection } from './PagedSection';
+
+/** A shorter list is taken in at a glance. */
+const SEARCHED_FROM = 8;
+
+type SearchedSectionProps<Item> = {
+  label?: string;
+  searchLabel: string;
+  items: Item[];
+  wordsOf(item: Item): string;
+  children(item: Item): ReactNode;
+};
+
+/** A card of rows that gains a search field once it is long. */
+export function SearchedSection<Item>({
+  label,
+  searchLabel,
+  items,
+  wordsOf,
+  children,
+}: SearchedSectionProps<Item>): ReactNode {
+  const { forms } = useTexts();
+  const [query, setQuery] = useState('');
+  const matches = matcherFor(query);
+  const found = query ? items.filter((item) => matches(foldText(wordsOf(item)))) : items;
+  if (items.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      {label ? <SectionLabel>{label}</SectionLabel> : null}
+      {(items.length >= SEARCHED_FROM || query !== '') && (
+        <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
+      )}
+      <PagedSection items={found}>{children}</PagedSection>
+      {found.length === 0 && (
+        <Text color="textSoft" centered aria-live="polite">
+          {forms.noMatch}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: SPACE.sm } });

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useTexts } from '@/contexts/appearance';
+import { confirm, notify } from '@/contexts/dialogs';
+import { useMessenger, useSchool } from '@/contexts/messenger';
+import { useCommand } from '@/contexts/serverLists';
+import type { Team } from '@/types/conversations';
+import type { Person } from '@/types/people';
+
+type TeamActions = {
+  leave(): Promise<void>;
+  remove(person: Pick<Person, 'id' | 'displayName'>): Promise<void>;
+  setOwner(userId: string, owner: boolean): Promise<void>;
+};
+
+/** Whatever the person could not take back by themselves asks first. */
+export function useTeamActions({ id: teamId, name, ownerIds }: Team): TeamActions {
+  const { teams } = useTexts();
+  const me = useMessenger().userId;
+  const isAdmin = useSchool().role === 'admin';
+  const command = useCommand();
+  const isLastOwner = ownerIds.length === 1 && ownerIds[0] === me;
+
+  const askMe = (title: string, note: string, confirmLabel: string): Promise<boolean> =>
+    confirm({
+      title,
+      message: isLastOwner ? `${note} ${teams.lastOwnerNote}` : note,
+      confirmLabel,
+      danger: true,
+    });
+
+  return {
+    async leave() {
+      if (!(await askMe(teams.leaveQuestion(name), teams.leaveNote, teams.leave))) return;
+      await command('removeTeamMember', { teamId, userId: me });
+      if (!isAdmin) router.dismissTo('/');
+    },
+
+    async remove({ id: userId, displayName }) {
+      const title = teams.removeQuestion(displayName, name);
+      if (!(await confirm({ title, message: teams.removeNote, confirmLabel: teams.remove, danger: true })))
+        return;
+      await command('removeTeamMember', { teamId, userId });
+      notify(teams.removed(displayName));
+    },
+
+    async setOwner(userId, owner) {
+      const givesUpRights = userId === me && !owner && !isAdmin;
+      if (givesUpRights && !(await askMe(teams.stepDownQuestion(name), teams.stepDownNote, teams.stepDown)))
+        return;
+      await command('setTeamOwner', { teamId, userId, owner });
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalState, useSchool } from '@/contexts/messenger';
+import { useServerList } from '@/contexts/serverLists';
+import type { Team } from '@/types/conversations';
+
+type Teams = {
+  /** The device keeps these, so they show offline too. */
+  own: Team[];
+  /** The rest of the school's, which only an administrator gets. */
+  others: Team[];
+  list: UseQueryResult;
+};
+
+export function useTeams(): Teams {
+  const { schoolId, role } = useSchool();
+  const list = useServerList('listTeams', schoolId);
+  const own = useLocalState(({ teams }) => teams).filter((team) => team.schoolId === schoolId);
+  const listed = role === 'admin' ? (list.data?.teams ?? []) : [];
+  return { own, others: listed.filter(({ id }) => !own.some((team) => team.id === id)), list };
+}
