@@ -1,4 +1,5 @@
 import { attachments } from './attachments';
+import { chat } from './chat';
 import { common } from './common';
 import { conversationPicker } from './conversationPicker';
 import { dates } from './dates';
@@ -11,6 +12,7 @@ import { teams } from './teams';
 const AREAS = {
   // One line per area, in alphabetical order.
   attachments,
+  chat,
   common,
   conversationPicker,
   dates,

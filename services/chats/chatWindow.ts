@@ -20,6 +20,14 @@ import type { ChatRow } from './views';
 const STEP = 40;
 /** The most that stay loaded, so that a long chat costs no more than a short one. */
 const CAPACITY = 6 * STEP;
+/** This many messages at once are not read as they come, so the view stops at the first. */
+const BACKLOG = 5;
+
+/** Where the list should go. Each request is a new object. */
+export type Place =
+  | { reason: 'newest' }
+  /** The chat opened at it, the reader asked for it, or it came while they were not looking. */
+  | { reason: 'unread' | 'asked' | 'missed'; index: number };
 
 export type ChatWindowState = {
   loaded: boolean;
@@ -27,12 +35,17 @@ export type ChatWindowState = {
   rows: ChatRow[];
   hasOlder: boolean;
   hasNewer: boolean;
-  /** The index of the first message that was unread when the chat opened. */
+  /** Where the unread line is: at the first message that the reader did not see arrive. */
   firstUnread: number | null;
+  /** Changes together with the rows that hold it. */
+  place: Place;
 };
 
-const isShown = (item: TimelineItem): boolean =>
-  item.type === 'notice' || (item.status !== 'locked' && item.status !== 'erased');
+type Marks = Partial<Pick<ChatWindowState, 'firstUnread' | 'place'>>;
+
+/** Runs of notices and of locked messages fold into one line, so only other messages fill the window. */
+const isShown = (item: TimelineItem): item is MessageItem =>
+  item.type === 'message' && item.status !== 'locked' && item.status !== 'erased';
 
 /** A moving, live part of one conversation. */
 export class ChatWindow {
@@ -42,7 +55,10 @@ export class ChatWindow {
     hasOlder: false,
     hasNewer: false,
     firstUnread: null,
+    place: { reason: 'newest' },
   }));
+  /** Whether the list is scrolled to the newest message, and whether it is on a visible screen. */
+  private reader = { atEnd: false, watching: false };
   /** The items from index `from` on, with no gap. */
   private items: TimelineItem[] = [];
   private from = 0;
@@ -63,8 +79,9 @@ export class ChatWindow {
     inBackground(
       this.load(async (change) => {
         const firstUnread = await this.findFirstUnread(change);
-        this.store.setState({ firstUnread });
         await this.placeAround(change, index ?? firstUnread ?? Infinity);
+        if (index !== undefined) return { firstUnread, place: { reason: 'asked', index } };
+        if (firstUnread !== null) return { firstUnread, place: { reason: 'unread', index: firstUnread } };
       }),
     );
     return () => stops.forEach((stop) => stop());
@@ -78,21 +95,33 @@ export class ChatWindow {
     return this.load((change) => this.extend(change, 'newer'));
   }
 
-  /** Makes sure that the item at `index` is among the rows. */
-  async reveal(index: number): Promise<void> {
-    if (index < this.from || index >= this.to) await this.load((change) => this.placeAround(change, index));
+  /** Goes to the item at `index`. */
+  reveal(index: number): Promise<void> {
+    return this.load(async (change) => {
+      if (index < this.from || index >= this.to) await this.placeAround(change, index);
+      return { place: { reason: 'asked', index } };
+    });
   }
 
-  async revealNewest(): Promise<void> {
-    if (this.store.getState().hasNewer) await this.load((change) => this.placeAround(change, Infinity));
+  /** Goes to the end, and drops the unread line. */
+  revealNewest(): Promise<void> {
+    return this.load(async (change) => {
+      if (this.to < this.length) await this.placeAround(change, Infinity);
+      return { firstUnread: null, place: { reason: 'newest' } };
+    });
+  }
+
+  noteReader(reader: { atEnd: boolean; watching: boolean }): void {
+    this.reader = reader;
   }
 
   /** Call this only for a row that is on a visible screen. Everything up to it counts as read. */
   markSeen(index: number): void {
-    const { database, inBackground } = this.context;
+    const { database, inBackground, me } = this.context;
     const seen = this.items
       .slice(0, Math.max(0, index - this.from + 1))
-      .findLast((item): item is MessageItem => item.type === 'message' && isShown(item));
+      .filter(isShown)
+      .findLast(({ senderId }) => senderId !== me.userId);
     if (!seen?.position || seen.position <= (database.state.progress[this.conversationId]?.read ?? 0)) return;
     const { position } = seen;
     inBackground(
@@ -109,12 +138,12 @@ export class ChatWindow {
   }
 
   /** Reading in a transaction keeps writes from slipping between the read and the events that follow it. */
-  private load(move: (change: Transaction) => Promise<void>): Promise<void> {
+  private load(move: (change: Transaction) => Promise<Marks | void>): Promise<void> {
     return this.context.database.transact(async (change) => {
-      await move(change);
+      const marks = await move(change);
       for (const id of this.missingQuotes())
         this.quoted.set(id, await findMessage(change, this.conversationId, id));
-      this.publish();
+      this.publish(marks ?? {});
     });
   }
 
@@ -135,7 +164,7 @@ export class ChatWindow {
     if (this.items.filter(isShown).length < STEP / 2) await this.extend(change, 'older');
   }
 
-  /** Goes on through locked messages, which add no rows, and lets go of the far end once over capacity. */
+  /** Goes on through items that fill nothing, and lets go of the far end once over capacity. */
   private async extend(change: Transaction, side: 'older' | 'newer'): Promise<void> {
     const added: TimelineItem[][] = [];
     let [from, to] = [this.from, this.to];
@@ -166,7 +195,7 @@ export class ChatWindow {
     );
   }
 
-  private onTimelineChange({ conversationId, items }: TimelineChange): void {
+  private onTimelineChange({ conversationId, items, arrived }: TimelineChange): void {
     if (conversationId !== this.conversationId || !this.store.getState().loaded) return;
     let room = CAPACITY + STEP - this.items.filter(isShown).length;
     for (const item of [...items].sort((one, other) => one.index - other.index)) {
@@ -176,7 +205,25 @@ export class ChatWindow {
       if (isNext || (item.index >= this.from && item.index < this.to))
         this.items[item.index - this.from] = item;
     }
-    this.refresh();
+    const marks = this.marksFor(arrived);
+    if (this.reader.atEnd && !marks.place) this.dropOldest();
+    this.refresh(marks);
+  }
+
+  private marksFor(arrived: MessageItem[]): Marks {
+    const { atEnd, watching } = this.reader;
+    const [first] = arrived;
+    if (!first || (atEnd && watching && arrived.length < BACKLOG)) return {};
+    const { unread, readIndex } = this.context.database.state.progress[this.conversationId] ?? NO_PROGRESS;
+    const line = this.store.getState().firstUnread;
+    const index = unread > arrived.length && line !== null && line >= readIndex ? line : first.index;
+    return { firstUnread: index, ...(atEnd && { place: { reason: 'missed', index } }) };
+  }
+
+  /** Keeps room at the end, so that a chat that stays open all day goes on following its newest message. */
+  private dropOldest(): void {
+    const start = this.items.filter(isShown).at(-CAPACITY)?.index ?? this.from;
+    [this.from, this.items] = [start, this.items.slice(start - this.from)];
   }
 
   private onStateChange(state: LocalState, before: LocalState): void {
@@ -189,12 +236,12 @@ export class ChatWindow {
     if (changed && this.store.getState().loaded) queueMicrotask(() => this.refresh());
   }
 
-  private refresh(): void {
-    if (this.missingQuotes().length > 0) this.context.inBackground(this.load(async () => undefined));
-    else this.publish();
+  private refresh(marks: Marks = {}): void {
+    if (this.missingQuotes().length > 0) this.context.inBackground(this.load(async () => marks));
+    else this.publish(marks);
   }
 
-  private publish(): void {
+  private publish(marks: Marks): void {
     const { state } = this.context.database;
     const conversation = state.conversations[this.conversationId];
     const hasNewer = this.to < this.length;
@@ -209,6 +256,12 @@ export class ChatWindow {
       sameJson(previous.get(row.key), row) ? (previous.get(row.key) ?? row) : row,
     );
     const unchanged = rows.length === before.length && rows.every((row, index) => row === before[index]);
-    this.store.setState({ loaded: true, rows: unchanged ? before : rows, hasOlder: this.from > 0, hasNewer });
+    this.store.setState({
+      ...marks,
+      loaded: true,
+      rows: unchanged ? before : rows,
+      hasOlder: this.from > 0,
+      hasNewer,
+    });
   }
 }

@@ -1,6 +1,6 @@
 import type { Member } from '@/types/conversations';
 import type { MessageItem } from '../log/items';
-import type { OutboxItem } from '../outbox/items';
+import { attachmentsOf, type OutboxItem } from '../outbox/items';
 import { canSendAhead } from '../outbox/queue';
 import type { Delivery } from './views';
 
@@ -15,9 +15,13 @@ export function ticksFor({ position, senderId }: MessageItem, members: Member[])
 }
 
 export function deliveryOf(item: OutboxItem, queue: OutboxItem[]): Delivery {
+  // Behind plain texts that are on their way, there is nothing to gain by passing.
+  const heldUp = queue.some(
+    (other) => other.order < item.order && (other.failure || attachmentsOf(other).length > 0),
+  );
   return {
     state: item.failure ? 'failed' : 'queued',
     outboxId: item.id,
-    canSendAhead: canSendAhead(queue, item),
+    canSendAhead: heldUp && canSendAhead(queue, item),
   };
 }

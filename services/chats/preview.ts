@@ -1,6 +1,6 @@
 import { type MessageItem, wordingOf } from '../log/items';
 import type { OutgoingMessage } from '../outbox/items';
-import type { Preview } from './views';
+import type { MessageRow, Preview } from './views';
 
 export function previewOfBody(senderId: string, { text, poll, attachments = [] }: OutgoingMessage): Preview {
   const [first] = attachments;
@@ -14,4 +14,9 @@ export function previewOf(item: MessageItem): Preview {
   if (body) return previewOfBody(senderId, { ...body, ...wordingOf(item) });
   const kind = status === 'deleted' || status === 'locked' ? status : 'unreadable';
   return { senderId, kind, text: '', attachmentCount: 0 };
+}
+
+export function previewOfRow({ senderId, status, text, poll, attachments }: MessageRow): Preview {
+  const preview = previewOfBody(senderId, { text, attachments, poll: poll ?? undefined });
+  return status === 'readable' ? preview : { ...preview, kind: status };
 }

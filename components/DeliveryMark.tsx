@@ -1,0 +1,46 @@
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Clock from 'lucide-react-native/icons/clock';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { themedStyles } from '@/contexts/theme';
+import type { Delivery } from '@/services/chats/views';
+import { Icon } from './design-system';
+
+const SHAPES = { queued: Clock, failed: RotateCw, sent: Check, delivered: CheckCheck, read: CheckCheck };
+
+type DeliveryMarkProps = { delivery: Pick<Delivery, 'state'>; onFill?: boolean };
+
+/** A clock, one tick, two ticks, or two ticks on a filled pill: no two differ by colour alone. */
+export function DeliveryMark({ delivery: { state }, onFill }: DeliveryMarkProps): ReactNode {
+  const styles = useStyles();
+  const { chat } = useTexts();
+  const read = state === 'read';
+  const ink = onFill
+    ? read
+      ? 'fill'
+      : 'onFillSoft'
+    : read
+      ? 'onFill'
+      : state === 'failed'
+        ? 'danger'
+        : 'textSoft';
+  return (
+    <View
+      role="img"
+      aria-label={chat.delivery[state]}
+      style={[styles.mark, read && (onFill ? styles.light : styles.filled)]}
+    >
+      <Icon shape={SHAPES[state]} size={15} color={ink} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  mark: { paddingHorizontal: 3, paddingVertical: 1, borderRadius: RADIUS.round },
+  light: { backgroundColor: colors.onFill },
+  filled: { backgroundColor: colors.fillEnd },
+}));

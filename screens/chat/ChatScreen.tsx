@@ -1,0 +1,79 @@
+import { router, useFocusEffect } from 'expo-router';
+import Hash from 'lucide-react-native/icons/hash';
+import Info from 'lucide-react-native/icons/info';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactNode, useCallback } from 'react';
+import { Avatar, Banner, goBack, IconButton, RoundIcon, Screen, TopBar } from '@/components/design-system';
+import { useTexts } from '@/contexts/appearance';
+import { useChat, useConnection } from '@/contexts/messenger';
+import { useLayout } from '@/contexts/theme';
+import { attempt } from '@/contexts/useAction';
+import type { ChatSummary } from '@/services/chats/summaries';
+import { Composer } from './composer/Composer';
+import { Timeline } from './list/Timeline';
+import { MessageMenu } from './menu/MessageMenu';
+import { MissingChat } from './MissingChat';
+import { useOpenChat } from './useOpenChat';
+
+function ChatBar({ summary: { id, title, topic, colleague } }: { summary: ChatSummary }): ReactNode {
+  const { chat, common } = useTexts();
+  const { wide, largeText } = useLayout();
+  const subtitle = colleague ? common.jobRoles[colleague.jobRole] : topic;
+  return (
+    <TopBar
+      title={title}
+      subtitle={largeText ? undefined : (subtitle ?? undefined)}
+      onBack={wide ? undefined : goBack}
+      leading={colleague ? <Avatar name={title} /> : <RoundIcon shape={Hash} />}
+      actions={
+        <IconButton
+          label={chat.details.title}
+          icon={Info}
+          onPress={() => router.push(`/chat/${id}/details`)}
+        />
+      }
+    />
+  );
+}
+
+function OfflineBanner(): ReactNode {
+  const { chat } = useTexts();
+  const { largeText } = useLayout();
+  if (useConnection().status !== 'offline') return null;
+  return (
+    <Banner
+      strip
+      spoken
+      tone="warning"
+      icon={WifiOff}
+      message={largeText ? chat.offlineShort : chat.offline}
+    />
+  );
+}
+
+function Conversation({ summary, at }: { summary: ChatSummary; at?: number }): ReactNode {
+  const [chat, field] = useOpenChat(summary, at);
+  const { messenger, id } = chat;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (messenger.state.getState().marks[id]?.markedUnread)
+        attempt(messenger.chats.mark(id, { markedUnread: false }));
+    }, [messenger, id]),
+  );
+
+  return (
+    <Screen scroll={false} header={<ChatBar summary={summary} />}>
+      <OfflineBanner />
+      <Timeline chat={chat} />
+      <Composer chat={chat} field={field} />
+      <MessageMenu chat={chat} />
+    </Screen>
+  );
+}
+
+/** A direct chat or a channel. It opens at the message with the index `at`, else at the first unread one. */
+export function ChatScreen({ conversationId, at }: { conversationId: string; at?: number }): ReactNode {
+  const summary = useChat(conversationId);
+  return summary ? <Conversation key={conversationId} summary={summary} at={at} /> : <MissingChat />;
+}

@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Hash from 'lucide-react-native/icons/hash';
+import Images from 'lucide-react-native/icons/images';
+import Pin from 'lucide-react-native/icons/pin';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Avatar,
+  goBack,
+  RoundIcon,
+  Row,
+  Screen,
+  Section,
+  SwitchRow,
+  Text,
+  TopBar,
+} from '@/components/design-system';
+import { SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { useChat, useDirectory, useLocalState, useMessenger } from '@/contexts/messenger';
+import { attempt } from '@/contexts/useAction';
+import type { ChatSummary } from '@/services/chats/summaries';
+import { MissingChat } from './MissingChat';
+
+const PORTRAIT = 88;
+
+function Portrait({ summary: { title, topic, colleague, hindrance } }: { summary: ChatSummary }): ReactNode {
+  const { chat, common } = useTexts();
+  const facts = colleague
+    ? [
+        common.jobRoles[colleague.jobRole],
+        hindrance === 'colleagueLeft' ? chat.details.left : colleague.email,
+      ]
+    : [topic];
+  return (
+    <View style={styles.portrait}>
+      {colleague ? <Avatar name={title} size={PORTRAIT} /> : <RoundIcon shape={Hash} size={PORTRAIT} />}
+      <Text variant="heading" heading={2} centered style={styles.name}>
+        {title}
+      </Text>
+      {facts.filter(Boolean).map((fact) => (
+        <Text key={fact} variant="detail" color="textSoft" centered selectable>
+          {fact}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function Members({ conversationId }: { conversationId: string }): ReactNode {
+  const { chat } = useTexts();
+  const members = useLocalState(({ conversations }) => conversations[conversationId]?.members);
+  const active = new Set(members?.filter((member) => member.active).map(({ userId }) => userId));
+  const listed = useDirectory().filter(({ person }) => active.has(person.id));
+  return (
+    <Section label={chat.details.members(listed.length)}>
+      {listed.map(({ person, subtitle }) => (
+        <Row key={person.id} avatar={person.displayName} title={person.displayName} subtitle={subtitle} />
+      ))}
+    </Section>
+  );
+}
+
+export function DetailsScreen({ conversationId }: { conversationId: string }): ReactNode {
+  const { details } = useTexts().chat;
+  const { chats } = useMessenger();
+  const summary = useChat(conversationId);
+  if (!summary) return <MissingChat />;
+  const { id, type, muted, pinned } = summary;
+
+  return (
+    <Screen header={<TopBar title={details.title} onBack={goBack} />}>
+      <Portrait summary={summary} />
+      <Section>
+        <Row icon={Images} title={details.files} chevron onPress={() => router.push(`/chat/${id}/files`)} />
+        {type === 'direct' && (
+          <Row
+            icon={ShieldCheck}
+            tone="success"
+            title={details.code}
+            subtitle={details.codeNote}
+            chevron
+            onPress={() => router.push(`/chat/${id}/code`)}
+          />
+        )}
+      </Section>
+      <Section>
+        <SwitchRow
+          icon={BellOff}
+          title={details.mute}
+          subtitle={details.muteNote}
+          value={muted}
+          onChange={(value) => attempt(chats.mark(id, { muted: value }))}
+        />
+        <SwitchRow
+          icon={Pin}
+          title={details.pin}
+          subtitle={details.pinNote}
+          value={pinned}
+          onChange={(value) => attempt(chats.mark(id, { pinned: value }))}
+        />
+      </Section>
+      {type === 'channel' && <Members conversationId={id} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { alignItems: 'center', gap: SPACE.xs, paddingTop: SPACE.sm },
+  name: { marginTop: SPACE.sm },
+});

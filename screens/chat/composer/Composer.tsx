@@ -1,0 +1,137 @@
+import Check from 'lucide-react-native/icons/check';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { memo, type ReactNode, type RefObject, useEffect, useRef } from 'react';
+import { type TextInput, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner, IconButton } from '@/components/design-system';
+import { BareInput } from '@/components/form';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { themedStyles, useLayout, useTheme } from '@/contexts/theme';
+import { lightHaptic } from '@/lib/haptics';
+import { canSubmit } from '@/services/chats/composition';
+import { column } from '../list/column';
+import { canEdit, startEdit } from '../message/actions';
+import type { OpenChat } from '../useOpenChat';
+import { fieldKeys, focusFieldAtDesk, useGrowing } from './fieldKeys';
+import { InsertEmoji, type Selection } from './InsertEmoji';
+import { LengthNote } from './LengthNote';
+import { Subject } from './Subject';
+
+const MOST_LINES = 8;
+/** Leaves room for the messages and for a keyboard. */
+const MOST_OF_SCREEN = 0.2;
+const FIELD_PADDING = 10;
+
+type ComposerProps = { chat: OpenChat; field: RefObject<TextInput | null> };
+
+function editLatest(chat: OpenChat): void {
+  const { rows, hasNewer } = chat.window.store.getState();
+  const latest = rows.findLast((row) => row.type === 'message' && canEdit(chat, row));
+  if (latest?.type === 'message' && !hasNewer) startEdit(chat, latest);
+}
+
+function Writing({ chat, field }: ComposerProps): ReactNode {
+  const styles = useStyles();
+  const { chat: words, common } = useTexts();
+  const { wide, height } = useLayout();
+  const { lineHeight } = useTheme().font('body');
+  const { composition, focusField } = chat;
+  const composing = useStore(composition.store);
+  const { text, replyTo, editing } = composing;
+  const selection = useRef<Selection>(null);
+  const subject = editing?.row.key ?? replyTo;
+  const lines = Math.max(1, Math.min(MOST_LINES, Math.floor((height * MOST_OF_SCREEN) / lineHeight)));
+
+  useGrowing(field, text);
+  useEffect(() => focusFieldAtDesk({ focusField }), [focusField]);
+
+  function send(): void {
+    lightHaptic();
+    void composition.submit();
+  }
+
+  return (
+    <View style={styles.column}>
+      {subject ? <Subject key={subject} chat={chat} messageId={subject} editing={Boolean(editing)} /> : null}
+      <LengthNote text={text} />
+      <View style={styles.controls}>
+        <View style={styles.holder}>
+          <BareInput
+            ref={field}
+            label={words.composer.field}
+            placeholder={words.composer.field}
+            multiline
+            autoComplete="off"
+            value={text}
+            onChangeText={(typed) => composition.type(typed)}
+            onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
+            {...fieldKeys({
+              onSend: send,
+              onEscape: () => composition.cancel(),
+              onUpWhenEmpty: () => editLatest(chat),
+            })}
+            style={[styles.field, { maxHeight: lines * lineHeight + 2 * (FIELD_PADDING + 1) }]}
+          />
+        </View>
+        {wide && <InsertEmoji chat={chat} selection={selection} />}
+        <IconButton
+          label={editing ? common.save : words.composer.send}
+          icon={editing ? Check : SendHorizontal}
+          kind="filled"
+          disabled={!canSubmit(composing)}
+          onPress={() => {
+            send();
+            focusField();
+          }}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Typing redraws only this. */
+export const Composer = memo(function Composer({ chat, field }: ComposerProps): ReactNode {
+  const styles = useStyles();
+  const { hindrance } = useTexts().chat;
+  return (
+    <View style={styles.composer}>
+      {chat.hindrance && (
+        <Banner strip spoken tone="warning" message={hindrance[chat.hindrance](chat.title)} />
+      )}
+      {chat.writable && <Writing chat={chat} field={field} />}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((theme) => {
+  const { colors, largeText, font } = theme;
+  return {
+    composer: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
+    column: {
+      ...column(theme),
+      gap: largeText ? SPACE.xs : SPACE.sm,
+      paddingVertical: largeText ? SPACE.xs : SPACE.sm,
+    },
+    // With large text the field has a row to itself, and the buttons wrap to the next.
+    controls: {
+      flexDirection: 'row',
+      flexWrap: largeText ? 'wrap' : 'nowrap',
+      alignItems: 'flex-end',
+      justifyContent: 'flex-end',
+      gap: SPACE.xs,
+    },
+    holder: largeText ? { width: '100%' } : { flex: 1, marginEnd: SPACE.xs },
+    field: {
+      minHeight: SIZE.target,
+      lineHeight: font('body').lineHeight,
+      paddingHorizontal: largeText ? SPACE.sm : SPACE.lg,
+      paddingTop: FIELD_PADDING,
+      paddingBottom: FIELD_PADDING,
+      borderRadius: RADIUS.composer,
+      borderWidth: 1,
+      borderColor: colors.outline,
+      backgroundColor: colors.page,
+    },
+  };
+});

@@ -1,0 +1,16 @@
+import type { RefObject } from 'react';
+import type { TextInput } from 'react-native';
+import type { OpenChat } from '../useOpenChat';
+
+export type FieldCommands = { onSend(): void; onEscape(): void; onUpWhenEmpty(): void };
+
+/** Props that give the field a desk's keys. On a phone, the return key breaks the line. */
+export function fieldKeys(_commands: FieldCommands): object {
+  return {};
+}
+
+/** A phone's field grows by itself. */
+export function useGrowing(_field: RefObject<TextInput | null>, _text: string): void {}
+
+/** Does nothing where it would bring up a keyboard. */
+export function focusFieldAtDesk(_chat: Pick<OpenChat, 'focusField'>): void {}

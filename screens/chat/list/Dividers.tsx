@@ -1,0 +1,63 @@
+import dayjs from 'dayjs';
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/design-system';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { themedStyles } from '@/contexts/theme';
+import { useForeground } from '@/contexts/useForeground';
+
+/** Changes at midnight, and when the app comes back, since timers sleep with it. */
+function useNow(): number {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const update = (): void => setNow(Date.now());
+    const timer = setTimeout(update, dayjs(now).endOf('day').diff(Date.now()) + 1);
+    const stop = useForeground.subscribe(update);
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  }, [now]);
+  return now;
+}
+
+export function DayLine({ at }: { at: number }): ReactNode {
+  const styles = useStyles();
+  const { dates } = useTexts();
+  const now = useNow();
+  return (
+    <View style={styles.day}>
+      <Text variant="caption" strong centered color="textSoft" heading={2}>
+        {dates.day(at, now)}
+      </Text>
+    </View>
+  );
+}
+
+export function UnreadLine(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.unread}>
+      <View style={styles.rule} />
+      <Text variant="caption" strong centered color="link" heading={2}>
+        {useTexts().chat.unreadLine}
+      </Text>
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  day: {
+    maxWidth: '100%',
+    alignSelf: 'center',
+    marginTop: SPACE.lg,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.inset,
+  },
+  unread: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginTop: SPACE.lg },
+  rule: { flexGrow: 1, height: 1, backgroundColor: colors.link },
+}));

@@ -1,0 +1,109 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Icon, Tap, Text } from '@/components/design-system';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { useLocalState } from '@/contexts/messenger';
+import { themedStyles } from '@/contexts/theme';
+import { attempt } from '@/contexts/useAction';
+import { type Line, lineAt, linesOf } from '@/services/chats/lines';
+import { focusFieldAtDesk } from '../composer/fieldKeys';
+import { Message } from '../message/Message';
+import type { OpenChat } from '../useOpenChat';
+import { MessageList } from './MessageList';
+import { ChatStart, LockedHistory, Notices } from './Notices';
+import { useNews } from './useNews';
+import { useReading } from './useReading';
+
+function ToNewest({ chat }: { chat: OpenChat }): ReactNode {
+  const styles = useStyles();
+  const { toNewest, newCount } = useTexts().chat;
+  const unread = useLocalState(({ progress }) => progress[chat.id]?.unread ?? 0);
+
+  function go(): void {
+    attempt(chat.window.revealNewest());
+    focusFieldAtDesk(chat);
+  }
+
+  return (
+    <Tap
+      label={unread > 0 ? `${newCount(unread)}. ${toNewest}` : toNewest}
+      onPress={go}
+      style={[styles.toNewest, unread > 0 && styles.withNews]}
+    >
+      {unread > 0 && (
+        <Text variant="detail" strong color="onFill" maxScale={1.5}>
+          {newCount(unread)}
+        </Text>
+      )}
+      <Icon shape={ArrowDown} size={20} color={unread > 0 ? 'onFill' : 'link'} />
+    </Tap>
+  );
+}
+
+export const Timeline = memo(function Timeline({ chat }: { chat: OpenChat }): ReactNode {
+  const styles = useStyles();
+  const texts = useTexts();
+  const { loaded, rows, hasOlder, hasNewer, firstUnread, place } = useStore(chat.window.store);
+  const inChannel = chat.type === 'channel';
+  const lines = useMemo(
+    () => linesOf(rows, { hasOlder, hasNewer, firstUnread, inChannel }),
+    [rows, hasOlder, hasNewer, firstUnread, inChannel],
+  );
+  const placed = place.reason === 'newest' ? undefined : lineAt(lines, place.index);
+  const { atEnd, onSight } = useReading(chat.window, rows);
+  useNews(chat);
+
+  function renderLine(line: Line): ReactElement {
+    const { key, ...props } = line;
+    switch (props.type) {
+      case 'message':
+        return <Message key={key} chat={chat} {...props} place={line === placed ? place : undefined} />;
+      case 'notices':
+        return <Notices key={key} chat={chat} notices={props.notices} />;
+      case 'locked':
+        return <LockedHistory key={key} />;
+      case 'start':
+        return <ChatStart key={key} chat={chat} empty={rows.every(({ type }) => type === 'notice')} />;
+    }
+  }
+
+  return (
+    <View style={styles.timeline}>
+      {loaded && (
+        <MessageList
+          label={texts.chat.messages}
+          lines={lines}
+          renderLine={renderLine}
+          place={place}
+          placed={placed}
+          endsAtNewest={!hasNewer}
+          onSight={onSight}
+          onLeave={chat.focusField}
+        />
+      )}
+      {!atEnd && <ToNewest chat={chat} />}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  timeline: { flex: 1 },
+  toNewest: {
+    position: 'absolute',
+    bottom: SPACE.md,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+    boxShadow: `0 2px 10px ${colors.pressed}`,
+  },
+  withNews: { paddingHorizontal: SPACE.lg, borderColor: colors.card, backgroundColor: colors.fillEnd },
+}));

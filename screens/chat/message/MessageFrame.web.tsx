@@ -1,0 +1,86 @@
+import {
+  type KeyboardEvent,
+  type MouseEvent,
+  type PointerEvent,
+  type ReactNode,
+  type SyntheticEvent,
+  useRef,
+} from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { moveFocus } from '@/lib/accessibility';
+import type { MessageFrameProps } from './frameProps';
+
+const LONG_PRESS_MS = 500;
+const SLOP = 8;
+/** A finger's long press opens the menu, and must not also select the text. */
+const UNSELECTABLE = matchMedia('(pointer: coarse)').matches && ({ userSelect: 'none' } as ViewStyle);
+
+type Press = { x: number; y: number; timer: ReturnType<typeof setTimeout>; held: boolean };
+
+const isOnControl = ({ target }: SyntheticEvent): boolean =>
+  Boolean((target as Element).closest('a, button'));
+const hasSelection = (): boolean => getSelection()?.isCollapsed === false;
+
+/** Takes the focus as a whole. Its links and buttons are real ones, which a browser's screen reader finds itself. */
+export function MessageFrame({ label, onMenu, onTap, style, ref, children }: MessageFrameProps): ReactNode {
+  const press = useRef<Press>(null);
+  const release = (): void => clearTimeout(press.current?.timer);
+
+  function openMenu(event?: SyntheticEvent): void {
+    event?.preventDefault();
+    moveFocus(ref.current);
+    onMenu?.();
+  }
+
+  function hold(): void {
+    if (press.current) press.current.held = true;
+    openMenu();
+  }
+
+  const events = onMenu && {
+    onPointerDown(event: PointerEvent): void {
+      release();
+      press.current = null;
+      if (event.button !== 0 || isOnControl(event)) return;
+      press.current = {
+        x: event.clientX,
+        y: event.clientY,
+        held: false,
+        timer: setTimeout(hold, LONG_PRESS_MS),
+      };
+    },
+    onPointerMove({ clientX, clientY }: PointerEvent): void {
+      if (press.current && Math.hypot(clientX - press.current.x, clientY - press.current.y) > SLOP) release();
+    },
+    onPointerUp: release,
+    onPointerLeave: release,
+    onPointerCancel: release,
+    onTouchEnd(event: SyntheticEvent): void {
+      // Else the lifted finger would press whatever the menu has put under it.
+      if (press.current?.held && event.cancelable) event.preventDefault();
+    },
+    onClick(event: MouseEvent): void {
+      if (!press.current?.held && !isOnControl(event) && !hasSelection()) onTap?.();
+    },
+    onContextMenu(event: MouseEvent): void {
+      // A link and a selection keep the browser's own menu.
+      if (!(event.target as Element).closest('a') && !hasSelection()) openMenu(event);
+    },
+    onKeyDown(event: KeyboardEvent): void {
+      if (event.target === event.currentTarget && event.key === 'Enter') openMenu(event);
+    },
+  };
+
+  return (
+    <View
+      ref={ref}
+      role="article"
+      aria-label={label}
+      tabIndex={0}
+      style={[style, UNSELECTABLE]}
+      {...(events as object)}
+    >
+      {children}
+    </View>
+  );
+}

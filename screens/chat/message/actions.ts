@@ -1,0 +1,95 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Reply from 'lucide-react-native/icons/reply';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Trash from 'lucide-react-native/icons/trash';
+import type { IconShape } from '@/components/design-system';
+import type { Texts } from '@/constants/translations';
+import { confirm, copyText } from '@/contexts/dialogs';
+import { attempt } from '@/contexts/useAction';
+import { lightHaptic } from '@/lib/haptics';
+import type { MessageRow } from '@/services/chats/views';
+import type { OpenChat } from '../useOpenChat';
+
+export type MessageAction = { label: string; run(): void };
+export type MenuAction = MessageAction & { icon: IconShape; danger?: boolean };
+
+export const canAnswer = (chat: OpenChat, row: MessageRow): boolean =>
+  chat.writable && row.status === 'readable';
+
+export const canEdit = (chat: OpenChat, row: MessageRow): boolean =>
+  canAnswer(chat, row) && row.own && !row.poll && !row.attachments.some(({ kind }) => kind === 'voice');
+
+export const ownReaction = ({ messenger }: OpenChat, row: MessageRow): string | undefined =>
+  row.reactions.find(({ userIds }) => userIds.includes(messenger.userId))?.emoji;
+
+/** Choosing one's own reaction again takes it back. */
+export function toggleReaction(chat: OpenChat, row: MessageRow, emoji: string): void {
+  lightHaptic();
+  attempt(chat.messenger.chats.react(chat.id, row.key, ownReaction(chat, row) === emoji ? null : emoji));
+}
+
+export function startReply(chat: OpenChat, row: MessageRow): void {
+  chat.composition.reply(row.key);
+  chat.focusField();
+}
+
+export function startEdit(chat: OpenChat, row: MessageRow): void {
+  chat.composition.edit(row);
+  chat.focusField();
+}
+
+export function goToQuoted({ window }: OpenChat, index: number | null): void {
+  attempt(index === null ? window.revealNewest() : window.reveal(index));
+}
+
+/** What gets a failed or held-up message going. */
+export function sendingAction(
+  chat: OpenChat,
+  { delivery }: MessageRow,
+  texts: Texts,
+): MenuAction | undefined {
+  if (!delivery || !('outboxId' in delivery)) return undefined;
+  const { chats } = chat.messenger;
+  if (delivery.state === 'failed')
+    return {
+      label: texts.common.tryAgain,
+      icon: RotateCw,
+      run: () => attempt(chats.retry(delivery.outboxId)),
+    };
+  if (!delivery.canSendAhead) return undefined;
+  return {
+    label: texts.chat.actions.sendAhead,
+    icon: SkipForward,
+    run: () => attempt(chats.sendAhead(delivery.outboxId)),
+  };
+}
+
+function removal(chat: OpenChat, row: MessageRow, texts: Texts): MenuAction {
+  const { actions, deleteQuestion, cancelQuestion } = texts.chat;
+  const unsent = row.index === null;
+  const label = unsent ? actions.cancelSending : actions.delete;
+  const question = unsent ? { ...cancelQuestion, cancelLabel: cancelQuestion.keep } : deleteQuestion;
+
+  async function remove(): Promise<void> {
+    if (!(await confirm({ ...question, confirmLabel: label, danger: true }))) return;
+    const { editing, replyTo } = chat.composition.store.getState();
+    if ((editing?.row.key ?? replyTo) === row.key) chat.composition.cancel();
+    await chat.messenger.chats.delete(chat.id, row.key);
+  }
+  return { label, icon: Trash, danger: true, run: () => attempt(remove()) };
+}
+
+/** The menu's rows, which are also a screen reader's actions. */
+export function menuActions(chat: OpenChat, row: MessageRow, texts: Texts): MenuAction[] {
+  const { reply, edit } = texts.chat.actions;
+  const actions: (MenuAction | false | undefined)[] = [
+    sendingAction(chat, row, texts),
+    canAnswer(chat, row) && { label: reply, icon: Reply, run: () => startReply(chat, row) },
+    row.text !== '' && { label: texts.common.copy, icon: Copy, run: () => attempt(copyText(row.text)) },
+    canEdit(chat, row) && { label: edit, icon: Pencil, run: () => startEdit(chat, row) },
+    row.own && row.status !== 'deleted' && chat.hindrance !== 'notMember' && removal(chat, row, texts),
+  ];
+  return actions.filter((action) => !!action);
+}

@@ -1,0 +1,79 @@
+import dayjs from 'dayjs';
+import { openURL } from 'expo-linking';
+import type { Texts } from '@/constants/translations';
+import { attempt } from '@/contexts/useAction';
+import { previewOfRow } from '@/services/chats/preview';
+import type { MessageRow } from '@/services/chats/views';
+import { splitLinks } from '@/utils/splitLinks';
+import type { OpenChat } from '../useOpenChat';
+import { goToQuoted, type MessageAction } from './actions';
+
+/** One part of a message, as a screen reader gets it: its words, and an action for all that can be tapped in it. */
+export type SpokenPart = { spoken: string; actions?: MessageAction[] };
+
+export function deliveryWords(chat: OpenChat, { delivery, index }: MessageRow, texts: Texts): string {
+  const words = texts.chat;
+  if (!delivery) return '';
+  if ('outboxId' in delivery) return (index === null ? words.delivery : words.change)[delivery.state];
+  if (chat.type === 'direct' || delivery.readBy === 0) return words.delivery[delivery.state];
+  return delivery.state === 'read' ? words.readByAll : words.readBy(delivery.readBy);
+}
+
+/** Empty unless the message was written well before it could be sent. */
+export function bothTimes({ writtenAt, sentAt }: MessageRow, { chat, dates }: Texts): string {
+  if (writtenAt === null) return '';
+  const sameDay = dayjs(writtenAt).isSame(sentAt, 'day');
+  const written = sameDay ? dates.time(writtenAt) : `${dates.date(writtenAt)}, ${dates.time(writtenAt)}`;
+  return chat.writtenAndSent(written, dates.time(sentAt));
+}
+
+export function quoteWords(
+  chat: OpenChat,
+  { original }: NonNullable<MessageRow['quote']>,
+  texts: Texts,
+): string {
+  return texts.chat.replyTo(
+    original
+      ? `${chat.nameOf(original.senderId)}: ${texts.previews.line(original)}`
+      : texts.chat.quoteMissing,
+  );
+}
+
+export const reactionWords = (
+  chat: OpenChat,
+  { emoji, userIds }: MessageRow['reactions'][number],
+  texts: Texts,
+): string => texts.chat.reactedBy(emoji, userIds.length, userIds.map(chat.nameOf).join(', '));
+
+function textPart(row: MessageRow, texts: Texts): SpokenPart {
+  if (row.status !== 'readable') return { spoken: texts.previews.line(previewOfRow(row)) };
+  const actions = splitLinks(row.text).flatMap(({ text, href }) =>
+    href ? [{ label: texts.chat.actions.openLink(text), run: () => attempt(openURL(href)) }] : [],
+  );
+  return { spoken: row.text, actions };
+}
+
+function quotePart(chat: OpenChat, { quote }: MessageRow, texts: Texts): SpokenPart {
+  const original = quote?.original;
+  return {
+    spoken: quote ? quoteWords(chat, quote, texts) : '',
+    actions: original
+      ? [{ label: texts.chat.actions.goToQuote, run: () => goToQuoted(chat, original.index) }]
+      : [],
+  };
+}
+
+/** The whole message as one stop: sender, content, time and status. */
+export function describeMessage(chat: OpenChat, row: MessageRow, texts: Texts): Required<SpokenPart> {
+  const parts = [textPart(row, texts), quotePart(chat, row, texts)];
+  const sender = chat.nameOf(row.senderId) + (row.fromNewDevice ? `, ${texts.chat.newDevice}` : '');
+  const sentences = [
+    ...parts.map(({ spoken }) => spoken),
+    row.edited && texts.chat.edited,
+    bothTimes(row, texts) || texts.dates.time(row.sentAt),
+    deliveryWords(chat, row, texts),
+    ...row.reactions.map((reaction) => reactionWords(chat, reaction, texts)),
+  ].filter((sentence): sentence is string => Boolean(sentence));
+  const spoken = sentences.reduce((said, next) => `${said}${/[.!?…]$/.test(said) ? '' : '.'} ${next}`);
+  return { spoken: `${sender}: ${spoken}`, actions: parts.flatMap(({ actions = [] }) => actions) };
+}

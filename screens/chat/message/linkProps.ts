@@ -1,0 +1,5 @@
+import { openURL } from 'expo-linking';
+import { attempt } from '@/contexts/useAction';
+
+/** Makes a text open an address outside the app. */
+export const linkProps = (href: string): object => ({ role: 'link', onPress: () => attempt(openURL(href)) });

@@ -1,0 +1,4 @@
+export const linkProps = (href: string): object => ({
+  href,
+  hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' },
+});

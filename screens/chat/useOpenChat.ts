@@ -1,0 +1,72 @@
+import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { useTexts } from '@/contexts/appearance';
+import { notify } from '@/contexts/dialogs';
+import { useLocalState, useMessenger } from '@/contexts/messenger';
+import { describeFailure } from '@/contexts/useAction';
+import { useForeground } from '@/contexts/useForeground';
+import type { ChatWindow } from '@/services/chats/chatWindow';
+import { Composition } from '@/services/chats/composition';
+import type { ChatSummary } from '@/services/chats/summaries';
+import type { Messenger } from '@/services/messenger';
+
+/** What the parts of the screen share. It changes so rarely that rows can be memoised on it. */
+export type OpenChat = Pick<ChatSummary, 'id' | 'type' | 'title' | 'hindrance' | 'joinedLate'> & {
+  messenger: Messenger;
+  window: ChatWindow;
+  composition: Composition;
+  /** The id of the message whose menu is open. */
+  menu: StoreApi<string | null>;
+  writable: boolean;
+  /** "You" for the reader. */
+  nameOf(userId: string): string;
+  focusField(): void;
+};
+
+export function useOpenChat(summary: ChatSummary, at?: number): [OpenChat, RefObject<TextInput | null>] {
+  const { id, schoolId, type, title, hindrance, joinedLate } = summary;
+  const messenger = useMessenger();
+  const texts = useTexts();
+  const people = useLocalState(({ schools }) => schools[schoolId]?.people);
+  const field = useRef<TextInput>(null);
+
+  const [parts] = useState(() => ({
+    window: messenger.chats.window(id),
+    composition: new Composition(messenger.chats, id, messenger.state.getState().marks[id]?.draft, (error) =>
+      notify(describeFailure(error), 'failure'),
+    ),
+    menu: createStore<string | null>(() => null),
+    focusField: (): void => field.current?.focus(),
+  }));
+
+  useEffect(() => parts.window.open(at), [parts, at]);
+
+  useEffect(() => {
+    const save = (): void => parts.composition.save();
+    const stop = useForeground.subscribe(save);
+    return () => {
+      stop();
+      save();
+    };
+  }, [parts]);
+
+  const chat = useMemo(
+    (): OpenChat => ({
+      ...parts,
+      id,
+      type,
+      title,
+      hindrance,
+      joinedLate,
+      messenger,
+      writable: hindrance === null || hindrance === 'noDevice',
+      nameOf: (userId) =>
+        userId === messenger.userId
+          ? texts.common.you
+          : (people?.[userId]?.displayName ?? texts.chat.formerColleague),
+    }),
+    [parts, id, type, title, hindrance, joinedLate, messenger, people, texts],
+  );
+  return [chat, field];
+}
