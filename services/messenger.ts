@@ -1,4 +1,4 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { SECOND } from '@/constants/limits';
 import type { Refusal } from '@/types/refusals';
 import type { Cipher } from '@/utils/cipher';
@@ -47,6 +47,8 @@ export class Messenger {
   readonly userId: string;
   readonly deviceId: string;
   readonly state: StoreApi<LocalState>;
+  /** What to add to this device's clock to get the server's, by which polls close. */
+  readonly clockOffset = createStore<number>(() => 0);
   readonly timelineChanges = new Listeners<TimelineChange>();
   /** For plain server lists and commands, such as the admin's. Call `sync.now()` after one that changes the state. */
   readonly api: Api;
@@ -138,6 +140,7 @@ export class Messenger {
       if (isRefused(error, 'removed') && !this.stopped) this.setup.onEnded(error.refusal);
       throw error;
     });
+    this.clockOffset.setState(overview.now - Date.now());
     if (await applyOverview(context, overview))
       await Promise.all([this.attachments.sweep(), this.vault.tidy()]);
   }

@@ -16,6 +16,7 @@ import {
   Name,
   ObjectKey,
   Signature,
+  Timestamp,
   Token,
   Uuid,
 } from './fields';
@@ -129,6 +130,7 @@ const conversations = {
     Empty,
     z.object({
       epoch: z.string(),
+      now: Timestamp,
       account: Account,
       conversations: z.array(Conversation),
       teams: z.array(Team),

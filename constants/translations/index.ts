@@ -6,6 +6,7 @@ import { dates } from './dates';
 import { entrance } from './entrance';
 import { failures } from './failures';
 import { forms } from './forms';
+import { polls } from './polls';
 import { previews } from './previews';
 import { teams } from './teams';
 
@@ -19,6 +20,7 @@ const AREAS = {
   entrance,
   failures,
   forms,
+  polls,
   previews,
   teams,
 };

@@ -10,6 +10,7 @@ import { announceReaders } from '../people/announce';
 import type { ChatMarks, KnownConversation } from '../storage/state';
 import type { Transaction } from '../storage/transaction';
 import { ChatWindow } from './chatWindow';
+import { mentionedIn } from './mentions';
 import { previewOf } from './preview';
 import { type SearchHit, searchMessages, type SharedFile, sharedFiles } from './search';
 import type { Preview } from './views';
@@ -61,7 +62,8 @@ export class Chats {
 
   /** Returns the files that were left out. Throws, and queues nothing, if the message is past a limit. */
   async send(conversationId: string, { attachments = [], ...message }: NewMessage): Promise<SkippedFile[]> {
-    const body = MessageBody.parse(message) as OutgoingMessage;
+    const mentions = mentionedIn(this.context.database.state, conversationId, message.text);
+    const body = MessageBody.parse({ mentions, ...message }) as OutgoingMessage;
     FileDetails.array().max(LIMITS.filesPerMessage).parse(attachments);
     return this.attachments.seal(attachments, async (sealed) => {
       if (sealed.length > 0) body.attachments = sealed;
@@ -77,7 +79,8 @@ export class Chats {
   }
 
   async edit(conversationId: string, target: string, wording: Wording): Promise<void> {
-    await this.queue(conversationId, { kind: 'edit', target, body: Wording.parse(wording) });
+    const mentions = mentionedIn(this.context.database.state, conversationId, wording.text);
+    await this.queue(conversationId, { kind: 'edit', target, body: Wording.parse({ mentions, ...wording }) });
   }
 
   /** A person has one reaction per message. Null takes it back. */

@@ -9,11 +9,14 @@ import { previewOf } from './preview';
 import type { ChatRow, MessageRow } from './views';
 
 /** A message of the log, or one of the outbox dressed as such. */
-type Shown = Omit<MessageItem, 'body'> & { body?: OutgoingMessage & { waitedMs?: number } };
+type Shown = Omit<MessageItem, 'body'> & {
+  body?: OutgoingMessage & { waitedMs?: number };
+  unsentVote?: number[];
+};
 
 const UNSENT = -1;
 
-/** Shows a change that is still in the outbox as if it had been sent. */
+/** Shows a change that is still in the outbox as if it had been sent. A vote may yet come too late, so it is kept apart. */
 function withUnsent(item: Shown, change: OutboxItem, userId: string): Shown {
   if (item.status !== 'readable') return item;
   const arrival = Infinity;
@@ -23,7 +26,7 @@ function withUnsent(item: Shown, change: OutboxItem, userId: string): Shown {
     case 'reaction':
       return { ...item, reactions: { ...item.reactions, [userId]: { ...change.body, arrival } } };
     case 'vote':
-      return { ...item, votes: { ...item.votes, [userId]: { ...change.body, arrival } } };
+      return { ...item, unsentVote: change.body.options };
     default:
       return deleted(item as MessageItem);
   }
@@ -37,12 +40,15 @@ function reactionsOf({ reactions = {} }: Shown): MessageRow['reactions'] {
   return [...byEmoji].map(([emoji, userIds]) => ({ emoji, userIds }));
 }
 
-function pollOf({ body, votes = {} }: Shown): MessageRow['poll'] {
-  const votersFor = (option: number): string[] =>
-    Object.keys(votes).filter((id) => votes[id]?.options.includes(option));
-  return body?.poll
-    ? { ...body.poll, voters: body.poll.options.map((_, option) => votersFor(option)) }
-    : null;
+function pollOf(
+  { body, votes = {}, unsentVote, lateVoters = [] }: Shown,
+  userId: string,
+): MessageRow['poll'] {
+  if (!body?.poll) return null;
+  const voters = body.poll.options.map((_, option) =>
+    Object.keys(votes).filter((id) => votes[id]?.options.includes(option)),
+  );
+  return { ...body.poll, voters, unsent: unsentVote ?? null, late: lateVoters.includes(userId) };
 }
 
 export type RowSources = {
@@ -98,7 +104,7 @@ export function buildRows({ state, conversation, items, quoted, withOutbox }: Ro
         edited: !!message.edit,
         mentions: wordingOf(message)?.mentions ?? [],
         attachments: body?.attachments ?? [],
-        poll: pollOf(message),
+        poll: pollOf(message, userId),
         quote: body?.replyTo
           ? {
               id: body.replyTo,

@@ -17,7 +17,14 @@ export type Preview = {
   attachmentCount: number;
 };
 
-export type PollView = Poll & { /** Per option, who chose it. */ voters: string[][] };
+export type PollView = Poll & {
+  /** Per option, whose vote the server took in time. */
+  voters: string[][];
+  /** This person's choice while it is in the outbox, where it does not count yet. */
+  unsent: number[] | null;
+  /** A vote of this person's arrived after the closing time. */
+  late: boolean;
+};
 
 export type MessageRow = {
   type: 'message';

@@ -8,9 +8,8 @@ export type KeyLookup = (version: number) => Uint8Array | undefined;
 const isLatest = (entry: SignedEntry, held: { arrival: number } | undefined): boolean =>
   entry.arrival > (held?.arrival ?? -1);
 
-function isValidVote(poll: Poll, options: number[], sentAt: number): boolean {
+function isValidVote(poll: Poll, options: number[]): boolean {
   return (
-    (poll.closesAt === null || sentAt < poll.closesAt) &&
     (poll.multiple || options.length <= 1) &&
     new Set(options).size === options.length &&
     options.every((option) => option < poll.options.length)
@@ -39,7 +38,9 @@ function applyOpened(cipher: Cipher, item: MessageItem, entry: SignedEntry, key:
     case 'vote': {
       const poll = item.body?.poll;
       const vote = isLatest(entry, item.votes?.[senderId]) && openBody(cipher, entry, key, VoteBody);
-      if (!poll || !vote || !isValidVote(poll, vote.options, entry.sentAt)) return item;
+      if (!poll || !vote || !isValidVote(poll, vote.options)) return item;
+      if (poll.closesAt !== null && entry.sentAt >= poll.closesAt)
+        return { ...item, lateVoters: [...new Set([...(item.lateVoters ?? []), senderId])] };
       return { ...item, votes: { ...item.votes, [senderId]: { ...vote, arrival } } };
     }
   }

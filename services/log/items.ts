@@ -32,6 +32,8 @@ export type MessageItem = {
   edit?: Latest<Wording>;
   reactions?: Record<string, Latest<{ emoji: string | null }>>;
   votes?: Record<string, Latest<{ options: number[] }>>;
+  /** Whose vote reached the server after the poll had closed. */
+  lateVoters?: string[];
   waiting?: SignedEntry[];
 };
 

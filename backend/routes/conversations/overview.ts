@@ -37,6 +37,7 @@ export const overviewHandlers: Handlers<'overview' | 'directory' | 'openDirect'>
       db,
       sql`json_build_object(
         'epoch', (select epoch from installation),
+        'now', ${now()}::bigint,
         'account', ${accountView(userId, now())},
         'conversations', ${conversationsView(hasParticipant(userId))},
         'teams', ${teamsView(hasTeamMember(userId))})`,
