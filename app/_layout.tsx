@@ -1,14 +1,26 @@
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { SplashScreen } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 import { Providers } from '@/components/Providers';
-import { loadAppearance } from '@/contexts/appearance';
+import { ScreenStack } from '@/components/ScreenStack';
+import { launch, useLaunch } from '@/contexts/launch';
+import { keepOfflineCopy } from '@/lib/offlineCopy';
+import { Broken, LaunchScreen } from '@/screens/entrance/LaunchScreen';
 
-void loadAppearance();
+void SplashScreen.preventAutoHideAsync();
+void launch().then(keepOfflineCopy);
 
-export default function RootLayout(): ReactNode {
+export function ErrorBoundary(): ReactNode {
   return (
     <Providers>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Broken />
     </Providers>
   );
+}
+
+export default function RootLayout(): ReactNode {
+  const { stage } = useLaunch();
+  useEffect(() => {
+    if (stage !== 'loading') void SplashScreen.hideAsync();
+  }, [stage]);
+  return <Providers>{stage === 'running' ? <ScreenStack /> : <LaunchScreen />}</Providers>;
 }

@@ -1,7 +1,13 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ThemeProvider, useTheme } from '@/contexts/theme';
 import { Overlays } from './design-system/Overlays';
+
+// No server list outlives its screen, so none can reach the next person who signs in here.
+const queries = new QueryClient({
+  defaultOptions: { queries: { gcTime: 0, retry: false, networkMode: 'always' } },
+});
 
 function ThemedStatusBar(): ReactNode {
   return <StatusBar style={useTheme().dark ? 'light' : 'dark'} />;
@@ -12,7 +18,9 @@ export function Providers({ children }: { children: ReactNode }): ReactNode {
   return (
     <ThemeProvider>
       <ThemedStatusBar />
-      <Overlays>{children}</Overlays>
+      <QueryClientProvider client={queries}>
+        <Overlays>{children}</Overlays>
+      </QueryClientProvider>
     </ThemeProvider>
   );
 }

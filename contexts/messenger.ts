@@ -30,6 +30,11 @@ export function useSchool(): Membership {
   return school;
 }
 
+export function useIsAdmin(): boolean {
+  const { role, status } = useSchool();
+  return role === 'admin' && status === 'active';
+}
+
 /** Null for a conversation that this device does not hold. */
 export function useChat(conversationId: string): ChatSummary | null {
   const state = useLocalState((whole) => whole);

@@ -1,6 +1,20 @@
-import { Stack } from 'expo-router';
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Loading } from '@/components/design-system';
+import { ScreenStack } from '@/components/ScreenStack';
+import { useSession } from '@/contexts/session';
+import { SchoolFrame } from '@/screens/frame/SchoolFrame';
+
+export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SchoolLayout(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  const session = useSession();
+  if (session.phase === 'starting') return <Loading />;
+  if (session.phase !== 'ready')
+    return <Redirect href={session.phase === 'joining' ? '/join' : '/sign-in'} />;
+  return (
+    <SchoolFrame key={session.messenger.deviceId}>
+      <ScreenStack />
+    </SchoolFrame>
+  );
 }

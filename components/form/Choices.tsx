@@ -8,13 +8,13 @@ import { Icon, Row, type RowProps, Section, Text } from '@/components/design-sys
 import { SPACE } from '@/constants/theme';
 import { FieldError } from './FieldError';
 
-type RadioGroupProps<Value> = {
+export type RadioGroupProps<Value> = {
   label: string;
   /** Where a title above already says it. */
   labelHidden?: boolean;
   options: readonly { value: Value; label: string; subtitle?: string }[];
   value: Value | null | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   error?: string | null;
 };
 

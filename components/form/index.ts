@@ -1,3 +1,4 @@
+export { ChoiceRow } from './ChoiceRow';
 export { Checkbox, RadioGroup } from './Choices';
 export { DateTimeField } from './DateTimeField';
 export { FieldError } from './FieldError';

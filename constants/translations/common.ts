@@ -17,6 +17,7 @@ export const common = inBothLanguages(
     search: 'Search',
     clearSearch: 'Clear search',
     you: 'You',
+    showMore: (left: number): string => `Show more (${left} left)`,
     unread: (count: number): string => `${count} unread`,
     jobRoles: {
       teacher: 'Teacher',
@@ -44,6 +45,7 @@ export const common = inBothLanguages(
     search: 'Suchen',
     clearSearch: 'Suche löschen',
     you: 'Sie',
+    showMore: (left) => `Mehr anzeigen (noch ${left})`,
     unread: (count) => `${count} ungelesen`,
     jobRoles: {
       teacher: 'Lehrkraft',

@@ -1,27 +1,35 @@
+import { admin } from './admin';
 import { attachments } from './attachments';
 import { chat } from './chat';
 import { common } from './common';
 import { conversationPicker } from './conversationPicker';
 import { dates } from './dates';
+import { devices } from './devices';
 import { entrance } from './entrance';
 import { failures } from './failures';
 import { forms } from './forms';
+import { home } from './home';
 import { polls } from './polls';
 import { previews } from './previews';
+import { settings } from './settings';
 import { teams } from './teams';
 
 const AREAS = {
   // One line per area, in alphabetical order.
+  admin,
   attachments,
   chat,
   common,
   conversationPicker,
   dates,
+  devices,
   entrance,
   failures,
   forms,
+  home,
   polls,
   previews,
+  settings,
   teams,
 };
 

@@ -3,6 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { buildImageWorkers } from './imageWorkers';
+import { buildServiceWorker } from './serviceWorker';
 import { filesUnder } from './upToDate';
 
 const COMPRESSIBLE = /\.(js|css|html|json|webmanifest|svg|wasm|ttf|bin)$/;
@@ -21,6 +22,7 @@ export async function buildWebApp(folder: string): Promise<void> {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   await buildImageWorkers(folder);
+  await buildServiceWorker(folder);
   const compressible = filesUnder(folder).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(compressible.map(precompress));
 }

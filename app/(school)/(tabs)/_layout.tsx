@@ -1,0 +1,1 @@
+export { SchoolTabs as default } from '@/screens/frame/SchoolTabs';

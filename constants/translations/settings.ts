@@ -1,0 +1,60 @@
+import { inBothLanguages } from './inBothLanguages';
+
+export const settings = inBothLanguages(
+  {
+    title: 'Settings',
+    profile: 'Profile',
+    profileSaved: 'Profile saved',
+    display: 'Display',
+    appearance: 'Appearance',
+    schemes: { system: 'Same as this device', light: 'Light', dark: 'Dark' },
+    textSize: 'Text size',
+    textSizeNote: 'This comes on top of the text size that is set for this device.',
+    percent: (scale: number): string => `${Math.round(scale * 100)}%`,
+    language: 'Language',
+    languages: { system: 'Same as this device', en: 'English', de: 'Deutsch' },
+    security: 'Security',
+    about: (version: string): string => `No advertising, no tracking. Version ${version}`,
+    signOut: {
+      action: 'Sign out',
+      question: 'Sign out of this device?',
+      erases: 'Your messages and class camera photos are erased from this device.',
+      unsent: (count: number): string =>
+        count === 1
+          ? '1 message has not been sent, and will be lost.'
+          : `${count} messages have not been sent, and will be lost.`,
+      noWayBack: 'You have no recovery code and no other device, so your messages cannot be brought back.',
+      noCode: 'You have no recovery code. Only another of your devices can bring your messages back.',
+      confirm: 'Sign out and erase',
+    },
+  },
+  {
+    title: 'Einstellungen',
+    profile: 'Profil',
+    profileSaved: 'Profil gespeichert',
+    display: 'Anzeige',
+    appearance: 'Erscheinungsbild',
+    schemes: { system: 'Wie dieses Gerät', light: 'Hell', dark: 'Dunkel' },
+    textSize: 'Textgröße',
+    textSizeNote: 'Sie gilt zusätzlich zur Textgröße, die für dieses Gerät eingestellt ist.',
+    percent: (scale) => `${Math.round(scale * 100)}\u00A0%`,
+    language: 'Sprache',
+    languages: { system: 'Wie dieses Gerät', en: 'English', de: 'Deutsch' },
+    security: 'Sicherheit',
+    about: (version) => `Keine Werbung, kein Tracking. Version ${version}`,
+    signOut: {
+      action: 'Abmelden',
+      question: 'Auf diesem Gerät abmelden?',
+      erases: 'Ihre Nachrichten und die Fotos der Klassenkamera werden von diesem Gerät gelöscht.',
+      unsent: (count) =>
+        count === 1
+          ? '1 Nachricht wurde noch nicht gesendet und geht verloren.'
+          : `${count} Nachrichten wurden noch nicht gesendet und gehen verloren.`,
+      noWayBack:
+        'Sie haben keinen Wiederherstellungscode und kein anderes Gerät. Ihre Nachrichten lassen sich deshalb nicht zurückholen.',
+      noCode:
+        'Sie haben keinen Wiederherstellungscode. Nur ein anderes Ihrer Geräte kann Ihre Nachrichten zurückholen.',
+      confirm: 'Abmelden und löschen',
+    },
+  },
+);

@@ -1,0 +1,101 @@
+import Monitor from 'lucide-react-native/icons/monitor';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Tablet from 'lucide-react-native/icons/tablet';
+import Watch from 'lucide-react-native/icons/watch';
+import { type ReactNode, useState } from 'react';
+import { Button, GroupedCode, type IconShape, Row, Sheet, Text } from '@/components/design-system';
+import { FieldError } from '@/components/form';
+import { useTexts } from '@/contexts/appearance';
+import { confirm, notify } from '@/contexts/dialogs';
+import { useMessenger } from '@/contexts/messenger';
+import { attempt, useAction } from '@/contexts/useAction';
+import type { LinkedDevice } from '@/contexts/useOwnDevices';
+
+const ICONS: Partial<Record<LinkedDevice['kind'], IconShape>> = {
+  web: Monitor,
+  tablet: Tablet,
+  watch: Watch,
+};
+
+type ApprovalProps = { device: LinkedDevice; onApproved(): void; onDisowned(): void };
+
+function Approval({ device, onApproved, onDisowned }: ApprovalProps): ReactNode {
+  const texts = useTexts().devices;
+  const { devices } = useMessenger();
+  const { run, busy, error } = useAction();
+  return (
+    <>
+      <Text color="textSoft">{texts.approve.lead}</Text>
+      <GroupedCode label={texts.digits} code={devices.codeOf(device.id)} />
+      <FieldError message={error} />
+      <Button
+        label={texts.approve.match}
+        busy={busy}
+        onPress={() => run(() => devices.approve(device.id).then(onApproved))}
+      />
+      <Button kind="secondary" label={texts.approve.notMine} disabled={busy} onPress={onDisowned} />
+    </>
+  );
+}
+
+export function DeviceRow({ device, canManage }: { device: LinkedDevice; canManage: boolean }): ReactNode {
+  const { dates, devices: texts } = useTexts();
+  const { devices } = useMessenger();
+  const [approving, setApproving] = useState(false);
+  const { id, label, kind, approved, isThis } = device;
+
+  async function revoke(): Promise<void> {
+    setApproving(false);
+    const message = `${texts.revoke.warning}\n\n${texts.revoke.stranger}`;
+    if (
+      !(await confirm({
+        title: texts.revoke.of(label),
+        message,
+        confirmLabel: texts.revoke.action,
+        danger: true,
+      }))
+    )
+      return;
+    await devices.revoke(id);
+    notify(texts.revoke.done(label));
+  }
+
+  function onApproved(): void {
+    setApproving(false);
+    notify(texts.approve.done);
+  }
+
+  const when = approved
+    ? texts.lastUsed(dates.moment(device.lastSeenAt))
+    : texts.linked(dates.moment(device.linkedAt));
+  const action = approved ? (
+    <Button
+      kind="quiet"
+      label={texts.revoke.of(label)}
+      shortLabel={texts.revoke.action}
+      onPress={() => attempt(revoke())}
+    />
+  ) : (
+    <Button
+      label={texts.approve.of(label)}
+      shortLabel={texts.approve.action}
+      onPress={() => setApproving(true)}
+    />
+  );
+  return (
+    <>
+      <Row
+        icon={ICONS[kind] ?? Smartphone}
+        tone={approved ? 'link' : 'warning'}
+        title={label}
+        subtitle={[!approved && texts.unapproved, isThis ? texts.thisDevice : when]
+          .filter(Boolean)
+          .join('\n')}
+        action={canManage && action}
+      />
+      <Sheet open={approving} title={texts.approve.of(label)} onClose={() => setApproving(false)}>
+        <Approval device={device} onApproved={onApproved} onDisowned={() => attempt(revoke())} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { type ReactNode, useState } from 'react';
+import { Button, Section } from '@/components/design-system';
+import { TextField } from '@/components/form';
+import { useTexts } from '@/contexts/appearance';
+import { notify } from '@/contexts/dialogs';
+import { useMessenger } from '@/contexts/messenger';
+import { useAction } from '@/contexts/useAction';
+import { RECOVERY_CODE_LENGTH } from '@/services/account/devices';
+import { cleanCode } from '@/utils/codes';
+
+export function RecoverForm(): ReactNode {
+  const texts = useTexts().devices.recovery;
+  const { devices } = useMessenger();
+  const [typed, setTyped] = useState('');
+  const { run, busy, error, setError } = useAction();
+
+  function recover(): void {
+    if (cleanCode(typed).length !== RECOVERY_CODE_LENGTH)
+      return setError(texts.incomplete(RECOVERY_CODE_LENGTH));
+    run(async () => {
+      if (!(await devices.recover(typed))) return setError(texts.wrong);
+      setTyped('');
+      notify(texts.recovered);
+    });
+  }
+
+  return (
+    <Section label={texts.useTitle} padded>
+      <TextField
+        label={texts.title}
+        error={error}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={recover}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+      />
+      <Button label={texts.use} busy={busy} onPress={recover} />
+    </Section>
+  );
+}

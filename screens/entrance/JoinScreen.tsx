@@ -1,0 +1,69 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactNode, useState } from 'react';
+import { Button, goBack, Loading } from '@/components/design-system';
+import { ProfileForm } from '@/components/ProfileForm';
+import { useTexts } from '@/contexts/appearance';
+import { useClient, useSession } from '@/contexts/session';
+import { attempt } from '@/contexts/useAction';
+import { isRefused } from '@/services/network/errors';
+import type { Account } from '@/types/account';
+import type { Profile } from '@/types/people';
+import { Welcome } from './Welcome';
+
+function Invitation({ account, isMember }: { account: Account; isMember: boolean }): ReactNode {
+  const { common, entrance } = useTexts();
+  const texts = entrance.join;
+  const client = useClient();
+  const wanted = useLocalSearchParams<{ invitation?: string }>().invitation;
+  // Kept, since joining takes it off the account's list before this screen has gone.
+  const [invitation] = useState(
+    account.invitations.find(({ id }) => id === wanted) ?? account.invitations[0],
+  );
+  const leave = (
+    <Button kind="quiet" label={texts.notNow} onPress={isMember ? goBack : () => attempt(client.signOut())} />
+  );
+
+  if (!invitation) {
+    return (
+      <Welcome icon={UserPlus} tone="warning" title={texts.submit} lead={texts.gone}>
+        {leave}
+      </Welcome>
+    );
+  }
+
+  const join = async (profile: Profile): Promise<void> => {
+    await client.join(invitation.id, profile).catch(async (error: unknown) => {
+      // An earlier try may have joined, and then lost the connection.
+      if (!isMember && isRefused(error, 'notInvited')) await client.start();
+      if (isMember || client.session.getState().phase !== 'ready') throw error;
+    });
+    router.dismissTo('/');
+  };
+
+  const { schoolName, invitedBy, role } = invitation;
+  const lead = [
+    invitedBy && texts.invitedBy(invitedBy.displayName, common.jobRoles[invitedBy.jobRole]),
+    role === 'admin' && texts.asAdmin,
+  ];
+  return (
+    <Welcome icon={UserPlus} title={texts.title(schoolName)} lead={lead.filter(Boolean).join(' ')}>
+      <ProfileForm profile={account.profile} submitLabel={texts.submit} onSubmit={join} />
+      {leave}
+    </Welcome>
+  );
+}
+
+/** For a person's first school, and for a further one. */
+export function JoinScreen(): ReactNode {
+  const session = useSession();
+  if (session.phase === 'starting') return <Loading />;
+  if (session.phase === 'signedOut') return <Redirect href="/sign-in" />;
+  const isMember = session.phase === 'ready';
+  return (
+    <Invitation
+      account={isMember ? session.messenger.state.getState().account : session.account}
+      isMember={isMember}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import AppWindow from 'lucide-react-native/icons/app-window';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { Button, Loading } from '@/components/design-system';
+import { useTexts } from '@/contexts/appearance';
+import { useLaunch } from '@/contexts/launch';
+import { describeFailure } from '@/contexts/useAction';
+import { restartApp } from '@/lib/soleInstance';
+import { Refused } from '@/services/network/errors';
+import { ServerStep } from './ServerStep';
+import { Welcome } from './Welcome';
+
+export function Broken({ error }: { error?: unknown }): ReactNode {
+  const { common, entrance } = useTexts();
+  const lead = error instanceof Refused ? describeFailure(error) : entrance.broken.lead;
+  return (
+    <Welcome icon={TriangleAlert} tone="warning" title={entrance.broken.title} lead={lead}>
+      <Button label={common.tryAgain} onPress={restartApp} />
+    </Welcome>
+  );
+}
+
+/** Stands in for the routes while there is no running client. */
+export function LaunchScreen(): ReactNode {
+  const { replaced, insecure } = useTexts().entrance;
+  const launch = useLaunch();
+  switch (launch.stage) {
+    case 'needsServer':
+      return <ServerStep />;
+    case 'replaced':
+      return (
+        <Welcome icon={AppWindow} title={replaced.title} lead={replaced.lead}>
+          <Button label={replaced.takeOver} onPress={restartApp} />
+        </Welcome>
+      );
+    case 'insecure':
+      return <Welcome icon={LockOpen} tone="warning" title={insecure.title} lead={insecure.lead} />;
+    case 'broken':
+      return <Broken error={launch.error} />;
+    default:
+      return <Loading />;
+  }
+}

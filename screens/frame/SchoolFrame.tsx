@@ -1,0 +1,72 @@
+import { router, usePathname } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { SIZE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { useLocalState, useMessenger, useSchool } from '@/contexts/messenger';
+import { themedStyles, useLayout } from '@/contexts/theme';
+import { attempt } from '@/contexts/useAction';
+import { showUnreadInTitle } from '@/lib/unreadTitle';
+import { unreadIn } from '@/services/chats/unread';
+import { HomeScreen } from '../home/HomeScreen';
+import { tabOf, WithTabBar } from './TabBar';
+
+function UnreadTitle(): null {
+  const { appName } = useTexts().common;
+  const unread = useLocalState((state) => unreadIn(state));
+  useEffect(() => {
+    showUnreadInTitle(unread, appName);
+    return () => showUnreadInTitle(0, appName);
+  }, [unread, appName]);
+  return null;
+}
+
+/** Keeps Home on the school that it shows, so that a removal from it is explained and not just passed over. */
+function useChosenSchool(path: string): void {
+  const messenger = useMessenger();
+  const { schoolId, status } = useSchool();
+  const isUnchosen = useLocalState(({ preferences }) => preferences.schoolId === null);
+  const mustLeave = status === 'removed' && path !== '/' && path !== '/join' && tabOf(path) !== 'settings';
+
+  useEffect(() => {
+    if (isUnchosen) attempt(messenger.prefer({ schoolId }));
+  }, [isUnchosen, messenger, schoolId]);
+  useEffect(() => {
+    if (mustLeave) router.dismissTo('/');
+  }, [mustLeave]);
+}
+
+/** Surrounds every screen of a signed-in person. With room enough, the list stays beside the conversation. */
+export function SchoolFrame({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const path = usePathname();
+  const tab = tabOf(path);
+  useChosenSchool(path);
+
+  return (
+    <WithTabBar shown={wide && tab !== undefined}>
+      <UnreadTitle />
+      <View style={styles.panes}>
+        {wide && tab === 'home' && (
+          <View style={styles.list}>
+            <HomeScreen openId={/^\/chat\/([^/]+)/.exec(path)?.[1]} />
+          </View>
+        )}
+        <View style={styles.main}>{children}</View>
+      </View>
+    </WithTabBar>
+  );
+}
+
+const useStyles = themedStyles(({ colors, textScale }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  list: {
+    width: '34%',
+    minWidth: SIZE.listPane * Math.max(1, textScale / 1.25),
+    maxWidth: SIZE.form * Math.max(1, textScale),
+    borderEndWidth: 1,
+    borderColor: colors.hairline,
+  },
+  main: { flex: 1 },
+}));

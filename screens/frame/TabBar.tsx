@@ -1,0 +1,107 @@
+import { router, usePathname } from 'expo-router';
+import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, Tap, Text } from '@/components/design-system';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { useIsAdmin } from '@/contexts/messenger';
+import { themedStyles } from '@/contexts/theme';
+
+const TABS = [
+  { name: 'home', href: '/', icon: House },
+  { name: 'admin', href: '/admin', icon: Users },
+  { name: 'settings', href: '/settings', icon: Settings },
+] as const;
+const LABEL_SCALE = 1.3;
+
+export type TabName = (typeof TABS)[number]['name'];
+
+/** The tab that a path belongs to. Conversations belong to Home. */
+export function tabOf(path: string): TabName | undefined {
+  if (path === '/' || path === '/new-message' || path.startsWith('/chat/')) return 'home';
+  return TABS.find(({ href }) => href !== '/' && path.startsWith(href))?.name;
+}
+
+function TabBar(): ReactNode {
+  const styles = useStyles();
+  const { tabs } = useTexts().home;
+  const { bottom } = useSafeAreaInsets();
+  const isAdmin = useIsAdmin();
+  const path = usePathname();
+  const current = tabOf(path);
+
+  function open({ name, href }: (typeof TABS)[number]): void {
+    if (href === path) return;
+    if (current === name) return router.dismissTo(href);
+    if (current === 'home' && path !== '/') router.dismissTo('/');
+    router.navigate(href);
+  }
+
+  return (
+    <View role="tablist" aria-label={tabs.label} style={[styles.bar, { paddingBottom: bottom }]}>
+      {TABS.filter(({ name }) => name !== 'admin' || isAdmin).map((tab) => {
+        const selected = tab.name === current;
+        const color = selected ? 'link' : 'textSoft';
+        return (
+          <Tap
+            key={tab.name}
+            role="tab"
+            label={tabs[tab.name]}
+            aria-selected={selected}
+            onPress={() => open(tab)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, selected && styles.selected]}>
+              <Icon shape={tab.icon} color={color} />
+            </View>
+            <Text variant="caption" color={color} strong={selected} maxScale={LABEL_SCALE}>
+              {tabs[tab.name]}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+/** With the bar shown, it is the bar that keeps clear of the home indicator, and not the screens above it. */
+export function WithTabBar({ shown, children }: { shown: boolean; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.fill}>
+      <SafeAreaInsetsContext value={shown ? { ...insets, bottom: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+      {shown && <TabBar />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: SIZE.listPane / 2,
+    minHeight: SIZE.topBar,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    borderRadius: RADIUS.control,
+  },
+  pill: { paddingHorizontal: SPACE.lg, paddingVertical: 3, borderRadius: RADIUS.round },
+  selected: { backgroundColor: colors.linkTint },
+}));

@@ -1,0 +1,131 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Hash from 'lucide-react-native/icons/hash';
+import Pin from 'lucide-react-native/icons/pin';
+import { memo, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Avatar, Count, Icon, IconButton, RoundIcon, Tap, Text } from '@/components/design-system';
+import { openChat } from '@/components/openChat';
+import { SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { useMessenger } from '@/contexts/messenger';
+import { themedStyles, useTheme } from '@/contexts/theme';
+import { attempt } from '@/contexts/useAction';
+import type { ChatSummary } from '@/services/chats/summaries';
+import { sameJson } from '@/utils/sameJson';
+import { ChatOptions } from './ChatOptions';
+import { useExcerpt, useNamesakeNote } from './useExcerpt';
+import { useToday } from './useToday';
+
+type ChatListRowProps = { chat: ChatSummary; isOpen: boolean };
+
+function ChatListRowView({ chat, isOpen }: ChatListRowProps): ReactNode {
+  const styles = useStyles();
+  const { common, dates, home, previews } = useTexts();
+  const { largeText } = useTheme();
+  const { chats } = useMessenger();
+  const [hasOptions, setHasOptions] = useState(false);
+  const { id, title, last, unread, markedUnread, pinned, unsent } = chat;
+  const today = useToday();
+  const note = useNamesakeNote(chat);
+  const lastLine = useExcerpt(chat, last);
+
+  const draft = previews.line({ kind: 'text', text: chat.draft, attachmentCount: 0 });
+  const excerpt = draft ? `${home.row.draft}: ${draft}` : lastLine || chat.topic || home.row.noMessages;
+  const time = last && dates.brief(last.at, today);
+  const isUnread = unread > 0 || markedUnread;
+  const spoken = [
+    title,
+    note,
+    unread > 0 ? common.unread(unread) : markedUnread && home.row.markedUnread,
+    unsent && home.row[unsent],
+    excerpt,
+    time,
+    pinned && home.row.pinned,
+  ];
+
+  function open(): void {
+    if (markedUnread) attempt(chats.mark(id, { markedUnread: false }));
+    if (!isOpen) openChat(id);
+  }
+
+  return (
+    <View style={[styles.row, isOpen && styles.open]}>
+      <Tap
+        label={spoken.filter(Boolean).join(', ')}
+        aria-current={isOpen ? 'page' : undefined}
+        onPress={open}
+        onLongPress={() => setHasOptions(true)}
+        style={styles.main}
+      >
+        {!largeText && (chat.type === 'direct' ? <Avatar name={title} /> : <RoundIcon shape={Hash} />)}
+        <View style={styles.words}>
+          <View style={styles.line}>
+            <Text style={[styles.lead, isUnread ? styles.bold : styles.medium]}>{title}</Text>
+            {pinned && <Icon shape={Pin} size={14} />}
+            {time ? (
+              <Text
+                variant="caption"
+                color={isUnread ? 'link' : 'textSoft'}
+                strong={isUnread}
+                style={styles.time}
+              >
+                {time}
+              </Text>
+            ) : null}
+          </View>
+          {note ? (
+            <Text variant="caption" color="textSoft">
+              {note}
+            </Text>
+          ) : null}
+          <View style={styles.line}>
+            <Text
+              variant="detail"
+              color={draft ? 'accent' : isUnread ? 'text' : 'textSoft'}
+              lines={2}
+              style={styles.lead}
+            >
+              {excerpt}
+            </Text>
+            {unsent === 'queued' && <Icon shape={Clock} size={16} />}
+            {unsent === 'failed' && <Icon shape={CircleAlert} size={18} color="danger" />}
+            {isUnread && <Count value={unread} />}
+          </View>
+        </View>
+      </Tap>
+      <IconButton
+        label={home.row.options(title)}
+        icon={EllipsisVertical}
+        onPress={() => setHasOptions(true)}
+        style={styles.options}
+      />
+      <ChatOptions chat={chat} open={hasOptions} onClose={() => setHasOptions(false)} />
+    </View>
+  );
+}
+
+export const ChatListRow = memo(ChatListRowView, sameJson);
+
+const useStyles = themedStyles(({ colors, largeText }) => ({
+  row: largeText ? {} : { flexDirection: 'row', alignItems: 'center' },
+  open: { backgroundColor: colors.linkTint },
+  main: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.md,
+    paddingStart: largeText ? SPACE.sm : SPACE.md,
+    paddingEnd: largeText ? SPACE.sm : 0,
+  },
+  words: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: largeText ? 'wrap' : 'nowrap', alignItems: 'center', gap: 6 },
+  lead: { flexGrow: 1, flexBasis: largeText ? '100%' : 0 },
+  time: { flexShrink: 0 },
+  medium: { fontWeight: '500' },
+  bold: { fontWeight: '700' },
+  options: { alignSelf: largeText ? 'flex-end' : 'center' },
+}));

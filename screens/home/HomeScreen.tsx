@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { EmptyState, IconButton, Loading, Screen, TopBar } from '@/components/design-system';
+import { SearchField } from '@/components/form';
+import { LongList } from '@/components/LongList';
+import { useTexts } from '@/contexts/appearance';
+import { useConnection, useLocalState, useSchool } from '@/contexts/messenger';
+import { chatsOf } from '@/services/chats/summaries';
+import { ChatListRow } from './ChatListRow';
+import { HomeBanners, Invitations } from './HomeBanners';
+import { SchoolSwitcher } from './SchoolSwitcher';
+import { SearchResults } from './SearchResults';
+import { TeamList } from './TeamList';
+
+type HomeScreenProps = {
+  /** The conversation that is shown beside the list. */
+  openId?: string;
+};
+
+function Conversations({ query, openId }: HomeScreenProps & { query: string }): ReactNode {
+  const { home } = useTexts();
+  const { schoolId } = useSchool();
+  const { status, caughtUp } = useConnection();
+  // Deferred, so that the list never holds up the conversation beside it.
+  const state = useDeferredValue(useLocalState((whole) => whole));
+  const chats = useMemo(() => chatsOf(state, schoolId), [state, schoolId]);
+  const teams = state.teams.filter((team) => team.schoolId === schoolId);
+  const directs = chats.filter(({ type }) => type === 'direct');
+
+  if (query) return <SearchResults query={query} chats={chats} teams={teams} openId={openId} />;
+  if (teams.length === 0 && directs.length === 0) {
+    const isFirstSync = !caughtUp && status !== 'offline';
+    return isFirstSync ? <Loading /> : <EmptyState icon={MessagesSquare} message={home.empty} />;
+  }
+  return (
+    <>
+      <TeamList teams={teams} chats={chats} openId={openId} />
+      <LongList
+        label={home.directs}
+        items={directs}
+        renderRow={(chat) => <ChatListRow key={chat.id} chat={chat} isOpen={chat.id === openId} />}
+      />
+    </>
+  );
+}
+
+export function HomeScreen({ openId }: HomeScreenProps): ReactNode {
+  const { home, entrance } = useTexts();
+  const { schoolName, status } = useSchool();
+  const [typed, setTyped] = useState('');
+  const query = typed.trim();
+
+  if (status === 'removed') {
+    return (
+      <Screen>
+        <TopBar large title={home.title} />
+        <SchoolSwitcher />
+        <Invitations />
+        <EmptyState
+          icon={DoorClosed}
+          title={entrance.unavailable.title(schoolName)}
+          message={entrance.unavailable.lead}
+        />
+      </Screen>
+    );
+  }
+
+  const actions = (
+    <>
+      <IconButton kind="tinted" icon={Camera} label={home.camera} onPress={() => router.push('/camera')} />
+      <IconButton
+        kind="filled"
+        icon={SquarePen}
+        label={home.newMessage}
+        onPress={() => router.navigate('/new-message')}
+      />
+    </>
+  );
+  return (
+    <Screen>
+      <TopBar large title={home.title} subtitle={schoolName} actions={actions} />
+      <SchoolSwitcher />
+      <SearchField placeholder={home.search.placeholder} value={typed} onChangeText={setTyped} />
+      {!query && <HomeBanners />}
+      <Conversations query={query} openId={openId} />
+    </Screen>
+  );
+}

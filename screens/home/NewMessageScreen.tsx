@@ -1,0 +1,24 @@
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
+import { EmptyState, goBack, Screen, TopBar } from '@/components/design-system';
+import { SearchField } from '@/components/form';
+import { useTexts } from '@/contexts/appearance';
+import { useColleagues } from '@/contexts/messenger';
+import { ColleagueList } from './ColleagueList';
+import { useResultCount } from './useResultCount';
+
+export function NewMessageScreen(): ReactNode {
+  const { home } = useTexts();
+  const [query, setQuery] = useState('');
+  const colleagues = useColleagues(query);
+  useResultCount(query, colleagues.length);
+  return (
+    <Screen header={<TopBar title={home.newMessage} onBack={goBack} />}>
+      <SearchField placeholder={home.picker.placeholder} value={query} onChangeText={setQuery} />
+      <ColleagueList colleagues={colleagues} />
+      {colleagues.length === 0 && (
+        <EmptyState icon={Users} message={query ? home.picker.nobody : home.picker.alone} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { useTexts } from '@/contexts/appearance';
+import { useDirectory, useLocalState, useMessenger } from '@/contexts/messenger';
+import type { ChatSummary } from '@/services/chats/summaries';
+import type { Preview } from '@/services/chats/views';
+
+/** A message in one line, after its sender wherever the chat's title doesn't name them. */
+export function useExcerpt({ schoolId, type }: ChatSummary, message: Preview | null): string {
+  const { common, previews } = useTexts();
+  const { userId } = useMessenger();
+  const name = useLocalState(
+    ({ schools }) => message && schools[schoolId]?.people[message.senderId]?.displayName,
+  );
+  if (!message) return '';
+  const sender = message.senderId === userId ? common.you : type === 'channel' && name;
+  return [sender, previews.line(message)].filter(Boolean).join(': ');
+}
+
+/** What tells the colleague of a direct chat from a namesake, if they have one. */
+export function useNamesakeNote({ colleague }: ChatSummary): string | undefined {
+  return useDirectory().find(({ person, hasNamesake }) => hasNamesake && person.id === colleague?.id)
+    ?.subtitle;
+}

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { SECOND } from '@/constants/limits';
+import { useTexts } from '@/contexts/appearance';
+import { announce } from '@/lib/accessibility';
+
+/** Says how many results a query has, once the typing pauses. */
+export function useResultCount(query: string, count: number): void {
+  const { found } = useTexts().home.search;
+  useEffect(() => {
+    if (!query) return;
+    const timer = setTimeout(() => announce(found(count)), SECOND);
+    return () => clearTimeout(timer);
+  }, [query, count, found]);
+}

@@ -1,0 +1,44 @@
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Languages from 'lucide-react-native/icons/languages';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import type { ReactNode } from 'react';
+import { Section } from '@/components/design-system';
+import { ChoiceRow } from '@/components/form';
+import { TEXT_SCALES } from '@/constants/theme';
+import { changeAppearance, useAppearance, useTexts } from '@/contexts/appearance';
+import { attempt } from '@/contexts/useAction';
+
+function optionsOf<Value extends string>(labels: Record<Value, string>): { value: Value; label: string }[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
+
+export function DisplaySettings(): ReactNode {
+  const { settings } = useTexts();
+  const appearance = useAppearance();
+  return (
+    <Section label={settings.display}>
+      <ChoiceRow
+        icon={ALargeSmall}
+        label={settings.textSize}
+        note={settings.textSizeNote}
+        options={TEXT_SCALES.map((value) => ({ value, label: settings.percent(value) }))}
+        value={appearance.textScale}
+        onChange={(textScale) => attempt(changeAppearance({ textScale }))}
+      />
+      <ChoiceRow
+        icon={SunMoon}
+        label={settings.appearance}
+        options={optionsOf(settings.schemes)}
+        value={appearance.scheme}
+        onChange={(scheme) => attempt(changeAppearance({ scheme }))}
+      />
+      <ChoiceRow
+        icon={Languages}
+        label={settings.language}
+        options={optionsOf(settings.languages)}
+        value={appearance.language}
+        onChange={(language) => attempt(changeAppearance({ language }))}
+      />
+    </Section>
+  );
+}

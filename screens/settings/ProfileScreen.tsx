@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { goBack, Screen, TopBar } from '@/components/design-system';
+import { ProfileForm } from '@/components/ProfileForm';
+import { useTexts } from '@/contexts/appearance';
+import { notify } from '@/contexts/dialogs';
+import { useLocalState, useMessenger } from '@/contexts/messenger';
+import type { Profile } from '@/types/people';
+
+export function ProfileScreen(): ReactNode {
+  const { common, settings } = useTexts();
+  const { api, sync } = useMessenger();
+  const profile = useLocalState(({ account }) => account.profile);
+
+  async function save(changed: Profile): Promise<void> {
+    await api.call('updateProfile', changed);
+    await sync.now();
+    notify(settings.profileSaved);
+    goBack();
+  }
+
+  return (
+    <Screen header={<TopBar title={settings.profile} onBack={goBack} />}>
+      <ProfileForm profile={profile} submitLabel={common.save} onSubmit={save} />
+    </Screen>
+  );
+}

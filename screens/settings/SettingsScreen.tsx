@@ -1,0 +1,60 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import type { ReactNode } from 'react';
+import { Row, Screen, Section, Text, TopBar } from '@/components/design-system';
+import { useTexts } from '@/contexts/appearance';
+import { useLocalState } from '@/contexts/messenger';
+import { useOwnDevices } from '@/contexts/useOwnDevices';
+import { DisplaySettings } from './DisplaySettings';
+import { SignOutRow } from './SignOutRow';
+
+export function SettingsScreen(): ReactNode {
+  const { common, dates, settings, devices: deviceTexts } = useTexts();
+  const { email, profile } = useLocalState(({ account }) => account);
+  const { devices, recoveryCode } = useOwnDevices();
+  return (
+    <Screen>
+      <TopBar large title={settings.title} subtitle={email} />
+      {profile && (
+        <Section label={settings.profile}>
+          <Row
+            avatar={profile.displayName}
+            title={profile.displayName}
+            subtitle={common.jobRoles[profile.jobRole]}
+            chevron
+            onPress={() => router.push('/settings/profile')}
+          />
+        </Section>
+      )}
+      <DisplaySettings />
+      <Section label={settings.security}>
+        <Row
+          icon={MonitorSmartphone}
+          tone="success"
+          title={deviceTexts.title}
+          subtitle={deviceTexts.count(devices.length)}
+          chevron
+          onPress={() => router.push('/settings/devices')}
+        />
+        <Row
+          icon={KeyRound}
+          tone={recoveryCode ? 'success' : 'warning'}
+          title={deviceTexts.recovery.title}
+          subtitle={
+            recoveryCode
+              ? deviceTexts.recovery.madeOn(dates.date(recoveryCode.linkedAt))
+              : deviceTexts.recovery.none
+          }
+          chevron
+          onPress={() => router.push('/settings/recovery')}
+        />
+        <SignOutRow />
+      </Section>
+      <Text variant="caption" color="textSoft" centered>
+        {settings.about(Constants.expoConfig?.version ?? '')}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import { foldText } from './foldText';
+
+const WORDS_BEFORE = 3;
+
+/** Starts a text just before the first word that the query matches, so that an excerpt shows why it was found. */
+export function aroundMatch(text: string, query: string): string {
+  const wanted = foldText(query).split(' ').filter(Boolean);
+  const words = text.split(/\s+/);
+  const first = words.findIndex((word) => wanted.some((part) => foldText(word).includes(part)));
+  return first > WORDS_BEFORE + 1 ? `… ${words.slice(first - WORDS_BEFORE).join(' ')}` : text;
+}
