@@ -1,17 +1,54 @@
+#!/usr/bin/env node
+import { handOver } from './commands/control';
+import { serveDemo } from './commands/demo';
 import { serveSchools } from './commands/serve';
-import { readSettings } from './settings';
+import type { Site } from './commands/site';
+import { readOrder, runOrder, TASKS } from './commands/tasks';
+import { FolderInUse } from './database/folderLock';
+import { readSettings, SETTING_NAMES } from './settings';
 import { openDatabase } from './storage';
 import { createLog } from './support/log';
-import { OperatorError } from './support/operatorError';
+import { describeFailure } from './support/operatorError';
 
-async function main(): Promise<void> {
+const HELP = [
+  'Usage: school-staff-messaging [subcommand]',
+  '',
+  ...[
+    ['(none)', 'Starts the server.'],
+    ['demo', 'Starts a server in memory, with a sample school.'],
+    ...Object.entries(TASKS).map(([name, { takes, does }]) => [`${name} ${takes}`, does]),
+  ].map(([usage = '', does]) => `  ${usage.padEnd(28)}${does}`),
+  '',
+  'Settings are environment variables, described in docs/server.md:',
+  `  ${SETTING_NAMES.join(' ')}`,
+].join('\n');
+
+const log = createLog(console.error);
+
+async function atSite<Result>(work: (site: Site) => Promise<Result>): Promise<Result> {
   const settings = readSettings(process.env);
-  const log = createLog(console.error);
   const database = await openDatabase(settings, log);
-  await serveSchools({ settings, database, log }).finally(database.close);
+  return work({ settings, database, log }).finally(database.close);
 }
 
-main().catch((error: unknown) => {
-  console.error(error instanceof OperatorError ? error.message : error);
-  process.exit(1);
-});
+async function main([name, ...rest]: string[]): Promise<void> {
+  if (name === undefined) return atSite(serveSchools);
+  if ([name, ...rest].some((word) => ['--help', '-h'].includes(word))) return console.log(HELP);
+  if (name === 'demo') return serveDemo(log);
+
+  const order = readOrder(name, rest);
+  const report = await atSite((site) => runOrder(site, order)).catch((error: unknown) => {
+    // A restore must be followed by removals before any server runs.
+    if (error instanceof FolderInUse && name !== 'restore') return handOver(error.folder, order);
+    throw error;
+  });
+  console.log(report);
+}
+
+main(process.argv.slice(2)).then(
+  () => process.exit(0),
+  (error: unknown) => {
+    console.error(describeFailure(error));
+    process.exit(1);
+  },
+);

@@ -8,7 +8,7 @@ import { Cipher } from '@/utils/cipher';
 import { RateLimits } from './access/rateLimits';
 import { Sessions } from './access/sessions';
 import { issueSetupToken } from './access/signInLinks';
-import type { Database } from './database/database';
+import { type Database, value } from './database/database';
 import { sweepRecords } from './database/sweep';
 import { createApp } from './http/app';
 import { sendDueMail } from './mail/queue';
@@ -16,13 +16,13 @@ import type { MailTransport } from './mail/transports';
 import type { ObjectStore } from './media/objectStore';
 import { sweepFiles } from './media/sweep';
 import { Realtime } from './realtime/realtime';
-import { Roster } from './roster/roster';
+import { NEWEST_CHANGE, Roster } from './roster/roster';
 import { createAppender } from './routes/conversations/appender';
 import type { Clock, Services } from './services';
-import type { Settings } from './settings';
-import { blame } from './storage';
+import { publicUrlOf, type Settings } from './settings';
 import { Chore } from './support/chore';
 import type { Log } from './support/log';
+import { blame } from './support/operatorError';
 
 export type ServerParts = {
   settings: Settings;
@@ -48,18 +48,16 @@ export type RunningServer = {
 const HTTP_TIMEOUTS = { requestTimeout: HOUR, headersTimeout: 30 * SECOND, keepAliveTimeout: 75 * SECOND };
 const SHUTDOWN_GRACE = 5 * SECOND;
 
-function assemble(
-  { settings, database, store, transport, log, now }: ServerParts,
-  publicUrl: string,
-): Services {
+function assemble(parts: ServerParts, publicUrl: string, newestChange: number): Services {
+  const { settings, database, store, transport, log, now } = parts;
   const { db } = database;
   const limits = new RateLimits(db, now, settings.RATE_LIMIT_FACTOR);
-  const realtime = new Realtime({ db, now, log, limits });
+  const realtime = new Realtime({ db, now, log, limits }, newestChange);
   return {
     ...{ db, now, log, store, limits, realtime },
     cipher: new Cipher(sodium),
     sessions: new Sessions(db, now),
-    roster: new Roster(db, now, (audience) => realtime.announce(audience)),
+    roster: new Roster(db, now, () => realtime.rosterChanged()),
     appender: createAppender(db, now),
     chores: {
       mail: new Chore('mail', log, (stopping) =>
@@ -84,6 +82,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const { settings, database, webFolder } = parts;
   await sodium.ready;
   const setupToken = await issueSetupToken(database.db);
+  const newestChange = await value<number>(database.db, NEWEST_CHANGE);
 
   const http = createServer(HTTP_TIMEOUTS).listen({
     port: settings.PORT,
@@ -92,22 +91,22 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   });
   await once(http, 'listening').catch(blame('PORT or HOST'));
   const { port } = http.address() as AddressInfo;
-  const publicUrl = settings.PUBLIC_URL ?? `http://localhost:${port}`;
+  const publicUrl = publicUrlOf({ ...settings, PORT: port });
 
-  const services = assemble(parts, publicUrl);
+  const services = assemble(parts, publicUrl, newestChange);
   const { realtime, chores } = services;
   const app = createApp(services, { publicUrl, webFolder, trustedProxies: settings.TRUSTED_PROXIES });
   http.on('request', getRequestListener(app.fetch));
-  realtime.attach(http);
+  realtime.start(http, database);
   chores.mail.repeat(5 * SECOND);
   chores.files.repeat(10 * MINUTE);
   chores.records.repeat(10 * MINUTE);
 
   async function close(): Promise<void> {
     const drained = drain(http);
-    realtime.close();
+    realtime.dropSockets();
     await drained;
-    await Promise.all(Object.values(chores).map((chore) => chore.stop()));
+    await Promise.all([realtime, ...Object.values(chores)].map((part) => part.stop()));
   }
   return { publicUrl, port, setupToken, services, close };
 }

@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './support/operatorError';
 
-const LOCAL_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+export const LOCAL_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 const wholeNumber = (min: number, max: number): z.ZodType<number> =>
   z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
@@ -29,6 +29,14 @@ const Variables = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be an https:// or http:// address' }).optional(),
+  S3_REGION: z.string().optional(),
+  S3_BUCKET: z
+    .string()
+    .regex(/^[\w.-]+$/, "must be a bucket's name")
+    .optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
   MAIL_FROM: z
     .string()
@@ -39,21 +47,28 @@ const Variables = z.object({
 });
 export type Settings = z.output<typeof Variables>;
 
+export const SETTING_NAMES = Object.keys(Variables.shape);
+export const S3_SETTINGS = SETTING_NAMES.filter((name) => name.startsWith('S3_'));
+
 /** Settings that are of no use without others. */
-const NEEDS: Partial<Record<keyof Settings, (keyof Settings)[]>> = { SMTP_URL: ['MAIL_FROM'] };
+const NEEDS = {
+  SMTP_URL: ['MAIL_FROM'],
+  ...Object.fromEntries(S3_SETTINGS.map((name) => [name, S3_SETTINGS])),
+};
+
+export const publicUrlOf = ({ PUBLIC_URL, PORT }: Settings): string =>
+  PUBLIC_URL ?? `http://localhost:${PORT}`;
 
 /** Messages name a variable and never quote it, since several hold passwords. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(
-    Object.keys(Variables.shape).map((name) => [name, environment[name]?.trim() || undefined]),
+    SETTING_NAMES.map((name) => [name, environment[name]?.trim() || undefined]),
   );
   const { data, error } = Variables.safeParse(given);
   const problems = [
     ...(error?.issues ?? []).map(({ path, message }) => `${path.join('.')} ${message}.`),
     ...Object.entries(NEEDS).flatMap(([name, needed]) =>
-      needed
-        .filter((other) => given[name] && !given[other])
-        .map((other) => `${other} must be set when ${name} is.`),
+      needed.filter((other) => given[name] && !given[other]).map((other) => `${other} must be set as well.`),
     ),
   ];
   if (!data || problems.length > 0) throw new OperatorError([...new Set(problems)].join('\n'));

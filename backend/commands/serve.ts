@@ -1,16 +1,13 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import type { Database } from '../database/database';
-import { mailTransportFor } from '../mail/transports';
+import { checkSmtp, mailTransportFor } from '../mail/transports';
 import { type RunningServer, startServer } from '../server';
-import type { Settings } from '../settings';
 import { openStore } from '../storage';
-import type { Log } from '../support/log';
+import { acceptOrders } from './control';
+import type { Site } from './site';
 
 /** Beside the folder of the built server. */
 const WEB_FOLDER = fileURLToPath(new URL('../web', import.meta.url));
-
-export type Site = { settings: Settings; database: Database; log: Log };
 
 /** Runs until the process is asked to stop. */
 export async function serve(site: Site, greet: (server: RunningServer) => Promise<string[]>): Promise<void> {
@@ -21,7 +18,10 @@ export async function serve(site: Site, greet: (server: RunningServer) => Promis
     now: Date.now,
     webFolder: WEB_FOLDER,
   });
-  const stopRequested = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  // npm passes on a Ctrl-C that the terminal has already sent, and the second must not cut the shutdown short.
+  const signals = ['SIGINT', 'SIGTERM'];
+  for (const signal of signals) process.on(signal, () => {});
+  const stopRequested = Promise.race(signals.map((signal) => once(process, signal)));
   console.log(
     [`School Staff Messaging is running at ${server.publicUrl}`, ...(await greet(server))].join('\n'),
   );
@@ -29,13 +29,17 @@ export async function serve(site: Site, greet: (server: RunningServer) => Promis
   await server.close();
 }
 
-export function serveSchools(site: Site): Promise<void> {
+export async function serveSchools(site: Site): Promise<void> {
   const { HOST, PUBLIC_URL, SMTP_URL, DATA_DIR } = site.settings;
-  return serve(site, async ({ publicUrl, port, setupToken }) => [
+  const mailNotes = SMTP_URL
+    ? await checkSmtp(SMTP_URL)
+    : [`SMTP_URL is not set, so mail is printed here and saved in ${DATA_DIR}/outbox`];
+  const stopAccepting = site.database.pool ? undefined : await acceptOrders(site);
+  await serve(site, async ({ publicUrl, port, setupToken }) => [
     ...(PUBLIC_URL ? [`Listening on ${HOST}:${port}`] : []),
-    ...(SMTP_URL ? [] : [`SMTP_URL is not set, so mail is printed here and saved in ${DATA_DIR}/outbox`]),
+    ...mailNotes,
     ...(setupToken
       ? ['', `Create your school with this one-time link: ${publicUrl}/setup#${setupToken}`]
       : []),
-  ]);
+  ]).finally(stopAccepting);
 }

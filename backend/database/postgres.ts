@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { SECOND } from '@/constants/limits';
+import { MINUTE, SECOND } from '@/constants/limits';
 import type { Log } from '../support/log';
 import { ADVISORY_LOCKS, type Database, DRIZZLE_OPTIONS, MIGRATIONS } from './database';
 
@@ -20,7 +20,13 @@ async function migrateAlone(pool: pg.Pool): Promise<void> {
 }
 
 export async function openPostgres(url: string, log: Log): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 10 * SECOND, keepAlive: true });
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    // A frozen process must not keep its locks from the others.
+    idle_in_transaction_session_timeout: MINUTE,
+  });
   // A lost connection is an 'error' event on its client and, if idle, on the pool. Unheard, either ends the process.
   pool.on('connect', (client) => client.on('error', (error) => log.fault('database connection', error)));
   pool.on('error', () => {});

@@ -148,6 +148,14 @@ export const rateCounters = pgTable('rate_counters', {
   resetsAt: time().notNull(),
 });
 
+/** Numbered without gaps. Each process follows them, to move its sockets between rooms and to tell them. */
+export const rosterChanges = pgTable('roster_changes', {
+  id: integer().primaryKey(),
+  userIds: uuid().array().notNull(),
+  schoolIds: uuid().array().notNull(),
+  madeAt: time().notNull(),
+});
+
 export const teams = pgTable(
   'teams',
   {

@@ -1,19 +1,20 @@
-import { and, lte, sql } from 'drizzle-orm';
+import { and, lt, lte, not, sql } from 'drizzle-orm';
+import { DAY } from '@/constants/limits';
+import { NEWEST_CHANGE } from '../roster/roster';
 import type { Database } from './database';
-import { rateCounters, sessions, signInLinks } from './schema';
+import { rateCounters, rosterChanges, sessions, signInLinks } from './schema';
 
-/** Deletes what has expired. A revoked device's session stays, to tell that device to erase itself. */
+/** Such a session is kept, to tell that device to erase itself. */
+export const isSessionOfRevokedDevice = sql`exists (select from devices where id = device_id and revoked)`;
+
+/** Deletes what has expired. */
 export async function sweepRecords({ db, pool }: Database, now: number): Promise<void> {
   await db.delete(signInLinks).where(lte(signInLinks.expiresAt, now));
   await db.delete(rateCounters).where(lte(rateCounters.resetsAt, now));
+  await db.delete(sessions).where(and(lte(sessions.expiresAt, now), not(isSessionOfRevokedDevice)));
   await db
-    .delete(sessions)
-    .where(
-      and(
-        lte(sessions.expiresAt, now),
-        sql`not exists (select from devices where id = device_id and revoked)`,
-      ),
-    );
+    .delete(rosterChanges)
+    .where(and(lte(rosterChanges.madeAt, now - DAY), lt(rosterChanges.id, NEWEST_CHANGE)));
   if (pool) return;
   // The embedded database has no background processes to do these.
   await db.execute(sql`vacuum analyze`);

@@ -2,7 +2,7 @@ import type { IncomingMessage } from 'node:http';
 import { orNull } from '@/utils/orNull';
 import { Refused } from '../support/refusal';
 
-export const cutOff = (): Refused => new Refused('invalid', { message: 'The request was cut off.' });
+const cutOff = (): Refused => new Refused('invalid', { message: 'The request was cut off.' });
 
 /** Each trusted proxy appends its peer to X-Forwarded-For. Whatever comes before those, the caller made up. */
 export function addressOf({ headers, socket }: IncomingMessage, trustedProxies: number): string {

@@ -3,7 +3,8 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
 import { SECOND } from '@/constants/limits';
-import type { Settings } from '../settings';
+import { LOCAL_HOSTS, type Settings } from '../settings';
+import { blame, describeFailure } from '../support/operatorError';
 import type { Letter } from './texts';
 
 export type Mail = Letter & { to: string };
@@ -11,6 +12,30 @@ export type MailTransport = (mail: Mail) => Promise<void>;
 
 const DEFAULT_SENDER = 'School Staff Messaging <no-reply@localhost>';
 const TIMEOUTS = { connectionTimeout: 10 * SECOND, greetingTimeout: 10 * SECOND, socketTimeout: 30 * SECOND };
+
+/** Sign-in links must not cross a network in the clear, unless SMTP_URL's own query says so. */
+function connect(smtpUrl: string): ReturnType<typeof createTransport> {
+  const url = new URL(smtpUrl);
+  for (const [name, setting] of Object.entries({
+    ...TIMEOUTS,
+    requireTLS: !LOCAL_HOSTS.includes(url.hostname),
+  })) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(setting));
+  }
+  return createTransport(url.href);
+}
+
+/** A wrong password or name stops the start. An outage only gives a warning, since messages need no mail. */
+export async function checkSmtp(smtpUrl: string): Promise<string[]> {
+  try {
+    await connect(smtpUrl).verify();
+    return [];
+  } catch (error) {
+    const reason = describeFailure(error);
+    if (!/ECONNREFUSED|UNREACH|EAI_AGAIN|timeout|\b4\d\d\b /i.test(reason)) blame('SMTP_URL')(error);
+    return [`Check SMTP_URL: ${reason}. Nobody can sign in until mail gets through.`];
+  }
+}
 
 export function mailTransportFor(
   { SMTP_URL, MAIL_FROM = DEFAULT_SENDER, DATA_DIR }: Settings,
@@ -23,7 +48,7 @@ export function mailTransportFor(
   } as const;
 
   if (SMTP_URL) {
-    const smtp = createTransport({ url: SMTP_URL, ...TIMEOUTS });
+    const smtp = connect(SMTP_URL);
     return async (mail) => void (await smtp.sendMail({ ...envelope, ...mail }));
   }
 

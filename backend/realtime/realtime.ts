@@ -1,46 +1,45 @@
 import type { Server as HttpServer } from 'node:http';
-import { sql } from 'drizzle-orm';
-import { type DefaultEventsMap, Server, type Socket } from 'socket.io';
-import { Token } from '@/types/fields';
+import { gt } from 'drizzle-orm';
+import { Server, type Socket } from 'socket.io';
+import { SECOND } from '@/constants/limits';
 import type { ServerEvents } from '@/types/events';
-import { refusalOf, type SessionState } from '../access/sessions';
-import { rows } from '../database/database';
+import { Token } from '@/types/fields';
+import type { Database } from '../database/database';
+import { rosterChanges } from '../database/schema';
 import { refusalFor } from '../http/faults';
 import type { Services } from '../services';
-import { Batcher } from '../support/batcher';
+import { Chore } from '../support/chore';
 import { Refused } from '../support/refusal';
 import { hashOf } from '../support/secrets';
+import { Peers } from './peers';
+import { conversationRoom, personRoom, Rooms, schoolRoom } from './rooms';
 
-export type Audience = { userIds: string[]; schoolIds: string[] };
+type ConversationEvent = Exclude<keyof ServerEvents, 'membership:changed'>;
 
-type SocketData = { tokenHash: string };
-type Client = Socket<DefaultEventsMap, ServerEvents, DefaultEventsMap, SocketData>;
-type Standing = SessionState & { token_hash: string; school_ids: string[]; conversation_ids: string[] };
-type Refusals = Map<Client, Refused>;
+/** `asOf` is the newest roster change that was committed when the event happened. */
+export type Happening = {
+  [Name in ConversationEvent]: { name: Name; event: Parameters<ServerEvents[Name]>[0]; asOf: number };
+}[ConversationEvent];
 
-const personRoom = (userId: string): string => `person ${userId}`;
-const schoolRoom = (schoolId: string): string => `school ${schoolId}`;
-const conversationRoom = (conversationId: string): string => `conversation ${conversationId}`;
-
-/** Sockets and their rooms. Clients only listen; the database alone decides who is in which room. */
+/**
+ * Delivers events to sockets. An event is held until this process has applied every roster change before
+ * it, so someone who was removed gets nothing later, whichever process they are on and whatever it missed.
+ */
 export class Realtime {
-  private readonly io = new Server<DefaultEventsMap, ServerEvents, DefaultEventsMap, SocketData>({
-    serveClient: false,
-    maxHttpBufferSize: 1024,
-  });
+  private readonly io = new Server({ serveClient: false, maxHttpBufferSize: 1024 });
+  private readonly rooms: Rooms;
+  private readonly catchUp: Chore;
+  private peers?: Peers<Happening | 'rosterChanged'>;
+  private held: Happening[] = [];
 
-  /** Seatings take turns, so one that read the database earlier can never undo a later one. */
-  private readonly seatings = new Batcher<() => Client[], Refusals>({
-    maxSize: 500,
-    run: async (jobs) => {
-      const refusals = await this.seat(jobs.flatMap((listClients) => listClients()));
-      return jobs.map(() => refusals);
-    },
-  });
-
-  constructor(private readonly services: Pick<Services, 'db' | 'now' | 'log' | 'limits'>) {
-    this.io.use((client, next) => {
-      this.welcome(client).then(
+  constructor(
+    private readonly services: Pick<Services, 'db' | 'now' | 'log' | 'limits'>,
+    private appliedChange: number,
+  ) {
+    this.rooms = new Rooms(() => this.io.sockets, services);
+    this.catchUp = new Chore('roster changes', services.log, () => this.applyChanges());
+    this.io.use((socket, next) => {
+      this.welcome(socket).then(
         () => next(),
         (error: unknown) => {
           const refusal = refusalFor(error, 'socket', services.log);
@@ -50,84 +49,72 @@ export class Realtime {
     });
   }
 
-  attach(server: HttpServer): void {
+  start(server: HttpServer, { pool }: Database): void {
+    if (pool) {
+      this.peers = new Peers(this.io, pool, this.services.log, (news) =>
+        news === 'rosterChanged' ? void this.catchUp.run() : this.deliver(news),
+      );
+    }
     this.io.attach(server);
+    // For changes by a process that died before it could say so, or by the command line.
+    this.catchUp.repeat(SECOND);
   }
 
-  emit<Name extends keyof ServerEvents>(
-    conversationId: string,
-    name: Name,
-    ...event: Parameters<ServerEvents[Name]>
-  ): void {
-    this.io.to(conversationRoom(conversationId)).emit<keyof ServerEvents>(name, ...event);
+  emit(happening: Happening): void {
+    this.deliver(happening);
+    this.peers?.tell(happening);
   }
 
-  /** Resolves once nobody is left in a room where they no longer belong. */
-  async announce({ userIds, schoolIds }: Audience): Promise<void> {
-    const people = userIds.map(personRoom);
-    const refusals = await this.seatings.add(() => this.clientsIn(people));
-    this.io.local.to([...people, ...schoolIds.map(schoolRoom)]).emit('membership:changed');
-    for (const client of this.clientsIn(people)) if (refusals.has(client)) client.disconnect(true);
+  rosterChanged(): Promise<void> {
+    this.peers?.tell('rosterChanged');
+    return this.catchUp.run();
   }
 
   /** Clients take this for a lost connection, and come back by themselves. */
-  close(): void {
+  dropSockets(): void {
     this.io.engine.close();
   }
 
-  private clientsIn(rooms: string[]): Client[] {
-    const { adapter, sockets } = this.io.sockets;
-    return rooms.flatMap((room) =>
-      [...(adapter.rooms.get(room) ?? [])].flatMap((id) => sockets.get(id) ?? []),
-    );
+  async stop(): Promise<void> {
+    await this.catchUp.stop();
+    await this.peers?.close();
   }
 
-  private async welcome(client: Client): Promise<void> {
-    const token = Token.safeParse(client.handshake.auth.token).data;
+  private async welcome(socket: Socket): Promise<void> {
+    const token = Token.safeParse(socket.handshake.auth.token).data;
     if (!token) throw new Refused('signedOut');
-    client.data.tokenHash = hashOf(token);
-    this.services.limits.countRequest('session', client.data.tokenHash);
-    const refused = (await this.seatings.add(() => [client])).get(client);
-    if (refused) throw refused;
+    const tokenHash = hashOf(token);
+    this.services.limits.countRequest('session', tokenHash);
+    await this.rooms.admit(socket, tokenHash);
   }
 
-  private async seat(clients: Client[]): Promise<Refusals> {
-    const refusals: Refusals = new Map();
-    if (clients.length === 0) return refusals;
-    const standings = await this.standingsOf(clients.map(({ data }) => data.tokenHash));
-    for (const client of clients) {
-      const standing = standings.get(client.data.tokenHash);
-      const refused = refusalOf(standing, true);
-      if (refused) refusals.set(client, refused);
-      const wanted = new Set(
-        standing && !refused
-          ? [
-              personRoom(standing.user_id),
-              ...standing.school_ids.map(schoolRoom),
-              ...standing.conversation_ids.map(conversationRoom),
-            ]
-          : [],
-      );
-      // A refused client stays in its person's room, for the one event that makes it ask why.
-      for (const room of [...client.rooms]) {
-        if (/^(school|conversation) /.test(room) && !wanted.has(room)) void client.leave(room);
-      }
-      void client.join([...wanted]);
+  private deliver(happening: Happening): void {
+    const { name, event, asOf } = happening;
+    if (asOf <= this.appliedChange && this.held.length === 0) {
+      this.io.local.to(conversationRoom(event.conversationId)).emit(name, event);
+    } else {
+      this.held.push(happening);
+      void this.catchUp.run();
     }
-    return refusals;
   }
 
-  private async standingsOf(tokenHashes: string[]): Promise<Map<string, Standing>> {
-    const { db, now } = this.services;
-    const standings = await rows<Standing>(
-      db,
-      sql`select token_hash, state.*,
-        to_json(array(select school_id from memberships
-          where user_id = state.user_id and status = 'active')) as school_ids,
-        to_json(array(select conversation_id from conversation_members
-          where user_id = state.user_id and active)) as conversation_ids
-      from unnest(${sql.param(tokenHashes)}::text[]) token_hash, session_state(token_hash, ${now()}) state`,
-    );
-    return new Map(standings.map((standing) => [standing.token_hash, standing]));
+  private async applyChanges(): Promise<void> {
+    const changes = await this.services.db
+      .select()
+      .from(rosterChanges)
+      .where(gt(rosterChanges.id, this.appliedChange))
+      .orderBy(rosterChanges.id);
+    // Only a process that was cut off for a day misses changes that have been swept since.
+    if (changes[0] && changes[0].id !== this.appliedChange + 1) this.dropSockets();
+
+    if (changes.length > 0) {
+      const userIds = [...new Set(changes.flatMap((change) => change.userIds))];
+      const schoolIds = changes.flatMap((change) => change.schoolIds);
+      const ended = await this.rooms.reseat(userIds);
+      this.io.local.to([...userIds.map(personRoom), ...schoolIds.map(schoolRoom)]).emit('membership:changed');
+      for (const socket of ended) socket.disconnect(true);
+    }
+    this.appliedChange = changes.at(-1)?.id ?? this.appliedChange;
+    for (const happening of this.held.splice(0)) this.deliver(happening);
   }
 }

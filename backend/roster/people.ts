@@ -1,10 +1,10 @@
-import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import type { SchoolRole } from '@/types/people';
-import { membershipOf } from '../access/rights';
+
 import { isAnyOf, type Queries } from '../database/database';
-import { conversations, memberships, schools, teamMembers, teams } from '../database/schema';
+import { conversations, memberships, schools } from '../database/schema';
 import { Refused } from '../support/refusal';
-import { admit, dismiss, hasParticipant, retireKeys } from './participants';
+import { admit, hasParticipant, retireKeys } from './participants';
 import type { Change } from './roster';
 
 export const activeMembershipsOf = (userId: string): SQL | undefined =>
@@ -61,16 +61,4 @@ export async function requireAnotherAdmin(db: Queries, schoolId: string, userId:
     ne(memberships.userId, userId),
   );
   if ((await db.$count(memberships, others)) === 0) throw new Refused('lastAdmin');
-}
-
-export async function expel(change: Change, schoolId: string, userId: string): Promise<void> {
-  const { db } = change;
-  await db.update(memberships).set({ status: 'removed' }).where(membershipOf(schoolId, userId));
-  const schoolsTeams = db.select({ id: teams.id }).from(teams).where(eq(teams.schoolId, schoolId));
-  await db
-    .delete(teamMembers)
-    .where(and(eq(teamMembers.userId, userId), inArray(teamMembers.teamId, schoolsTeams)));
-  const theirs = and(eq(conversations.schoolId, schoolId), hasParticipant(userId));
-  await dismiss(change, await retireKeys(change, theirs), userId);
-  await directoriesChanged(change, [schoolId]);
 }

@@ -1,12 +1,15 @@
 import { sql } from 'drizzle-orm';
 import { requireSession } from '../access/sessions';
 import { ADVISORY_LOCKS, type Queries } from '../database/database';
-import type { Audience } from '../realtime/realtime';
+import { rosterChanges } from '../database/schema';
 import type { Clock } from '../services';
+
+export const NEWEST_CHANGE = sql<number>`(select coalesce(max(id), 0) from roster_changes)`;
 
 /** One transaction, and who must hear of it once it is committed. */
 export class Change {
-  readonly audience: Audience = { userIds: [], schoolIds: [] };
+  private readonly userIds: string[] = [];
+  private readonly schoolIds: string[] = [];
 
   constructor(
     readonly db: Queries,
@@ -15,11 +18,19 @@ export class Change {
 
   /** Their sockets are also moved into the rooms where they now belong. */
   tellPeople(userIds: string[]): void {
-    this.audience.userIds.push(...userIds);
+    this.userIds.push(...userIds);
   }
 
   tellSchools(schoolIds: string[]): void {
-    this.audience.schoolIds.push(...schoolIds);
+    this.schoolIds.push(...schoolIds);
+  }
+
+  /** False if there is nobody to tell. */
+  async record(): Promise<boolean> {
+    const { userIds, schoolIds, now: madeAt } = this;
+    if (userIds.length + schoolIds.length === 0) return false;
+    await this.db.insert(rosterChanges).values({ id: sql`${NEWEST_CHANGE} + 1`, userIds, schoolIds, madeAt });
+    return true;
   }
 }
 
@@ -34,7 +45,7 @@ export class Roster {
   constructor(
     private readonly db: Queries,
     private readonly now: Clock,
-    private readonly announce: (audience: Audience) => Promise<void>,
+    private readonly announce: () => Promise<void>,
   ) {}
 
   /** The caller's session is checked again under the lock, since it may have been revoked in the queue. */
@@ -47,12 +58,12 @@ export class Roster {
         await db.execute(sql`select pg_advisory_xact_lock(${ADVISORY_LOCKS.roster})`);
         const change = new Change(db, this.now());
         if (caller) await requireSession(db, caller.tokenHash, change.now);
-        return { result: await work(change), audience: change.audience };
+        return { result: await work(change), isNews: await change.record() };
       }),
     );
     this.lastInLine = committed.catch(() => {});
-    const { result, audience } = await committed;
-    if (audience.userIds.length + audience.schoolIds.length > 0) await this.announce(audience);
+    const { result, isNews } = await committed;
+    if (isNews) await this.announce();
     return result;
   }
 }

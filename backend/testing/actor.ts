@@ -76,7 +76,7 @@ export class Actor {
   /** The current key version, and every device that its key must go to. */
   async keyTerms(conversationId: string) {
     const conversation = await this.conversation(conversationId);
-    if (!conversation) throw new Error('notFound: not in this conversation');
+    if (!conversation) throw Object.assign(new Error('notFound'), { refusal: { code: 'notFound' } });
     const { people } = await this.call('directory', { schoolId: conversation.schoolId });
     const recipients = people
       .filter(({ id }) => conversation.members.some(({ userId, active }) => active && userId === id))

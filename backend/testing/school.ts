@@ -76,6 +76,12 @@ export class School {
     return { a, b, chat: await this.directChat(a, b) };
   }
 
+  async staff(count: number) {
+    const hired: Actor[] = [];
+    while (hired.length < count) hired.push(await this.hire());
+    return hired;
+  }
+
   async channel(owner: Actor, ...members: Actor[]) {
     const { id: teamId } = await owner.call('createTeam', { schoolId: this.id, name: 'Year 4' });
     await owner.call('addTeamMembers', { teamId, userIds: members.map(({ userId }) => userId) });

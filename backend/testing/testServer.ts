@@ -1,6 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { rows } from '../database/database';
@@ -10,6 +8,8 @@ import { readSettings } from '../settings';
 import { openStore } from '../storage';
 import { createLog } from '../support/log';
 import { parseMail, type TestMail } from './mailbox';
+import { scratchFolder } from './processes';
+import { testBucket } from './s3Server';
 import { openTestDatabase } from './testDatabase';
 
 type Options = {
@@ -22,12 +22,18 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real server in this process, on a free port, with a database of its own. */
 export async function startTestServer({ env, webFolder }: Options = {}) {
-  const dataDir = await mkdtemp(join(tmpdir(), 'school-staff-messaging-'));
+  const dataDir = await scratchFolder();
   const mails: TestMail[] = [];
   const logs: string[] = [];
   let clockShift = 0;
 
-  const settings = readSettings({ PORT: '0', DATA_DIR: dataDir, RATE_LIMIT_FACTOR: '10000', ...env });
+  const settings = readSettings({
+    PORT: '0',
+    DATA_DIR: dataDir,
+    RATE_LIMIT_FACTOR: '10000',
+    ...testBucket(),
+    ...env,
+  });
   const log = createLog((line) => logs.push(line));
   const database = await openTestDatabase(log);
   const parts = {
@@ -51,6 +57,7 @@ export async function startTestServer({ env, webFolder }: Options = {}) {
     mails,
     logs,
     database,
+    store: parts.store,
     query,
     now: parts.now,
 

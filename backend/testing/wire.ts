@@ -2,6 +2,8 @@ import { type RouteName, type RouteOutput, type RouteRequest, ROUTES } from '@/t
 
 export type Answer = { status: number; body: any; headers: Headers };
 
+const asText = (value: unknown) => (typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value));
+
 /** One route over plain HTTP, with no client logic in between. `bytes` is an upload's body. */
 export async function request(
   url: string,
@@ -12,12 +14,14 @@ export async function request(
   const { method, path } = ROUTES[name];
   const { bytes, ...fields } = input;
   const address = path.replace(/:(\w+)/g, (_, field) => {
-    const part = encodeURIComponent(fields[field]);
+    const part = encodeURIComponent(asText(fields[field]));
     delete fields[field];
     return part;
   });
   const hasBody = method === 'POST' || method === 'PUT';
-  const given = Object.entries<string>(fields).filter(([, value]) => value !== undefined);
+  const given = Object.entries(fields).flatMap(([key, value]) =>
+    value === undefined ? [] : [[key, asText(value)]],
+  );
   const response = await fetch(url + address + (hasBody ? '' : `?${new URLSearchParams(given)}`), {
     method,
     headers: token ? { authorization: `Bearer ${token}` } : {},

@@ -120,6 +120,13 @@ CREATE TABLE "rate_counters" (
 	"resets_at" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "roster_changes" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"user_ids" uuid[] NOT NULL,
+	"school_ids" uuid[] NOT NULL,
+	"made_at" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "schools" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid DEFAULT gen_random_uuid() NOT NULL,

@@ -105,7 +105,8 @@ BEGIN
     WHERE c.id = grown.conversation
   )
   SELECT json_agg(
-    json_build_array(outcome, coalesce(stored_position, position), coalesce(stored_at, now_ms), school_id)
+    json_build_array(outcome, coalesce(stored_position, position), coalesce(stored_at, now_ms), school_id,
+      (SELECT coalesce(max(id), 0) FROM roster_changes))
     ORDER BY ordinality
   ) INTO outcomes FROM placed;
 

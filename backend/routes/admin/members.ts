@@ -1,7 +1,8 @@
 import { membershipOf, requireAdmin, requireColleague } from '../../access/rights';
 import { memberships } from '../../database/schema';
-import { revokeDevices, signOutEverywhere } from '../../roster/devices';
-import { directoriesChanged, expel, isMemberAnywhere, requireAnotherAdmin } from '../../roster/people';
+import { signOutEverywhere } from '../../roster/devices';
+import { directoriesChanged, requireAnotherAdmin } from '../../roster/people';
+import { removeFromSchool } from '../../roster/removal';
 import { found, Refused } from '../../support/refusal';
 import type { Handlers } from '../handlers';
 
@@ -11,10 +12,7 @@ export const memberHandlers: Handlers<'removeMember' | 'setMemberRole' | 'signOu
       const { db } = change;
       await requireAdmin(db, schoolId, caller.userId);
       const [membership] = await db.select().from(memberships).where(membershipOf(schoolId, userId));
-      if (found(membership).status === 'removed') return {};
-      await requireAnotherAdmin(db, schoolId, userId);
-      await expel(change, schoolId, userId);
-      if (!(await isMemberAnywhere(db, userId))) await revokeDevices(change, userId, [], schoolId);
+      if (found(membership).status === 'active') await removeFromSchool(change, schoolId, userId);
       return {};
     }),
 

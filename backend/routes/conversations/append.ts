@@ -15,15 +15,17 @@ function appendThrough(route: EntryRouteName): Handler<EntryRouteName> {
       });
     }
 
-    const [verdict, position, sentAt, schoolId] = await appender.add({ ...header, ...sealed, tokenHash });
+    const [verdict, position, sentAt, schoolId, asOf] = await appender.add({
+      ...header,
+      ...sealed,
+      tokenHash,
+    });
     if (verdict === 'repeat') return { position, sentAt, repeat: true };
     if (verdict !== 'stored') throw refusedBySql(verdict, schoolId);
 
     const { conversation: conversationId, kind } = header;
-    realtime.emit(conversationId, ENTRY_EVENT[kind], {
-      conversationId,
-      entry: { ...sealed, position, sentAt },
-    });
+    const event = { conversationId, entry: { ...sealed, position, sentAt } };
+    realtime.emit({ name: ENTRY_EVENT[kind], event, asOf });
     if (isDeletion) void chores.files.run();
     return { position, sentAt, repeat: false };
   };

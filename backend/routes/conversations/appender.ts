@@ -11,6 +11,7 @@ type Outcome = [
   position: number,
   sentAt: number,
   schoolId: string | null,
+  newestRosterChange: number,
 ];
 
 export type Appender = Batcher<Submission, Outcome>;

@@ -1,12 +1,13 @@
 import { sql } from 'drizzle-orm';
 import type { ReceiptEvent } from '@/types/events';
 import { rows } from '../../database/database';
+import { NEWEST_CHANGE } from '../../roster/roster';
 import type { Handlers } from '../handlers';
 
 export const receiptHandlers: Handlers<'putReceipts'> = {
   async putReceipts({ receipts }, { userId }, { db, realtime }) {
     // Rows are locked in order, since two of a person's devices may report at once.
-    const moved = await rows<ReceiptEvent>(
+    const moved = await rows<ReceiptEvent & { asOf: number }>(
       db,
       sql`with reported as (
           select c.id, least(c.head, max(greatest(given.delivered, given.read))) as delivered,
@@ -22,9 +23,10 @@ export const receiptHandlers: Handlers<'putReceipts'> = {
         update conversation_members member
         set delivered = greatest(member.delivered, ahead.delivered), read = greatest(member.read, ahead.read)
         from ahead where member.conversation_id = ahead.id and member.user_id = ${userId}
-        returning conversation_id as "conversationId", user_id as "userId", member.delivered, member.read`,
+        returning conversation_id as "conversationId", user_id as "userId", member.delivered, member.read,
+          ${NEWEST_CHANGE} as "asOf"`,
     );
-    for (const receipt of moved) realtime.emit(receipt.conversationId, 'receipt:update', receipt);
+    for (const { asOf, ...event } of moved) realtime.emit({ name: 'receipt:update', event, asOf });
     return {};
   },
 };

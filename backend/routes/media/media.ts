@@ -5,7 +5,7 @@ import { requireParticipant } from '../../access/rights';
 import { only } from '../../database/database';
 import { objects } from '../../database/schema';
 import { FILE_HEADERS } from '../../http/headers';
-import { cutOff } from '../../http/request';
+import { exactly } from '../../media/exactly';
 import { found, Refused } from '../../support/refusal';
 import type { Handlers } from '../handlers';
 
@@ -16,25 +16,6 @@ const wrongSize = (actual: number, reserved: number): Refused =>
   new Refused(actual > reserved ? 'tooLarge' : 'invalid', {
     message: 'The body must have exactly the reserved size.',
   });
-
-/** Fails before handing on the last byte of a body of any other size, so that no store ever completes it. */
-async function* exactly(size: number, body: Readable): AsyncGenerator<Buffer> {
-  let received = 0;
-  let last: Buffer | undefined;
-  try {
-    // Destroying the request would close the connection before the refusal is sent.
-    for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
-      received += chunk.length;
-      if (received > size) break;
-      if (received < size) yield chunk;
-      else last = chunk;
-    }
-  } catch {
-    throw cutOff();
-  }
-  if (!last || received !== size) throw wrongSize(received, size);
-  yield last;
-}
 
 export const mediaHandlers: Handlers<'reserveUpload' | 'upload' | 'download'> = {
   async reserveUpload({ size }, { userId }, { db, now, limits }) {
@@ -61,12 +42,14 @@ export const mediaHandlers: Handlers<'reserveUpload' | 'upload' | 'download'> = 
     const announced = Number(incoming.headers['content-length'] ?? size);
     if (announced !== size) throw wrongSize(announced, size);
 
+    // Destroying the request would close the connection before a refusal is sent.
+    const body = exactly(size, incoming.iterator({ destroyOnReturn: false }), (got) => wrongSize(got, size));
     if (state !== 'reserved') {
       // A retry after a lost answer changes nothing. Some clients hear no answer until they have sent it all.
-      await Readable.from(exactly(size, incoming)).forEach(() => {});
+      await Readable.from(body).forEach(() => {});
       return {};
     }
-    await store.put(objectKey, size, exactly(size, incoming));
+    await store.put(objectKey, size, body);
     await db
       .update(objects)
       .set({ state: 'uploaded' })

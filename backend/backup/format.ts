@@ -1,0 +1,41 @@
+import { join } from 'node:path';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { z } from 'zod';
+import { MIGRATIONS } from '../database/database';
+import { FolderStore } from '../media/folderStore';
+
+/** Each comes after those that it refers to. Links, counters and roster changes are too short-lived to keep. */
+export const TABLES = [
+  'schools',
+  'users',
+  'memberships',
+  'invitations',
+  'mails',
+  'devices',
+  'sessions',
+  'teams',
+  'team_members',
+  'conversations',
+  'conversation_members',
+  'key_records',
+  'key_boxes',
+  'entries',
+  'objects',
+] as const;
+export type Table = (typeof TABLES)[number];
+
+/** Written last, so a folder without it is an unfinished backup. */
+export const Manifest = z.object({
+  schemaVersion: z.number(),
+  takenAt: z.iso.datetime(),
+  rows: z.record(z.enum(TABLES), z.number()),
+  files: z.array(z.object({ key: z.uuid(), size: z.number() })),
+});
+export type Manifest = z.infer<typeof Manifest>;
+
+export const schemaVersion = (): number => readMigrationFiles(MIGRATIONS).length;
+
+export const manifestIn = (folder: string): string => join(folder, 'manifest.json');
+/** One JSON object a line, which the embedded database and PostgreSQL read alike. */
+export const tableIn = (folder: string, table: Table): string => join(folder, `${table}.jsonl.gz`);
+export const filesIn = (folder: string): FolderStore => new FolderStore(join(folder, 'media'));

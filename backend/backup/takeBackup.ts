@@ -1,0 +1,71 @@
+import { createWriteStream } from 'node:fs';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+import { eq, sql } from 'drizzle-orm';
+import { type Queries, rows } from '../database/database';
+import { objects } from '../database/schema';
+import type { ObjectStore } from '../media/objectStore';
+import { syncToDisk } from '../support/disk';
+import { OperatorError } from '../support/operatorError';
+import { filesIn, type Manifest, manifestIn, schemaVersion, type Table, tableIn, TABLES } from './format';
+
+async function writeTable(db: Queries, table: Table, path: string): Promise<number> {
+  let count = 0;
+  async function* lines(): AsyncGenerator<string> {
+    await db.execute(sql.raw(`declare dump cursor for select row_to_json(t)::text as line from ${table} t`));
+    for (;;) {
+      const page = await rows<{ line: string }>(db, sql`fetch 500 from dump`);
+      if (page.length === 0) break;
+      count += page.length;
+      yield page.map(({ line }) => `${line}\n`).join('');
+    }
+    await db.execute(sql`close dump`);
+  }
+  // Ciphertext hardly compresses, so the fastest level is as good as any.
+  await pipeline(lines, createGzip({ level: 1 }), createWriteStream(path, { flush: true }));
+  return count;
+}
+
+/** The tables come from one moment, even under traffic. */
+export async function takeBackup(
+  db: Queries,
+  store: ObjectStore,
+  folder: string,
+  now: number,
+): Promise<Manifest> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  if ((await readdir(folder)).length > 0)
+    throw new OperatorError(`${folder} is not empty. Name a new folder.`);
+
+  const counts = {} as Manifest['rows'];
+  const attached = await db.transaction(
+    async (snapshot) => {
+      for (const table of TABLES) counts[table] = await writeTable(snapshot, table, tableIn(folder, table));
+      return snapshot
+        .select({ key: objects.key, size: objects.size })
+        .from(objects)
+        .where(eq(objects.state, 'attached'));
+    },
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+
+  const files: Manifest['files'] = [];
+  for (const { key, size } of attached) {
+    // Missing if its message has been deleted since that moment.
+    const body = await store.get(key);
+    if (!body) continue;
+    await filesIn(folder).put(key, size, body);
+    files.push({ key, size });
+  }
+
+  const manifest = {
+    schemaVersion: schemaVersion(),
+    takenAt: new Date(now).toISOString(),
+    rows: counts,
+    files,
+  };
+  await writeFile(manifestIn(folder), JSON.stringify(manifest), { flush: true });
+  await syncToDisk(folder);
+  return manifest;
+}

@@ -1,0 +1,75 @@
+import http, { type IncomingMessage } from 'node:http';
+import https from 'node:https';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { AwsV4Signer } from 'aws4fetch';
+import { MINUTE } from '@/constants/limits';
+import type { ObjectStore } from './objectStore';
+
+export type Bucket = {
+  endpoint: string;
+  region: string;
+  name: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+};
+type Upload = { size: number; body: AsyncIterable<Uint8Array> };
+
+const SILENCE_LIMIT = MINUTE;
+
+const storeError = (message: string, code: string): Error => Object.assign(new Error(message), { code });
+
+/** Any S3-compatible service. Bodies stream both ways, so a file never sits in memory. */
+export class S3Store implements ObjectStore {
+  constructor(private readonly bucket: Bucket) {}
+
+  /** Fails unless the bucket exists and these credentials open it. */
+  async check(): Promise<void> {
+    (await this.send('HEAD', '', [200])).resume();
+  }
+
+  async put(key: string, size: number, body: AsyncIterable<Uint8Array>): Promise<void> {
+    (await this.send('PUT', key, [200], { size, body })).resume();
+  }
+
+  async get(key: string): Promise<ReadableStream<Uint8Array> | undefined> {
+    const response = await this.send('GET', key, [200, 404]);
+    if (response.statusCode === 200) return Readable.toWeb(response) as ReadableStream<Uint8Array>;
+    response.resume();
+    return undefined;
+  }
+
+  async remove(key: string): Promise<void> {
+    (await this.send('DELETE', key, [200, 204, 404])).resume();
+  }
+
+  private async send(
+    method: string,
+    key: string,
+    expected: number[],
+    upload?: Upload,
+  ): Promise<IncomingMessage> {
+    const { endpoint, name, ...credentials } = this.bucket;
+    const address = [endpoint.replace(/\/+$/, ''), name, key].filter(Boolean).join('/');
+    const { url, headers } = await new AwsV4Signer({
+      ...credentials,
+      service: 's3',
+      method,
+      url: address,
+    }).sign();
+    const request = (url.protocol === 'https:' ? https : http).request(url, {
+      method,
+      headers: { ...Object.fromEntries(headers), ...(upload && { 'content-length': upload.size }) },
+      timeout: SILENCE_LIMIT,
+    });
+    const response = await new Promise<IncomingMessage>((resolve, reject) => {
+      request.on('response', resolve).on('error', reject);
+      request.on('timeout', () => request.destroy(storeError('The object store is silent.', 'ETIMEDOUT')));
+      if (upload) pipeline(Readable.from(upload.body).on('error', reject), request).catch(reject);
+      else request.end();
+    });
+    if (expected.includes(response.statusCode ?? 0)) return response;
+    request.destroy();
+    throw storeError(`The object store answered ${response.statusCode}.`, `S3_${response.statusCode}`);
+  }
+}

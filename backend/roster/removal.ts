@@ -1,0 +1,22 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { membershipOf } from '../access/rights';
+import { conversations, memberships, teamMembers, teams } from '../database/schema';
+import { revokeDevices } from './devices';
+import { dismiss, hasParticipant, retireKeys } from './participants';
+import { directoriesChanged, isMemberAnywhere, requireAnotherAdmin } from './people';
+import type { Change } from './roster';
+
+/** The person's other schools keep working. Removal from the last one revokes their devices. */
+export async function removeFromSchool(change: Change, schoolId: string, userId: string): Promise<void> {
+  const { db } = change;
+  await requireAnotherAdmin(db, schoolId, userId);
+  await db.update(memberships).set({ status: 'removed' }).where(membershipOf(schoolId, userId));
+  const schoolsTeams = db.select({ id: teams.id }).from(teams).where(eq(teams.schoolId, schoolId));
+  await db
+    .delete(teamMembers)
+    .where(and(eq(teamMembers.userId, userId), inArray(teamMembers.teamId, schoolsTeams)));
+  const theirs = and(eq(conversations.schoolId, schoolId), hasParticipant(userId));
+  await dismiss(change, await retireKeys(change, theirs), userId);
+  await directoriesChanged(change, [schoolId]);
+  if (!(await isMemberAnywhere(db, userId))) await revokeDevices(change, userId, [], schoolId);
+}

@@ -1,0 +1,173 @@
+import { expect, test } from 'vitest';
+import { type RouteName, ROUTES } from '@/types/routes';
+import { Actor, cipher } from '../testing/actor';
+import { sampleFor, setScene } from '../testing/sampleRequests';
+import { signIn } from '../testing/school';
+import { schoolForThisFile } from '../testing/suite';
+
+const { server, school } = await schoolForThisFile();
+const scene = await setScene(school);
+const sister = await school.sister();
+const [staff, removed, revoked, movedOn, newcomer] = await school.staff(5);
+const otherSchool = await sister.hire();
+
+// The administrator of another school in the same group.
+await school.admin.call('setMemberRole', { schoolId: sister.id, userId: otherSchool.userId, role: 'admin' });
+// Removed from this school and its team, and still at work in the other.
+await sister.hire(movedOn.email).then(({ deviceId }) => movedOn.call('revokeDevice', { deviceId }));
+await scene.owner.call('addTeamMembers', {
+  teamId: scene.teamId,
+  userIds: [removed, revoked, movedOn].map(({ userId }) => userId),
+});
+await school.remove(removed);
+await school.remove(movedOn);
+await revoked.call('revokeDevice', { deviceId: revoked.deviceId });
+
+/** Those who are turned away come first, so that they meet what the others will change. */
+const callers = async () => ({
+  noSession: new Actor(server.url, '', staff.userId, ''),
+  unknownToken: new Actor(server.url, cipher.randomText(32), staff.userId, ''),
+  noDevice: await signIn(server, newcomer.email),
+  revoked,
+  removed,
+  movedOn,
+  otherSchool,
+  staff,
+  member: scene.member,
+  owner: scene.owner,
+  admin: school.admin,
+});
+type Expected = Record<keyof Awaited<ReturnType<typeof callers>>, string>;
+
+const everyone = (code: string) => ({
+  movedOn: code,
+  otherSchool: code,
+  staff: code,
+  member: code,
+  owner: code,
+  admin: code,
+});
+const open = (code: string): Expected => ({
+  noSession: code,
+  unknownToken: code,
+  noDevice: code,
+  revoked: code,
+  removed: code,
+  ...everyone(code),
+});
+const ANY_DEVICE = {
+  noSession: 'signedOut',
+  unknownToken: 'signedOut',
+  noDevice: 'signedOut',
+  revoked: 'revoked',
+  removed: 'removed',
+  ...everyone('ok'),
+};
+const ANY_SESSION = { ...ANY_DEVICE, noDevice: 'ok' };
+const ITS_OWNER = { ...ANY_DEVICE, ...everyone('notFound'), member: 'ok' };
+const THE_SCHOOL = { ...ANY_DEVICE, movedOn: 'removed', otherSchool: 'notFound' };
+const PARTICIPANTS = { ...THE_SCHOOL, staff: 'notFound', admin: 'notFound' };
+const TEAM_MANAGERS = { ...THE_SCHOOL, staff: 'notFound', member: 'notFound' };
+const ADMINS = { ...TEAM_MANAGERS, owner: 'notFound' };
+
+const TABLE: Record<RouteName, Expected> = {
+  createFirstSchool: open('linkInvalid'),
+  requestLink: open('ok'),
+  verify: open('linkInvalid'),
+  linkDevice: ANY_SESSION,
+  account: ANY_SESSION,
+  join: { ...ANY_DEVICE, ...everyone('notInvited'), noDevice: 'notInvited' },
+  updateProfile: ANY_DEVICE,
+  addDevice: ANY_DEVICE,
+  approveDevice: ITS_OWNER,
+  shareKeys: ITS_OWNER,
+  fetchKeys: ITS_OWNER,
+  revokeDevice: ITS_OWNER,
+  overview: ANY_DEVICE,
+  directory: THE_SCHOOL,
+  openDirect: THE_SCHOOL,
+  readLog: PARTICIPANTS,
+  readLogs: ANY_DEVICE,
+  publishKey: PARTICIPANTS,
+  renewKey: PARTICIPANTS,
+  sendMessage: PARTICIPANTS,
+  sendReaction: PARTICIPANTS,
+  sendVote: PARTICIPANTS,
+  putReceipts: ANY_DEVICE,
+  reserveUpload: ANY_DEVICE,
+  upload: ITS_OWNER,
+  download: PARTICIPANTS,
+  listTeams: THE_SCHOOL,
+  createTeam: THE_SCHOOL,
+  addChannel: TEAM_MANAGERS,
+  addTeamMembers: TEAM_MANAGERS,
+  setTeamOwner: TEAM_MANAGERS,
+  removeTeamMember: TEAM_MANAGERS,
+  listInvitations: ADMINS,
+  invite: ADMINS,
+  revokeInvitation: ADMINS,
+  removeMember: ADMINS,
+  setMemberRole: ADMINS,
+  signOutMember: ADMINS,
+  setPolicies: ADMINS,
+  listGroup: ADMINS,
+  addSchool: ADMINS,
+};
+
+test.each(Object.keys(ROUTES) as RouteName[])(
+  '%s lets in exactly those whom the table names',
+  async (name) => {
+    expect(TABLE[name], 'Add this route to the table.').toBeDefined();
+    const sample = await sampleFor(name, scene);
+    const outcomes = {};
+    for (const [who, caller] of Object.entries(await callers()))
+      outcomes[who] = await caller.outcome(name, sample(caller));
+    expect(outcomes).toEqual(TABLE[name]);
+  },
+);
+
+test('routes that take many conversations at once skip those of others', async () => {
+  const conversationId = scene.channel;
+  const { version } = await scene.owner.publishKey(conversationId);
+  for (const outsider of [staff, school.admin, otherSchool, movedOn]) {
+    const { deviceId } = outsider;
+    await outsider.call('shareKeys', {
+      deviceId,
+      boxes: [{ conversationId, version, box: cipher.randomText(80) }],
+    });
+    await outsider.call('putReceipts', { receipts: [{ conversationId, delivered: 1, read: 1 }] });
+    expect(await outsider.call('fetchKeys', { deviceId, wanted: [{ conversationId, version }] })).toEqual({
+      grants: [],
+    });
+    expect(await outsider.call('readLogs', { cursors: [{ conversationId }] })).toEqual({ pages: [] });
+    expect(JSON.stringify(await outsider.call('overview'))).not.toContain(conversationId);
+  }
+  const { members } = await scene.owner.conversation(conversationId);
+  expect(
+    members
+      .filter(({ read }) => read > 0)
+      .map(({ userId }) => userId)
+      .sort(),
+  ).toEqual([scene.owner.userId, scene.member.userId].sort());
+});
+
+test("an administrator's rights end at their school, whatever ids they name", async () => {
+  const there = { schoolId: sister.id, userId: staff.userId };
+  for (const name of ['removeMember', 'signOutMember', 'setMemberRole', 'openDirect'] as const) {
+    expect(await otherSchool.outcome(name, { ...there, role: 'admin' })).toBe('notFound');
+  }
+  const { invitationId } = (await sampleFor('join', scene))(staff) as any;
+  expect(await otherSchool.outcome('revokeInvitation', { schoolId: sister.id, invitationId })).toBe(
+    'notFound',
+  );
+  expect(
+    await scene.owner.outcome('addTeamMembers', { teamId: scene.teamId, userIds: [otherSchool.userId] }),
+  ).toBe('notFound');
+});
+
+test('a removal names its school, and no other refusal does', async () => {
+  for (const caller of [removed, movedOn, otherSchool]) {
+    const { refusal } = await caller.call('sendMessage', caller.seal(scene.channel)).catch((error) => error);
+    expect(refusal.schoolId).toBe(caller === otherSchool ? undefined : school.id);
+  }
+});

@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import type { RouteName } from '@/types/routes';
+import { type Actor, cipher, newKeys } from './actor';
+import { linkAnotherDevice, type School } from './school';
+
+/** A channel with a message and a file, in a team that has an owner and a member. */
+export async function setScene(school: School) {
+  const [owner, member] = await school.staff(2);
+  const { teamId, channel } = await school.channel(owner, member);
+  const objectKey = await owner.upload(new Uint8Array(64));
+  const { id: messageId } = await owner.send(channel, { objects: [objectKey] });
+  return { school, schoolId: school.id, owner, member, teamId, channel, objectKey, messageId };
+}
+export type Scene = Awaited<ReturnType<typeof setScene>>;
+
+/** Makes a well-formed request for each caller, aimed at what belongs to the scene. */
+type Sample = (caller: Actor) => unknown;
+const newAddress = () => `${randomUUID()}@school.example`;
+
+async function entry({ owner, channel }: Scene, fields): Promise<Sample> {
+  const { version: keyVersion } = await owner.publishKey(channel);
+  return (caller) => caller.seal(channel, { ...fields, keyVersion });
+}
+
+async function secondDevice({ school, member }: Scene) {
+  return (await linkAnotherDevice(school.server, member)).deviceId;
+}
+
+/** Someone for the route to act on. Callers after the first successful one find it already done. */
+async function extraMember({ school, owner, teamId }: Scene) {
+  const { userId } = await school.hire();
+  await owner.call('addTeamMembers', { teamId, userIds: [userId] });
+  return userId;
+}
+
+export const SAMPLES: Record<RouteName, (scene: Scene) => unknown> = {
+  createFirstSchool: () => ({ token: cipher.randomText(32), schoolName: 'Another', email: newAddress() }),
+  requestLink: () => ({ email: newAddress(), language: 'de' }),
+  verify: () => ({ token: cipher.randomText(32) }),
+  linkDevice: () => (caller) => caller.linking(),
+  account: () => ({}),
+  async join({ school, schoolId }) {
+    await school.admin.call('invite', { schoolId, emails: [newAddress()] });
+    const { invitations } = await school.admin.call('listInvitations', { schoolId });
+    return { invitationId: invitations[0].id, displayName: 'Not me', jobRole: 'office' };
+  },
+  updateProfile: () => ({ displayName: 'New name', jobRole: 'office' }),
+
+  addDevice: () => (caller) => caller.recoveryCode(newKeys()),
+  approveDevice: async (scene) => scene.member.approvalOf(await secondDevice(scene)),
+  shareKeys: ({ member, channel }) => ({
+    deviceId: member.deviceId,
+    boxes: [{ conversationId: channel, version: 1, box: cipher.randomText(80) }],
+  }),
+  fetchKeys: ({ member, channel }) => ({
+    deviceId: member.deviceId,
+    wanted: [{ conversationId: channel, version: 1 }],
+  }),
+  revokeDevice: async (scene) => ({ deviceId: await secondDevice(scene) }),
+
+  overview: () => ({}),
+  directory: ({ schoolId }) => ({ schoolId }),
+  openDirect: async (scene) => ({ schoolId: scene.schoolId, userId: (await scene.school.hire()).userId }),
+  readLog: ({ channel, messageId }) => ({ conversationId: channel, after: messageId }),
+  readLogs: ({ channel }) => ({ cursors: [{ conversationId: channel }] }),
+  async publishKey({ owner, channel }) {
+    const { version, recipients } = await owner.keyTerms(channel);
+    return (caller) => caller.keyUpload(channel, version, recipients);
+  },
+  renewKey: ({ channel }) => ({ conversationId: channel, version: 1 }),
+  sendMessage: (scene) => entry(scene, {}),
+  sendReaction: (scene) => entry(scene, { kind: 'reaction', target: scene.messageId }),
+  sendVote: (scene) => entry(scene, { kind: 'vote', target: scene.messageId }),
+  putReceipts: ({ channel }) => ({ receipts: [{ conversationId: channel, delivered: 1, read: 1 }] }),
+
+  reserveUpload: () => ({ size: 10 }),
+  upload: async ({ member }) => ({
+    ...(await member.call('reserveUpload', { size: 10 })),
+    bytes: new Uint8Array(10),
+  }),
+  download: ({ objectKey }) => ({ objectKey }),
+
+  listTeams: ({ schoolId }) => ({ schoolId }),
+  createTeam: ({ schoolId }) => ({ schoolId, name: 'Choir' }),
+  addChannel: ({ teamId }) => ({ teamId, name: 'Rota', topic: '' }),
+  addTeamMembers: async ({ school, teamId }) => ({ teamId, userIds: [(await school.hire()).userId] }),
+  setTeamOwner: async (scene) => ({ teamId: scene.teamId, userId: await extraMember(scene), owner: true }),
+  removeTeamMember: async (scene) => ({ teamId: scene.teamId, userId: await extraMember(scene) }),
+
+  listInvitations: ({ schoolId }) => ({ schoolId }),
+  invite: ({ schoolId }) => ({ schoolId, emails: [newAddress()], language: 'en' }),
+  revokeInvitation: async (scene) => ({
+    schoolId: scene.schoolId,
+    ...((await SAMPLES.join(scene)) as object),
+  }),
+  removeMember: async (scene) => ({ schoolId: scene.schoolId, userId: await extraMember(scene) }),
+  setMemberRole: async (scene) => ({
+    schoolId: scene.schoolId,
+    userId: await extraMember(scene),
+    role: 'admin',
+  }),
+  signOutMember: async (scene) => ({ schoolId: scene.schoolId, userId: await extraMember(scene) }),
+  setPolicies: ({ schoolId }) => ({ schoolId, aiHelpAllowed: true }),
+  listGroup: ({ schoolId }) => ({ schoolId }),
+  addSchool: ({ schoolId }) => ({ schoolId, name: 'Oak School' }),
+};
+
+export async function sampleFor(name: RouteName, scene: Scene): Promise<Sample> {
+  const sample = await SAMPLES[name](scene);
+  return typeof sample === 'function' ? (sample as Sample) : () => sample;
+}
