@@ -4,7 +4,7 @@ import { Button, Section } from './design-system';
 
 const STEP = 50;
 
-type LongListProps<Item> = { label?: string; items: Item[]; renderRow(item: Item): ReactNode };
+type LongListProps<Item> = { label?: string; items: Item[]; renderRow(item: Item, index: number): ReactNode };
 
 /** A card of rows that grows on request, so that a thousand cost no more than fifty and stay in reading order. */
 export function LongList<Item>({ label, items, renderRow }: LongListProps<Item>): ReactNode {

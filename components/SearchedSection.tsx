@@ -5,7 +5,7 @@ import { useTexts } from '@/contexts/appearance';
 import { foldText, matcherFor } from '@/utils/foldText';
 import { SectionLabel, Text } from './design-system';
 import { SearchField } from './form';
-import { PagedSection } from './PagedSection';
+import { LongList } from './LongList';
 
 /** A shorter list is taken in at a glance. */
 const SEARCHED_FROM = 8;
@@ -37,7 +37,7 @@ export function SearchedSection<Item>({
       {(items.length >= SEARCHED_FROM || query !== '') && (
         <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
       )}
-      <PagedSection items={found}>{children}</PagedSection>
+      <LongList items={found} renderRow={children} />
       {found.length === 0 && (
         <Text color="textSoft" centered aria-live="polite">
           {forms.noMatch}

@@ -30,6 +30,9 @@ export const polls = inBothLanguages(
     unsent: 'Your vote is not counted until it has been sent.',
     late: 'Your last vote arrived after the poll closed, and was not counted.',
     results: 'Results',
+    titled: (question: string): string => `Poll: ${question}`,
+    voteFor: (option: string): string => `Vote for ${option}`,
+    takeBack: (option: string): string => `Take back your vote for ${option}`,
   },
   {
     newPoll: 'Neue Umfrage',
@@ -64,5 +67,8 @@ export const polls = inBothLanguages(
     unsent: 'Ihre Stimme zählt erst, wenn sie gesendet ist.',
     late: 'Ihre letzte Stimme kam nach dem Ende der Umfrage an und wurde nicht gezählt.',
     results: 'Ergebnisse',
+    titled: (question) => `Umfrage: ${question}`,
+    voteFor: (option) => `Für ${option} stimmen`,
+    takeBack: (option) => `Stimme für ${option} zurücknehmen`,
   },
 );

@@ -1,33 +1,42 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { Banner, Button, Screen, TopBar } from '@/components/design-system';
+import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Users from 'lucide-react-native/icons/users';
+import { Fragment, type ReactNode } from 'react';
+import { Row, Screen, Section, SwitchRow, TopBar } from '@/components/design-system';
 import { useTexts } from '@/contexts/appearance';
-import { useMessenger, useSchool } from '@/contexts/messenger';
-import { describeFailure } from '@/contexts/useAction';
+import { useSchool } from '@/contexts/messenger';
+import { useCommand } from '@/contexts/serverLists';
+import { attempt } from '@/contexts/useAction';
+import { Invitations } from './Invitations';
 import { InviteForm } from './InviteForm';
-import { PendingInvitations } from './PendingInvitations';
-import { StaffList } from './StaffList';
+import { SchoolGroup } from './SchoolGroup';
+import { Staff } from './Staff';
 
 export function AdminScreen(): ReactNode {
-  const { admin, common } = useTexts();
-  const { api } = useMessenger();
-  const { schoolId, schoolName, directoryVersion } = useSchool();
-  // The directory's version rises when someone joins, which ends their invitation.
-  const { data, error, refetch } = useQuery({
-    queryKey: ['invitations', schoolId, directoryVersion],
-    queryFn: () => api.call('listInvitations', { schoolId }),
-  });
+  const { admin } = useTexts();
+  const { schoolId, schoolName, aiHelpAllowed } = useSchool();
+  const command = useCommand();
   return (
     <Screen>
       <TopBar large title={admin.title} subtitle={schoolName} />
-      <InviteForm key={schoolId} onInvited={refetch} />
-      {error && (
-        <Banner tone="warning" message={describeFailure(error)}>
-          <Button kind="secondary" label={common.tryAgain} onPress={() => void refetch()} />
-        </Banner>
-      )}
-      <PendingInvitations invitations={data?.invitations ?? []} onRevoked={refetch} />
-      <StaffList />
+      {/* A list typed for one school must not go to the next. */}
+      <Fragment key={schoolId}>
+        <InviteForm />
+        <Section label={admin.school.section}>
+          <Row icon={Users} title={admin.school.teams} chevron onPress={() => router.push('/teams')} />
+          <SwitchRow
+            icon={Sparkles}
+            tone="accent"
+            title={admin.school.aiHelp}
+            subtitle={admin.school.aiHelpNote}
+            value={aiHelpAllowed}
+            onChange={(allowed) => attempt(command('setPolicies', { schoolId, aiHelpAllowed: allowed }))}
+          />
+        </Section>
+        <Staff />
+        <Invitations />
+        <SchoolGroup />
+      </Fragment>
     </Screen>
   );
 }

@@ -1,61 +1,76 @@
 import { type ReactNode, useState } from 'react';
-import { Banner, Button, Section } from '@/components/design-system';
+import { Button, Section } from '@/components/design-system';
 import { TextField } from '@/components/form';
 import { LIMITS } from '@/constants/limits';
 import { useLanguage, useTexts } from '@/contexts/appearance';
-import { useMessenger, useSchool } from '@/contexts/messenger';
+import { useSchool } from '@/contexts/messenger';
+import { useCommand } from '@/contexts/serverLists';
+import { themedStyles } from '@/contexts/theme';
 import { useAction } from '@/contexts/useAction';
-import { readAddresses } from '@/services/people/pastedAddresses';
+import { addressesIn, readStaffList } from '@/services/people/staffList';
+import { InviteResults, type LineResult, needsCorrecting } from './InviteResults';
 
-export function InviteForm({ onInvited }: { onInvited(): void }): ReactNode {
-  const texts = useTexts().admin.invite;
+export function InviteForm(): ReactNode {
+  const styles = useStyles();
+  const { invite: texts } = useTexts().admin;
   const language = useLanguage();
-  const { api } = useMessenger();
   const { schoolId } = useSchool();
-  const [typed, setTyped] = useState('');
-  const [outcome, setOutcome] = useState('');
-  const { run, busy, error, setError } = useAction();
+  const command = useCommand();
+  const action = useAction();
+  const [pasted, setPasted] = useState('');
+  const [results, setResults] = useState<LineResult[] | null>(null);
 
   function invite(): void {
-    const { emails, repeats, invalid } = readAddresses(typed);
-    const complaint = invalid.length > 0 ? texts.invalid(invalid.join(', ')) : null;
-    setOutcome('');
-    if (emails.length === 0) return setError(complaint ?? texts.none);
-    if (emails.length > LIMITS.invitationsAtOnce) return setError(texts.tooMany(LIMITS.invitationsAtOnce));
-    run(async () => {
-      const { results } = await api.call('invite', { schoolId, emails, language });
-      const members = results
-        .filter((result) => result.outcome === 'alreadyMember')
-        .map(({ email }) => email);
-      const lines = [
-        texts.invited(results.length - members.length),
-        members.length > 0 && texts.members(members.join(', ')),
-        repeats.length > 0 && texts.repeats(repeats.join(', ')),
-      ];
-      setOutcome(lines.filter(Boolean).join(' '));
-      // What could not be invited stays in the field, to be corrected.
-      setTyped(invalid.join('\n'));
-      setError(complaint);
-      onInvited();
+    const entries = readStaffList(pasted);
+    const emails = addressesIn(entries);
+    if (entries.length === 0) return action.setError(texts.empty);
+    if (emails.length > LIMITS.invitationsAtOnce)
+      return action.setError(texts.tooMany(emails.length, LIMITS.invitationsAtOnce));
+
+    action.run(async () => {
+      setResults(null);
+      const answer = emails.length > 0 ? await command('invite', { schoolId, emails, language }) : null;
+      const outcomes = new Map(answer?.results.map(({ email, outcome }) => [email, outcome]));
+      const lines = entries.map(({ reading, ...entry }): LineResult => ({
+        ...entry,
+        outcome: reading === 'address' ? (outcomes.get(entry.text) ?? 'invalid') : reading,
+      }));
+      setResults(lines);
+      if (answer)
+        setPasted(
+          lines
+            .filter(needsCorrecting)
+            .map(({ text }) => text)
+            .join('\n'),
+        );
     });
   }
 
   return (
-    <Section label={texts.title} padded>
-      <TextField
-        label={texts.field}
-        hint={texts.hint}
-        error={error}
-        value={typed}
-        onChangeText={setTyped}
-        multiline
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-      />
-      {outcome ? <Banner tone="success" message={outcome} spoken /> : null}
-      <Button label={texts.action} busy={busy} onPress={invite} />
-    </Section>
+    <>
+      <Section label={texts.section} padded>
+        <TextField
+          label={texts.field}
+          hint={texts.hint}
+          error={action.error}
+          value={pasted}
+          multiline
+          readOnly={action.busy}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          onChangeText={setPasted}
+          style={styles.field}
+        />
+        <Button label={texts.button} busy={action.busy} onPress={invite} />
+      </Section>
+      {results && <InviteResults results={results} onHide={() => setResults(null)} />}
+    </>
   );
 }
+
+// On phones the field grows with its text, and a long list would push Invite far away.
+const useStyles = themedStyles(({ textScale }) => ({
+  field: { maxHeight: 240 * Math.max(1, textScale / 2) },
+}));

@@ -4,6 +4,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import Images from 'lucide-react-native/icons/images';
 import Pin from 'lucide-react-native/icons/pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -64,9 +65,13 @@ function Members({ conversationId }: { conversationId: string }): ReactNode {
 }
 
 export function DetailsScreen({ conversationId }: { conversationId: string }): ReactNode {
-  const { details } = useTexts().chat;
+  const {
+    chat: { details },
+    teams,
+  } = useTexts();
   const { chats } = useMessenger();
   const summary = useChat(conversationId);
+  const team = useLocalState((state) => state.teams.find(({ id }) => id === summary?.teamId));
   if (!summary) return <MissingChat />;
   const { id, type, muted, pinned } = summary;
 
@@ -75,6 +80,15 @@ export function DetailsScreen({ conversationId }: { conversationId: string }): R
       <Portrait summary={summary} />
       <Section>
         <Row icon={Images} title={details.files} chevron onPress={() => router.push(`/chat/${id}/files`)} />
+        {team && (
+          <Row
+            icon={Users}
+            tone="accent"
+            title={teams.manage(team.name)}
+            chevron
+            onPress={() => router.push(`/teams/${team.id}`)}
+          />
+        )}
         {type === 'direct' && (
           <Row
             icon={ShieldCheck}

@@ -22,7 +22,7 @@ export type TabName = (typeof TABS)[number]['name'];
 
 /** The tab that a path belongs to. Conversations belong to Home. */
 export function tabOf(path: string): TabName | undefined {
-  if (path === '/' || path === '/new-message' || path.startsWith('/chat/')) return 'home';
+  if (path === '/' || path === '/new-message' || /^\/(chat\/|teams)/.test(path)) return 'home';
   return TABS.find(({ href }) => href !== '/' && path.startsWith(href))?.name;
 }
 

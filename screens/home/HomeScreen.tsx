@@ -3,8 +3,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
+import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { EmptyState, IconButton, Loading, Screen, TopBar } from '@/components/design-system';
+import { Button, EmptyState, IconButton, Loading, Screen, TopBar } from '@/components/design-system';
 import { SearchField } from '@/components/form';
 import { LongList } from '@/components/LongList';
 import { useTexts } from '@/contexts/appearance';
@@ -49,7 +50,7 @@ function Conversations({ query, openId }: HomeScreenProps & { query: string }): 
 }
 
 export function HomeScreen({ openId }: HomeScreenProps): ReactNode {
-  const { home, entrance } = useTexts();
+  const { home, entrance, teams } = useTexts();
   const { schoolName, status } = useSchool();
   const [typed, setTyped] = useState('');
   const query = typed.trim();
@@ -87,6 +88,9 @@ export function HomeScreen({ openId }: HomeScreenProps): ReactNode {
       <SearchField placeholder={home.search.placeholder} value={typed} onChangeText={setTyped} />
       {!query && <HomeBanners />}
       <Conversations query={query} openId={openId} />
+      {!query && (
+        <Button kind="quiet" icon={Users} label={teams.all} onPress={() => router.navigate('/teams')} />
+      )}
     </Screen>
   );
 }

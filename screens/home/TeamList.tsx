@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Row, Section, SectionLabel } from '@/components/design-system';
+import { Icon, IconButton, Row, Section, SectionLabel } from '@/components/design-system';
 import { SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import type { ChatSummary } from '@/services/chats/summaries';
@@ -13,7 +15,7 @@ import { ChatListRow } from './ChatListRow';
 type Listed = { chats: ChatSummary[]; openId: string | undefined };
 
 function TeamCard({ team, chats, openId }: Listed & { team: Team }): ReactNode {
-  const { common, home } = useTexts();
+  const { common, home, teams } = useTexts();
   const [expanded, setExpanded] = useState(true);
   const channels = chats.filter(({ teamId }) => teamId === team.id);
   const unread = channels.reduce((sum, chat) => sum + (chat.unread || Number(chat.markedUnread)), 0);
@@ -30,6 +32,13 @@ function TeamCard({ team, chats, openId }: Listed & { team: Team }): ReactNode {
         mark={<Icon shape={expanded ? ChevronUp : ChevronDown} size={20} />}
         aria-expanded={expanded}
         onPress={() => setExpanded(!expanded)}
+        action={
+          <IconButton
+            label={teams.manage(team.name)}
+            icon={UserCog}
+            onPress={() => router.push(`/teams/${team.id}`)}
+          />
+        }
         style={styles.team}
       />
       {expanded &&

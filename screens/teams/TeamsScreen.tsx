@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { Button, EmptyState, goBack, Row, Screen, TopBar } from '@/components/design-system';
 import { FormSheet } from '@/components/FormSheet';
 import { ListStatus } from '@/components/ListStatus';
-import { PagedSection } from '@/components/PagedSection';
+import { LongList } from '@/components/LongList';
 import { LIMITS } from '@/constants/limits';
 import { useTexts } from '@/contexts/appearance';
 import { useSchool } from '@/contexts/messenger';
@@ -16,7 +16,7 @@ import { useTeams } from './useTeams';
 const openTeam = ({ id }: Team): void => router.push({ pathname: '/teams/[id]', params: { id } });
 
 export function TeamsScreen(): ReactNode {
-  const { teams } = useTexts();
+  const { home, teams } = useTexts();
   const { schoolId, schoolName } = useSchool();
   const { own, others, list } = useTeams();
   const command = useCommand();
@@ -30,7 +30,7 @@ export function TeamsScreen(): ReactNode {
       title={team.name}
       subtitle={[
         teams.memberCount(team.memberIds.length),
-        teams.channelCount(team.channels.length),
+        home.channels(team.channels.length),
         ...(team.ownerIds.length === 0 ? [teams.noOwner] : []),
       ].join(' · ')}
       chevron
@@ -41,12 +41,8 @@ export function TeamsScreen(): ReactNode {
   return (
     <Screen header={<TopBar title={teams.title} subtitle={schoolName} onBack={goBack} />}>
       <Button label={teams.newTeam} icon={Plus} onPress={() => setCreating(true)} />
-      <PagedSection label={teams.yourTeams} items={own}>
-        {rowOf}
-      </PagedSection>
-      <PagedSection label={teams.otherTeams} items={others}>
-        {rowOf}
-      </PagedSection>
+      <LongList label={teams.yourTeams} items={own} renderRow={rowOf} />
+      <LongList label={teams.otherTeams} items={others} renderRow={rowOf} />
       <ListStatus list={list} />
       {list.isSuccess && takenNames.length === 0 && <EmptyState icon={Users} message={teams.noTeams} />}
       {creating && (

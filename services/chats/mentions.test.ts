@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { schoolForTests } from '../testing/testSchool';
-import { findMentions, nameBeingTyped, startsAsTyped } from './mentions';
+import { caretAfter, findMentions, nameBeingTyped, startsAsTyped } from './mentions';
 
 const NAMES = [
   'Ada Lovelace',
@@ -34,6 +34,8 @@ test.each([
 });
 
 test('offers names for what stands between the @ and the caret', () => {
+  expect(caretAfter('Hi @mu and more', 'Hi @mul and more')).toBe(7);
+  expect(caretAfter('@Ann', '@An')).toBe(3);
   expect(nameBeingTyped('Hi @mul and more', 7)).toEqual({ start: 3, typed: 'mul' });
   expect(['a@b', '@ 5', '@Ada\nnext'].map((text) => nameBeingTyped(text, text.length))).toEqual([
     null,

@@ -2,7 +2,7 @@ import { LIMITS } from '@/constants/limits';
 import { foldText } from '@/utils/foldText';
 import type { Colleague, LocalState } from '../storage/state';
 
-type Named = Pick<Colleague, 'id' | 'displayName'>;
+export type Named = Pick<Colleague, 'id' | 'displayName'>;
 export type Mention = { start: number; end: number; userIds: string[] };
 
 /** An @ that starts a word, unlike the one in an address. */
@@ -67,3 +67,12 @@ export function nameBeingTyped(text: string, caret: number): { start: number; ty
 /** Whether the name, or one of its later words, starts as typed. */
 export const startsAsTyped = ({ displayName }: Named, typed: string): boolean =>
   ` ${foldText(displayName)}`.includes(` ${foldText(typed)}`);
+
+/** Where the caret is after a change: at the end of what differs. */
+export function caretAfter(before: string, after: string): number {
+  const shortest = Math.min(before.length, after.length);
+  let [head, tail] = [0, 0];
+  while (head < shortest && before[head] === after[head]) head++;
+  while (head + tail < shortest && before.at(-1 - tail) === after.at(-1 - tail)) tail++;
+  return after.length - tail;
+}

@@ -49,3 +49,7 @@ export function afterPress({ multiple }: Poll, choice: number[], option: number)
   if (choice.includes(option)) return choice.filter((marked) => marked !== option);
   return multiple ? [...choice, option] : [option];
 }
+
+/** Milliseconds until a poll closes by the server's clock. */
+export const timeLeft = (closesAt: number | null, clockOffset: number): number =>
+  (closesAt ?? Infinity) - Date.now() - clockOffset;

@@ -11,7 +11,9 @@ import { themedStyles, useLayout, useTheme } from '@/contexts/theme';
 import { lightHaptic } from '@/lib/haptics';
 import { canSubmit } from '@/services/chats/composition';
 import { column } from '../list/column';
+import { MentionSuggestions } from '../mentions/MentionSuggestions';
 import { canEdit, startEdit } from '../message/actions';
+import { PollButton } from '../polls/PollButton';
 import type { OpenChat } from '../useOpenChat';
 import { fieldKeys, focusFieldAtDesk, useGrowing } from './fieldKeys';
 import { InsertEmoji, type Selection } from './InsertEmoji';
@@ -55,6 +57,7 @@ function Writing({ chat, field }: ComposerProps): ReactNode {
     <View style={styles.column}>
       {subject ? <Subject key={subject} chat={chat} messageId={subject} editing={Boolean(editing)} /> : null}
       <LengthNote text={text} />
+      {chat.type === 'channel' && <MentionSuggestions chat={chat} text={text} />}
       <View style={styles.controls}>
         <View style={styles.holder}>
           <BareInput
@@ -74,6 +77,7 @@ function Writing({ chat, field }: ComposerProps): ReactNode {
             style={[styles.field, { maxHeight: lines * lineHeight + 2 * (FIELD_PADDING + 1) }]}
           />
         </View>
+        {!editing && (wide || !text) && <PollButton conversationId={chat.id} />}
         {wide && <InsertEmoji chat={chat} selection={selection} />}
         <IconButton
           label={editing ? common.save : words.composer.send}

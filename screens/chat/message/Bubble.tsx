@@ -7,9 +7,11 @@ import { useTexts } from '@/contexts/appearance';
 import { themedStyles } from '@/contexts/theme';
 import { previewOfRow } from '@/services/chats/preview';
 import type { MessageRow } from '@/services/chats/views';
+import { mentionedPeople } from '../mentions/WithMentions';
+import { PollCard } from '../polls/PollCard';
 import type { OpenChat } from '../useOpenChat';
 import { goToQuoted } from './actions';
-import { bothTimes, quoteWords } from './describe';
+import { bothTimes, mentionNote, quoteWords } from './describe';
 import { MessageText } from './MessageText';
 
 type BubbleProps = { chat: OpenChat; row: MessageRow; onMenu?(): void };
@@ -45,8 +47,10 @@ export function Bubble({ chat, row, onMenu }: BubbleProps): ReactNode {
   const styles = useStyles();
   const texts = useTexts();
   const { own, delivery, status } = row;
-  const onFill = own && status === 'readable';
-  const notes = [row.edited && texts.chat.edited, bothTimes(row, texts)].filter(Boolean).join(' · ');
+  const onFill = own && status === 'readable' && !row.poll;
+  const notes = [mentionNote(chat, row, texts), row.edited && texts.chat.edited, bothTimes(row, texts)]
+    .filter(Boolean)
+    .join(' · ');
   // A failure is shown under the bubble, where red can be seen.
   const mark = delivery && delivery.state !== 'failed' && (
     <DeliveryMark delivery={delivery} onFill={onFill} />
@@ -55,8 +59,11 @@ export function Bubble({ chat, row, onMenu }: BubbleProps): ReactNode {
   return (
     <View style={[styles.bubble, onFill && styles.own, status !== 'readable' && styles.empty]}>
       <Quote chat={chat} row={row} onMenu={onMenu} />
+      {row.poll && <PollCard chat={chat} messageId={row.key} poll={row.poll} onMenu={onMenu} />}
       <View style={styles.words}>
-        {row.text ? <MessageText text={row.text} onFill={onFill} /> : null}
+        {row.text ? (
+          <MessageText text={row.text} mentioned={mentionedPeople(chat, row)} onFill={onFill} />
+        ) : null}
         {status !== 'readable' && (
           <Text variant="detail" color="textSoft">
             {texts.previews.line(previewOfRow(row))}

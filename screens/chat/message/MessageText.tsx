@@ -2,11 +2,15 @@ import { direction } from 'direction';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/design-system';
+import type { Named } from '@/services/chats/mentions';
 import { splitLinks } from '@/utils/splitLinks';
+import { WithMentions } from '../mentions/WithMentions';
 import { linkProps } from './linkProps';
 
+type MessageTextProps = { text: string; mentioned: Named[]; onFill: boolean };
+
 /** A message's words, with its links, in the direction of its first letter. */
-export function MessageText({ text, onFill }: { text: string; onFill: boolean }): ReactNode {
+export function MessageText({ text, mentioned, onFill }: MessageTextProps): ReactNode {
   const rightToLeft = direction(/\p{L}/u.exec(text)?.[0] ?? '') === 'rtl';
   return (
     <Text
@@ -19,7 +23,7 @@ export function MessageText({ text, onFill }: { text: string; onFill: boolean })
             {stretch}
           </Text>
         ) : (
-          stretch
+          <WithMentions key={index} text={stretch} people={mentioned} onFill={onFill} />
         ),
       )}
     </Text>

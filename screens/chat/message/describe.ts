@@ -5,6 +5,7 @@ import { attempt } from '@/contexts/useAction';
 import { previewOfRow } from '@/services/chats/preview';
 import type { MessageRow } from '@/services/chats/views';
 import { splitLinks } from '@/utils/splitLinks';
+import { pollPart } from '../polls/describePoll';
 import type { OpenChat } from '../useOpenChat';
 import { goToQuoted, type MessageAction } from './actions';
 
@@ -45,6 +46,9 @@ export const reactionWords = (
   texts: Texts,
 ): string => texts.chat.reactedBy(emoji, userIds.length, userIds.map(chat.nameOf).join(', '));
 
+export const mentionNote = ({ messenger }: OpenChat, { mentions }: MessageRow, texts: Texts): string =>
+  mentions.includes(messenger.userId) ? texts.teams.mentionsYou : '';
+
 function textPart(row: MessageRow, texts: Texts): SpokenPart {
   if (row.status !== 'readable') return { spoken: texts.previews.line(previewOfRow(row)) };
   const actions = splitLinks(row.text).flatMap(({ text, href }) =>
@@ -65,10 +69,11 @@ function quotePart(chat: OpenChat, { quote }: MessageRow, texts: Texts): SpokenP
 
 /** The whole message as one stop: sender, content, time and status. */
 export function describeMessage(chat: OpenChat, row: MessageRow, texts: Texts): Required<SpokenPart> {
-  const parts = [textPart(row, texts), quotePart(chat, row, texts)];
+  const parts = [textPart(row, texts), pollPart(chat, row, texts), quotePart(chat, row, texts)];
   const sender = chat.nameOf(row.senderId) + (row.fromNewDevice ? `, ${texts.chat.newDevice}` : '');
   const sentences = [
     ...parts.map(({ spoken }) => spoken),
+    mentionNote(chat, row, texts),
     row.edited && texts.chat.edited,
     bothTimes(row, texts) || texts.dates.time(row.sentAt),
     deliveryWords(chat, row, texts),

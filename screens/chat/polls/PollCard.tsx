@@ -1,71 +1,58 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button, Sheet, Text } from '@/components/design-system';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
-import { useChat, useLocalState, useMessenger } from '@/contexts/messenger';
 import { themedStyles } from '@/contexts/theme';
-import { attempt } from '@/contexts/useAction';
-import { afterPress, choiceOf } from '@/services/chats/polls';
 import type { PollView } from '@/services/chats/views';
-import { PollOption, type Tally, TallyBar } from './PollOption';
-import { useClosed } from './useClosed';
+import type { OpenChat } from '../useOpenChat';
+import { describePoll } from './describePoll';
+import { PollOption, TallyBar } from './PollOption';
+import { useTimeIsUp } from './useTimeIsUp';
 
-type PollCardProps = { conversationId: string; messageId: string; poll: PollView; onLongPress?(): void };
+const WIDTH = 300;
 
-export function PollCard({ conversationId, messageId, poll, onLongPress }: PollCardProps): ReactNode {
+type PollCardProps = { chat: OpenChat; messageId: string; poll: PollView; onMenu?(): void };
+
+export function PollCard({ chat, messageId, poll, onMenu }: PollCardProps): ReactNode {
   const styles = useStyles();
-  const { dates, polls } = useTexts();
-  const { chats, userId } = useMessenger();
-  const chat = useChat(conversationId);
-  const people = useLocalState(({ schools }) => schools[chat?.schoolId ?? '']?.people);
+  const texts = useTexts();
   const [resultsOpen, setResultsOpen] = useState(false);
-  const closed = useClosed(poll.closesAt) || poll.late;
-  const outside = chat?.hindrance === 'notMember' || chat?.hindrance === 'colleagueLeft';
-
-  const voterCount = new Set(poll.voters.flat()).size;
-  const tallies = poll.options.map((option, index): Tally => {
-    const names = (poll.voters[index] ?? []).map((id) => people?.[id]?.displayName ?? '');
-    return { option, names, share: names.length / Math.max(1, voterCount) };
-  });
-  const choice = choiceOf(poll, userId);
-  const terms = [
-    !closed && (poll.multiple ? polls.chooseAny : polls.chooseOne),
-    poll.closesAt !== null && polls[closed ? 'closed' : 'closes'](dates.moment(poll.closesAt)),
-  ];
-  const caveat = poll.late ? polls.late : poll.unsent && polls.unsent;
+  const timeIsUp = useTimeIsUp(poll.closesAt);
+  const { tallies, terms, turnout, caveat, canVote } = describePoll(chat, messageId, poll, texts);
 
   return (
     <View role="group" aria-label={poll.question} style={styles.card}>
-      <View style={styles.inset}>
-        <Text strong>{poll.question}</Text>
-        <Text variant="caption" color="textSoft">
-          {terms.filter(Boolean).join(' · ')}
-        </Text>
-      </View>
+      <Text strong>{poll.question}</Text>
+      <Text variant="caption" color="textSoft">
+        {terms}
+      </Text>
       {tallies.map((tally, index) => (
         <PollOption
           key={index}
           tally={tally}
           multiple={poll.multiple}
-          marked={choice.includes(index)}
-          closed={closed || outside}
-          onPress={() => attempt(chats.vote(conversationId, messageId, afterPress(poll, choice, index)))}
-          onLongPress={onLongPress}
+          open={canVote && !timeIsUp}
+          onLongPress={onMenu}
         />
       ))}
       {caveat ? (
-        <Text variant="caption" color="warning" style={styles.inset}>
+        <Text variant="caption" color="warning">
           {caveat}
         </Text>
       ) : null}
       <View style={styles.foot}>
-        <Text variant="caption" color="textSoft" style={styles.inset}>
-          {polls.voted(voterCount)}
+        <Text variant="caption" color="textSoft">
+          {turnout}
         </Text>
-        <Button label={polls.results} kind="quiet" onPress={() => setResultsOpen(true)} />
+        <Button
+          label={texts.polls.results}
+          kind="quiet"
+          onPress={() => setResultsOpen(true)}
+          style={styles.results}
+        />
       </View>
-      <Sheet open={resultsOpen} title={polls.results} onClose={() => setResultsOpen(false)}>
+      <Sheet open={resultsOpen} title={texts.polls.results} onClose={() => setResultsOpen(false)}>
         <Text strong>{poll.question}</Text>
         {tallies.map((tally, index) => (
           <View key={index} accessible>
@@ -73,24 +60,15 @@ export function PollCard({ conversationId, messageId, poll, onLongPress }: PollC
           </View>
         ))}
         <Text variant="detail" color="textSoft">
-          {polls.voted(voterCount)}
+          {turnout}
         </Text>
       </Sheet>
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colors, largeText, textScale }) => ({
-  card: {
-    width: 300 * Math.max(1, textScale),
-    maxWidth: '100%',
-    padding: largeText ? SPACE.xs : SPACE.sm,
-    paddingBottom: 0,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
-  inset: { padding: SPACE.xs },
+const useStyles = themedStyles(({ textScale }) => ({
+  card: { width: WIDTH * Math.max(1, textScale), maxWidth: '100%', gap: 2 },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  results: { paddingHorizontal: SPACE.xs },
 }));

@@ -10,13 +10,12 @@ import { useMessenger } from '@/contexts/messenger';
 import { useAction } from '@/contexts/useAction';
 import { checkPoll, type PollDraft, type PollProblems } from '@/services/chats/polls';
 
-type PollComposerProps = { conversationId: string; onSent?(): void; onClose(): void };
+type PollComposerProps = { conversationId: string; onClose(): void };
 
 const EMPTY: PollDraft = { question: '', options: ['', ''], multiple: false, closesAt: null };
 
 function PollForm({
   conversationId,
-  onSent,
   onClose,
   setEntered,
 }: PollComposerProps & { setEntered(yes: boolean): void }): ReactNode {
@@ -46,7 +45,6 @@ function PollForm({
     action.run(async () => {
       await messenger.chats.send(conversationId, { text: '', poll });
       onClose();
-      onSent?.();
     });
   }
 

@@ -8,8 +8,7 @@ import { Icon, Tap, Text } from '@/components/design-system';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { themedStyles } from '@/contexts/theme';
-
-export type Tally = { option: string; names: string[]; /** Of all who voted, from 0 to 1. */ share: number };
+import type { Tally } from './describePoll';
 
 /** An option's bar, with its count and its voters in words. */
 export function TallyBar({
@@ -44,47 +43,40 @@ export function TallyBar({
   );
 }
 
-/** The rest are on the results sheet. */
-const NAMES_SHOWN = 3;
-
-type PollOptionProps = {
-  tally: Tally;
-  multiple: boolean;
-  marked: boolean;
-  closed: boolean;
-  onPress(): void;
-  onLongPress?(): void;
-};
+type PollOptionProps = { tally: Tally; multiple: boolean; open: boolean; onLongPress?(): void };
 
 /** A checkbox even where one choice is allowed, since a vote can be taken back and arrow keys must not cast one. */
-export function PollOption({ tally, multiple, marked, closed, ...presses }: PollOptionProps): ReactNode {
+export function PollOption({ tally, multiple, open, onLongPress }: PollOptionProps): ReactNode {
   const styles = useStyles();
-  const { polls } = useTexts();
-  const first = tally.names.slice(0, NAMES_SHOWN).join(', ');
-  const more = tally.names.length - NAMES_SHOWN;
-  const names = more > 0 ? polls.andMore(first, more) : first;
-  const label = [tally.option, polls.votes(tally.names.length), names].filter(Boolean).join(', ');
+  const { marked, spoken, someNames, press } = tally;
   const [empty, ticked] = multiple ? [Square, SquareCheck] : [Circle, CircleCheck];
-  const mark = (marked || !closed) && (
+  const mark = (marked || open) && (
     <Icon shape={marked ? ticked : empty} color={marked ? 'link' : 'outline'} />
   );
-  const bar = <TallyBar tally={tally} names={names} mark={mark} />;
+  const bar = <TallyBar tally={tally} names={someNames} mark={mark} />;
 
-  // Not a disabled Tap, which would fade the results.
-  return closed ? (
-    <View accessible role="checkbox" aria-label={label} aria-checked={marked} aria-disabled>
-      {bar}
-    </View>
-  ) : (
-    <Tap {...presses} role="checkbox" label={label} aria-checked={marked} style={styles.target}>
+  // Once closed, it is not a disabled Tap, which would fade the results.
+  return open ? (
+    <Tap
+      role="checkbox"
+      label={spoken}
+      aria-checked={marked}
+      onPress={press}
+      onLongPress={onLongPress}
+      style={styles.target}
+    >
       {bar}
     </Tap>
+  ) : (
+    <View role="checkbox" aria-label={spoken} aria-checked={marked} aria-disabled>
+      {bar}
+    </View>
   );
 }
 
 const useStyles = themedStyles(({ colors, largeText }) => ({
-  target: { borderRadius: SPACE.sm },
-  tally: { gap: SPACE.xs, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xs },
+  target: { marginHorizontal: -SPACE.xs, paddingHorizontal: SPACE.xs, borderRadius: SPACE.sm },
+  tally: { gap: SPACE.xs, paddingVertical: SPACE.sm },
   heading: {
     flexDirection: 'row',
     flexWrap: largeText ? 'wrap' : 'nowrap',

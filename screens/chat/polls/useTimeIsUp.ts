@@ -1,23 +1,21 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { MINUTE } from '@/constants/limits';
 import { useMessenger } from '@/contexts/messenger';
+import { timeLeft } from '@/services/chats/polls';
 
-/** Whether the closing time has come by the server's clock. Turns true at that moment. */
-export function useClosed(closesAt: number | null): boolean {
+/** Whether the closing time has come by the server's clock. The caller is drawn again at that moment. */
+export function useTimeIsUp(closesAt: number | null): boolean {
   const { clockOffset } = useMessenger();
-  const left = useCallback(
-    (): number => (closesAt ?? Infinity) - Date.now() - clockOffset.getState(),
-    [closesAt, clockOffset],
-  );
 
   const subscribe = useCallback(
     (onChange: () => void) => {
       let timer: ReturnType<typeof setTimeout> | undefined;
       function check(): void {
+        const left = timeLeft(closesAt, clockOffset.getState());
         clearTimeout(timer);
         onChange();
         // Long timers overflow, and stand still while the device sleeps.
-        if (closesAt !== null && left() > 0) timer = setTimeout(check, Math.min(left(), MINUTE));
+        if (closesAt !== null && left > 0) timer = setTimeout(check, Math.min(left, MINUTE));
       }
       check();
       const stop = clockOffset.subscribe(check);
@@ -26,8 +24,8 @@ export function useClosed(closesAt: number | null): boolean {
         clearTimeout(timer);
       };
     },
-    [closesAt, clockOffset, left],
+    [closesAt, clockOffset],
   );
 
-  return useSyncExternalStore(subscribe, () => left() <= 0);
+  return useSyncExternalStore(subscribe, () => timeLeft(closesAt, clockOffset.getState()) <= 0);
 }
