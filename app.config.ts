@@ -60,6 +60,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     'expo-sqlite',
+    'expo-background-task',
     ['expo-camera', { barcodeScannerEnabled: false }],
     // The system's picker hands over only what was picked, and needs no right to the library.
     ['expo-image-picker', { photosPermission: false }],

@@ -14,7 +14,7 @@ const APP_SOURCES = [
   'assets',
   'public',
 ];
-const APP_CONFIG = ['app.config.ts', 'metro.config.js', 'babel.config.js'];
+const APP_CONFIG = ['index.ts', 'app.config.ts', 'metro.config.js', 'babel.config.js'];
 
 async function build(): Promise<void> {
   await unlessUpToDate('dist/server', [...SHARED_SOURCES, 'backend'], buildServer);

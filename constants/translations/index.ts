@@ -1,5 +1,6 @@
 import { admin } from './admin';
 import { attachments } from './attachments';
+import { camera } from './camera';
 import { chat } from './chat';
 import { common } from './common';
 import { conversationPicker } from './conversationPicker';
@@ -9,6 +10,7 @@ import { entrance } from './entrance';
 import { failures } from './failures';
 import { forms } from './forms';
 import { home } from './home';
+import { photoEditor } from './photoEditor';
 import { polls } from './polls';
 import { previews } from './previews';
 import { settings } from './settings';
@@ -18,6 +20,7 @@ const AREAS = {
   // One line per area, in alphabetical order.
   admin,
   attachments,
+  camera,
   chat,
   common,
   conversationPicker,
@@ -27,6 +30,7 @@ const AREAS = {
   failures,
   forms,
   home,
+  photoEditor,
   polls,
   previews,
   settings,

@@ -7,11 +7,12 @@ import { Row, Screen, Section, Text, TopBar } from '@/components/design-system';
 import { useTexts } from '@/contexts/appearance';
 import { useLocalState } from '@/contexts/messenger';
 import { useOwnDevices } from '@/contexts/useOwnDevices';
+import { RetentionRow } from '../camera/vault/RetentionRow';
 import { DisplaySettings } from './DisplaySettings';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen(): ReactNode {
-  const { common, dates, settings, devices: deviceTexts } = useTexts();
+  const { camera, common, dates, settings, devices: deviceTexts } = useTexts();
   const { email, profile } = useLocalState(({ account }) => account);
   const { devices, recoveryCode } = useOwnDevices();
   return (
@@ -29,6 +30,9 @@ export function SettingsScreen(): ReactNode {
         </Section>
       )}
       <DisplaySettings />
+      <Section label={camera.title}>
+        <RetentionRow />
+      </Section>
       <Section label={settings.security}>
         <Row
           icon={MonitorSmartphone}

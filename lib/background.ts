@@ -1,0 +1,17 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+const TASK = 'upkeep';
+const EVERY_MINUTES = 60;
+
+/** Has the system run `work` now and then while the app is closed. Call it once, as the app's script loads. */
+export function runWhileClosed(work: () => Promise<void>): void {
+  defineTask(TASK, () =>
+    work().then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
+  );
+  // A person can forbid background work. The app then catches up when it is opened.
+  registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES }).catch(() => undefined);
+}

@@ -1,0 +1,30 @@
+import type { KeyboardEvent } from 'react';
+import type { KeyPress, WheelActions } from './deskInput';
+
+/** A mouse's notch is far larger than a trackpad's step. */
+const LARGEST_STEP = 30;
+const ZOOM_PER_STEP = 0.01;
+
+export function keyProps(handle: (press: KeyPress) => boolean): object {
+  return {
+    onKeyDown(event: KeyboardEvent): void {
+      const { key, shiftKey: shift, repeat } = event;
+      if (event.altKey || !handle({ key, shift, repeat, command: event.ctrlKey || event.metaKey })) return;
+      event.preventDefault();
+      event.stopPropagation();
+    },
+  };
+}
+
+export function watchWheel(view: HTMLElement, { pan, scale }: WheelActions): () => void {
+  function onWheel(event: WheelEvent): void {
+    event.preventDefault();
+    // A pinch on a trackpad also arrives as the wheel with Ctrl.
+    if (!event.ctrlKey && !event.metaKey) return pan({ x: -event.deltaX, y: -event.deltaY });
+    const { left, top } = view.getBoundingClientRect();
+    const step = Math.sign(event.deltaY) * Math.min(Math.abs(event.deltaY), LARGEST_STEP);
+    scale(Math.exp(-step * ZOOM_PER_STEP), { x: event.clientX - left, y: event.clientY - top });
+  }
+  view.addEventListener('wheel', onWheel, { passive: false });
+  return () => view.removeEventListener('wheel', onWheel);
+}

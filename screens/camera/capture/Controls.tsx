@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Icon, type IconShape, Tap, Text } from '@/components/design-system';
+import type { TapProps } from '@/components/design-system/Tap';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { themedStyles, useTheme } from '@/contexts/theme';
+
+const SHUTTER = 76;
+
+type ControlProps = TapProps & {
+  icon: IconShape;
+  /** Under the icon, where there is room. */
+  caption?: string;
+};
+
+/** A round button beside the shutter. Its children are drawn over the icon. */
+export function Control({ icon, caption, children, ...rest }: ControlProps): ReactNode {
+  const styles = useStyles();
+  const on = rest['aria-checked'] === true;
+  return (
+    <Tap {...rest} style={styles.control}>
+      <View style={[styles.disc, on && styles.on]}>
+        <Icon shape={icon} color={on ? 'onFill' : 'text'} />
+        {children}
+      </View>
+      {caption ? (
+        <Text variant="caption" color="textSoft">
+          {caption}
+        </Text>
+      ) : null}
+    </Tap>
+  );
+}
+
+type ShutterButtonProps = { busy: boolean; disabled: boolean; onPress(): void };
+
+export function ShutterButton({ busy, ...rest }: ShutterButtonProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { takePhoto } = useTexts().camera;
+  return (
+    <Tap {...rest} label={takePhoto} aria-busy={busy} style={styles.ring}>
+      <View aria-hidden style={styles.shutter}>
+        {busy && <ActivityIndicator color={colors.onFill} />}
+      </View>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => {
+  const round = { borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' } as const;
+  return {
+    control: { alignItems: 'center', gap: 2, padding: 2, borderRadius: RADIUS.control },
+    disc: {
+      ...round,
+      width: SIZE.control,
+      height: SIZE.control,
+      overflow: 'hidden',
+      backgroundColor: colors.inset,
+    },
+    on: { backgroundColor: colors.fillEnd },
+    ring: {
+      width: SHUTTER,
+      height: SHUTTER,
+      padding: SPACE.xs,
+      borderRadius: RADIUS.round,
+      borderWidth: 3,
+      borderColor: colors.link,
+    },
+    shutter: { ...round, flex: 1, backgroundColor: colors.fillEnd },
+  };
+});

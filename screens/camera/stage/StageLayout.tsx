@@ -1,0 +1,84 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Screen } from '@/components/design-system';
+import { SIZE, SPACE } from '@/constants/theme';
+import { themedStyles, useLayout, useTheme } from '@/contexts/theme';
+
+/** For the buttons that always stay in view, and must leave room for the photo. */
+export const BAR_TEXT_SCALE = 1.5;
+const SIDE_BY_SIDE_FROM = 560;
+const SIDE_PANEL = 380;
+
+export function useSideBySide(): boolean {
+  const { width, height } = useLayout();
+  return width >= SIDE_BY_SIDE_FROM && width > height;
+}
+
+type StageLayoutProps = {
+  header: ReactNode;
+  stage: ReactNode;
+  /** Stays in view under the tools. */
+  bar: ReactNode;
+  /** Of the tools at the usual text size. It is fixed, so that the photo never shifts under a finger. */
+  toolsHeight: number;
+  scroller?: Ref<ScrollView>;
+  /** The tools, which scroll. */
+  children: ReactNode;
+};
+
+/** The photo stays in view at any text size, with its tools under it or, in landscape, beside it. */
+export function StageLayout({
+  header,
+  stage,
+  bar,
+  toolsHeight,
+  scroller,
+  children,
+}: StageLayoutProps): ReactNode {
+  const styles = useStyles();
+  const beside = useSideBySide();
+  const { textScale } = useTheme();
+  return (
+    <Screen header={header} scroll={false}>
+      <View style={[styles.fill, beside && styles.across]}>
+        <View style={styles.stage}>{stage}</View>
+        <View
+          style={[styles.panel, beside ? styles.beside : [styles.under, { height: toolsHeight * textScale }]]}
+        >
+          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tools}>
+            {children}
+          </ScrollView>
+          <View style={styles.bar}>{bar}</View>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ colors, largeText, textScale }) => {
+  const column = {
+    width: '100%',
+    maxWidth: SIZE.sheet * Math.max(1, textScale),
+    alignSelf: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: largeText ? SPACE.sm : SPACE.md,
+  } as const;
+  return {
+    fill: { flex: 1 },
+    across: { flexDirection: 'row' },
+    stage: { flex: 1, backgroundColor: colors.stage },
+    panel: { backgroundColor: colors.card },
+    under: { maxHeight: '64%' },
+    beside: { width: SIDE_PANEL * Math.max(1, textScale), maxWidth: '55%' },
+    tools: { ...column, paddingTop: column.paddingHorizontal, paddingBottom: SPACE.xs },
+    bar: {
+      ...column,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.xs,
+      paddingVertical: largeText ? SPACE.xs : SPACE.sm,
+      borderTopWidth: 1,
+      borderColor: colors.hairline,
+    },
+  };
+});

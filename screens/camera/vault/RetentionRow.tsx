@@ -1,0 +1,23 @@
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { ChoiceRow } from '@/components/form';
+import { useTexts } from '@/contexts/appearance';
+import { useLocalState, useMessenger } from '@/contexts/messenger';
+import { attempt } from '@/contexts/useAction';
+import { RETENTION_DAYS } from '@/services/vault/photos';
+
+/** For Settings: how long new class photos are kept. */
+export function RetentionRow(): ReactNode {
+  const { retention, retentionNote, days } = useTexts().camera.vault;
+  const messenger = useMessenger();
+  return (
+    <ChoiceRow
+      icon={Timer}
+      label={retention}
+      note={retentionNote}
+      options={RETENTION_DAYS.map((value) => ({ value, label: days(value) }))}
+      value={useLocalState(({ preferences }) => preferences.retentionDays)}
+      onChange={(retentionDays) => attempt(messenger.prefer({ retentionDays }))}
+    />
+  );
+}

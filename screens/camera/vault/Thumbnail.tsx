@@ -1,0 +1,13 @@
+import { type ReactNode, useState } from 'react';
+import { useMessenger } from '@/contexts/messenger';
+import type { VaultPhoto } from '@/services/vault/photos';
+import { PlainImage } from '../PlainImage';
+import { useLoaded } from '../useLoaded';
+
+/** Fills its parent. Give it the photo's id as its key. */
+export function Thumbnail({ photo }: { photo: VaultPhoto }): ReactNode {
+  const { vault } = useMessenger();
+  const [load] = useState(() => () => vault.read(photo, 'thumbnail'));
+  const { value: bytes } = useLoaded(load);
+  return bytes ? <PlainImage bytes={bytes} /> : null;
+}

@@ -1,0 +1,119 @@
+import Check from 'lucide-react-native/icons/check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Timer from 'lucide-react-native/icons/timer';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, Tap, Text } from '@/components/design-system';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { themedStyles, useTheme } from '@/contexts/theme';
+import type { VaultPhoto } from '@/services/vault/photos';
+import { timeLeft, whatIsHidden } from '../wording';
+import { Thumbnail } from './Thumbnail';
+
+const LIST_PICTURE_HEIGHT = 140;
+
+type TileProps = {
+  photo: VaultPhoto;
+  number: number;
+  of: number;
+  width: number;
+  /** Undefined unless photos are being selected. */
+  selected?: boolean;
+  onOpen(id: string): void;
+  onToggle(id: string): void;
+};
+
+/** A square in the grid or, with large text, a row of the list. */
+export const Tile = memo(function Tile({
+  photo,
+  number,
+  of,
+  width,
+  selected,
+  onOpen,
+  onToggle,
+}: TileProps): ReactNode {
+  const styles = useStyles();
+  const texts = useTexts();
+  const { largeText } = useTheme();
+  const selecting = selected !== undefined;
+  const taken = texts.dates.moment(photo.takenAt);
+  const left = timeLeft(texts, photo.expiresAt);
+  const hidden = whatIsHidden(texts, photo.edits);
+  const toggle = (): void => onToggle(photo.id);
+
+  return (
+    <Tap
+      role={selecting ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      label={[texts.camera.vault.photo(number, of, taken), left, hidden].filter(Boolean).join(', ')}
+      onPress={selecting ? toggle : () => onOpen(photo.id)}
+      onLongPress={toggle}
+      accessibilityActions={selecting ? [] : [{ name: 'select', label: texts.camera.vault.select }]}
+      onAccessibilityAction={toggle}
+      style={[styles.tile, { width }, selected && styles.selected]}
+    >
+      <View style={styles.picture}>
+        <Thumbnail photo={photo} />
+        {hidden ? (
+          <View style={[styles.badge, styles.edited]}>
+            <Icon shape={EyeOff} size={14} color="onStage" />
+          </View>
+        ) : null}
+        {selecting && (
+          <View style={[styles.badge, styles.mark, selected && styles.marked]}>
+            {selected && <Icon shape={Check} size={16} color="onFill" />}
+          </View>
+        )}
+      </View>
+      <View style={styles.words}>
+        {largeText ? <Text strong>{taken}</Text> : <Icon shape={Timer} size={14} />}
+        <Text variant={largeText ? 'detail' : 'caption'} color="textSoft">
+          {left}
+        </Text>
+      </View>
+    </Tap>
+  );
+});
+
+const useStyles = themedStyles(({ colors, largeText, grown }) => ({
+  tile: {
+    padding: 2,
+    borderRadius: RADIUS.card,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.link },
+  picture: {
+    ...(largeText ? { height: LIST_PICTURE_HEIGHT } : { aspectRatio: 1 }),
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+    backgroundColor: colors.inset,
+  },
+  badge: {
+    position: 'absolute',
+    width: grown(26),
+    height: grown(26),
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+  edited: { start: SPACE.xs, bottom: SPACE.xs, backgroundColor: colors.stage },
+  mark: {
+    end: SPACE.xs,
+    top: SPACE.xs,
+    borderWidth: 2,
+    borderColor: colors.onStage,
+    backgroundColor: colors.scrim,
+  },
+  marked: { backgroundColor: colors.fillEnd },
+  words: {
+    ...(!largeText && { flexDirection: 'row', alignItems: 'center' }),
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    paddingTop: SPACE.xs + 2,
+    paddingBottom: SPACE.xs,
+  },
+}));
