@@ -31,6 +31,7 @@ export const LIMITS = {
 export const LIFETIMES = {
   invitation: 14 * DAY,
   signInLink: 15 * MINUTE,
+  watchOffer: 15 * MINUTE,
   /** Counted from the session's last use. */
   session: 90 * DAY,
   sessionWithoutDevice: DAY,

@@ -18,6 +18,8 @@ import { Database } from './storage/database';
 import { openPersonalStores } from './storage/personalStores';
 import { SealedRecords } from './storage/sealedRecords';
 import { eraseExpiredFiles } from './vault/expiry';
+import { watchIdentity } from './watch/identity';
+import { Pairing } from './watch/pairing';
 
 export type Session =
   | { phase: 'starting' }
@@ -31,6 +33,8 @@ export class Client {
   readonly session = createStore<Session>(() => ({ phase: 'starting' }));
   /** Failures of background work that the person should hear of, such as a full disk. */
   readonly faults = new Listeners<unknown>();
+  /** How a watch signs in. */
+  readonly pairing: Pairing;
   private readonly cipher: Cipher;
   private readonly credentials: Credentials;
   private hasNetwork = true;
@@ -42,6 +46,13 @@ export class Client {
   ) {
     this.cipher = new Cipher(platform.sodium);
     this.credentials = new Credentials(platform, this.cipher);
+    this.pairing = new Pairing({
+      transport,
+      cipher: this.cipher,
+      credentials: this.credentials,
+      label: platform.device.label,
+      open: (saved, account) => this.open(saved, account),
+    });
   }
 
   /** Needs no network for a person who is signed in. */
@@ -160,7 +171,7 @@ export class Client {
       stores,
       transport,
       pace,
-      me: identityFrom(cipher, userId, secrets.seed),
+      me: (secrets.isWatch ? watchIdentity : identityFrom)(cipher, userId, secrets.seed),
       server: { url: platform.serverUrl, token },
       onEnded: (refusal) =>
         void this.onEnded(messenger, refusal).catch((error: unknown) => this.faults.notify(error)),

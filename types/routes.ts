@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS, SEALED_FILE_BYTES } from '@/constants/limits';
+import { WATCH_CODE_LENGTH } from '@/utils/watchCode';
 import { Account, NewSession, SignInCode } from './account';
 import { GroupSchool, Invitation, InviteResult } from './admin';
 import { ChannelDetails, Conversation, Receipt, Team } from './conversations';
@@ -59,6 +60,9 @@ const OfObject = z.object({ objectKey: ObjectKey });
 const Cursor = InConversation.extend({ after: EntryId.optional() });
 const TeamMembers = z.array(Uuid).max(LIMITS.teamMembers);
 
+const KeyBoxes = batchOf(KeyRef.extend({ box: KeyBox }));
+const OfWatch = z.object({ code: z.string().regex(/^\w*$/).length(WATCH_CODE_LENGTH) });
+
 const signIn = {
   createFirstSchool: route(
     'POST /auth/setup',
@@ -106,12 +110,7 @@ const devices = {
   /** The signer is any approved, active device of the caller's, such as their recovery code. */
   approveDevice: route('PUT /devices/:deviceId/approval', 'device', OfDevice.extend(Approval.shape), Empty),
   /** Adds boxes for another of the caller's devices, and never replaces one. */
-  shareKeys: route(
-    'POST /devices/:deviceId/keys',
-    'device',
-    OfDevice.extend({ boxes: batchOf(KeyRef.extend({ box: KeyBox })) }),
-    Empty,
-  ),
+  shareKeys: route('POST /devices/:deviceId/keys', 'device', OfDevice.extend({ boxes: KeyBoxes }), Empty),
   /** For the caller's device or recovery code. Keys that have no box for it are left out. */
   fetchKeys: route(
     'POST /devices/:deviceId/keys/fetch',
@@ -120,6 +119,21 @@ const devices = {
     z.object({ grants: z.array(KeyGrant) }),
   ),
   revokeDevice: route('DELETE /devices/:deviceId', 'device', OfDevice, Empty),
+  /** The token becomes the watch's session once it is paired. */
+  offerWatch: route(
+    'POST /watches',
+    'public',
+    PublicKeys.extend({ label: line(LIMITS.nameLength) }),
+    z.object({ token: Token }),
+  ),
+  findWatch: route('GET /watches/:code', 'device', OfWatch, PublicKeys),
+  /** Adds the watch to the caller's devices, approved by their signature and with its first boxes. */
+  pairWatch: route(
+    'PUT /watches/:code',
+    'device',
+    OfWatch.extend({ signature: Signature, boxes: KeyBoxes }),
+    OfDevice,
+  ),
 };
 
 const conversations = {

@@ -42,7 +42,8 @@ type HashPurpose =
   | 'blob-name'
   | 'box-seed'
   | 'sign-seed'
-  | 'safety-code';
+  | 'safety-code'
+  | 'watch-code';
 type SignaturePurpose = 'session' | 'approval' | 'key-record' | 'entry';
 
 const NONCE_BYTES = 24;

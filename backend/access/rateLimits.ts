@@ -11,6 +11,7 @@ export const QUOTAS = {
   linksPerAddress: { count: 5, per: 15 * MINUTE },
   linksPerIp: { count: 1000, per: 15 * MINUTE },
   signInTriesPerIp: { count: 2000, per: 15 * MINUTE },
+  watchOffersPerIp: { count: 300, per: 15 * MINUTE },
   invitationsPerSchool: { count: 5000, per: DAY },
   newDevicesPerPerson: { count: 50, per: DAY },
   keyRenewalsPerDevice: { count: 30, per: HOUR },

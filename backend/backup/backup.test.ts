@@ -22,6 +22,7 @@ test('every table is backed up, or left out on purpose', async () => {
     'roster_changes',
     'setup_links',
     'sign_in_links',
+    'watch_offers',
     'socket_io_attachments',
   ];
   const tables = await server.query(`select tablename from pg_tables where schemaname = 'public'`);

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { MIGRATIONS } from '../database/database';
 import { FolderStore } from '../media/folderStore';
 
-/** Each comes after those that it refers to. Links, counters and roster changes are too short-lived to keep. */
+/** Each comes after those that it refers to. Links, offers, counters and roster changes are too short-lived to keep. */
 export const TABLES = [
   'schools',
   'users',

@@ -113,6 +113,16 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
+/** Watches that show their code and wait for a phone. */
+export const watchOffers = pgTable('watch_offers', {
+  code: code().primaryKey(),
+  tokenHash: code().notNull(),
+  label: text().notNull(),
+  boxKey: text().notNull(),
+  signKey: text().notNull(),
+  expiresAt: time().notNull(),
+});
+
 export const setupLinks = pgTable('setup_links', { tokenHash: code().primaryKey() });
 
 export const signInLinks = pgTable(

@@ -2,7 +2,7 @@ import { and, lt, lte, not, sql } from 'drizzle-orm';
 import { DAY } from '@/constants/limits';
 import { NEWEST_CHANGE } from '../roster/roster';
 import type { Database } from './database';
-import { rateCounters, rosterChanges, sessions, signInLinks } from './schema';
+import { rateCounters, rosterChanges, sessions, signInLinks, watchOffers } from './schema';
 
 /** Such a session is kept, to tell that device to erase itself. */
 export const isSessionOfRevokedDevice = sql`exists (select from devices where id = device_id and revoked)`;
@@ -10,6 +10,7 @@ export const isSessionOfRevokedDevice = sql`exists (select from devices where id
 /** Deletes what has expired. */
 export async function sweepRecords({ db, pool }: Database, now: number): Promise<void> {
   await db.delete(signInLinks).where(lte(signInLinks.expiresAt, now));
+  await db.delete(watchOffers).where(lte(watchOffers.expiresAt, now));
   await db.delete(rateCounters).where(lte(rateCounters.resetsAt, now));
   await db.delete(sessions).where(and(lte(sessions.expiresAt, now), not(isSessionOfRevokedDevice)));
   await db

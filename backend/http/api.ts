@@ -5,6 +5,7 @@ import { type Refusal, REFUSAL_STATUS } from '@/types/refusals';
 import { ENTRY_ROUTE, type Route, type RouteName, ROUTES } from '@/types/routes';
 import { HANDLERS } from '../routes';
 import type { Visitor } from '../routes/handlers';
+import { limitWatch } from '../routes/watch/rights';
 import type { Services } from '../services';
 import { Refused } from '../support/refusal';
 import { hashOf } from '../support/secrets';
@@ -33,7 +34,11 @@ export function refusalAnswer(refusal: Refusal): Response {
   return jsonAnswer(refusal, REFUSAL_STATUS[code], headers);
 }
 
-async function identify(name: RouteName, visitor: Visitor, { limits, sessions }: Services): Promise<Visitor> {
+async function identify(
+  name: RouteName,
+  visitor: Visitor,
+  { db, limits, sessions }: Services,
+): Promise<Visitor> {
   limits.countRequest('ip', visitor.ip);
   const { access } = ROUTES[name];
   if (access === 'public') return visitor;
@@ -41,7 +46,8 @@ async function identify(name: RouteName, visitor: Visitor, { limits, sessions }:
   const bearer = { ...visitor, token, tokenHash: hashOf(token) };
   limits.countRequest('session', bearer.tokenHash);
   if (CHECKS_ITS_SESSION.has(name)) return bearer;
-  return { ...bearer, ...(await sessions.authenticate(bearer.tokenHash, access === 'device')) };
+  const session = await sessions.authenticate(bearer.tokenHash, access === 'device');
+  return { ...bearer, ...(await limitWatch(db, name, session)) };
 }
 
 async function readInput(name: RouteName, { req, env }: Context<Env>): Promise<unknown> {

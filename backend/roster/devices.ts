@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, or, type SQL } from 'drizzle-orm';
 import { LIMITS } from '@/constants/limits';
 import { isAnyOf, type Queries } from '../database/database';
 import { devices, keyBoxes, sessions } from '../database/schema';
@@ -53,17 +53,24 @@ export async function registerDevice(
   await devicesChanged(change, device.userId);
 }
 
-/** Their sessions are kept, so that each device can be told why it is refused. */
+/** A watch goes with the device that paired it. Their sessions are kept, so that each device can be told why it is refused. */
 export async function revokeDevices(
   change: Change,
   userId: string,
   conditions: SQL[],
   removedFrom: string | null = null,
 ): Promise<void> {
+  const named = activeDevicesOf(userId, ...conditions);
+  const namedIds = change.db.select({ id: devices.id }).from(devices).where(named);
+  const theirWatches = activeDevicesOf(
+    userId,
+    eq(devices.kind, 'watch'),
+    inArray(devices.approvedBy, namedIds),
+  );
   const revoked = await change.db
     .update(devices)
     .set({ revoked: true, removedFrom, label: '' })
-    .where(activeDevicesOf(userId, ...conditions))
+    .where(or(named, theirWatches))
     .returning({ id: devices.id });
   await devicesChanged(change, userId);
   await change.db.delete(keyBoxes).where(

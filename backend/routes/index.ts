@@ -14,12 +14,14 @@ import type { Handlers } from './handlers';
 import { mediaHandlers } from './media/media';
 import { signInHandlers } from './signIn/signIn';
 import { teamHandlers } from './teams/teams';
+import { watchHandlers } from './watch/watch';
 
 export const HANDLERS: Handlers<RouteName> = {
   ...signInHandlers,
   ...accountHandlers,
   ...deviceHandlers,
   ...historyHandlers,
+  ...watchHandlers,
   ...overviewHandlers,
   ...logHandlers,
   ...keyHandlers,

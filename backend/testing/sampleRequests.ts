@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RouteName } from '@/types/routes';
+import { watchCode } from '@/utils/watchCode';
 import { type Actor, cipher, newKeys } from './actor';
 import { linkAnotherDevice, type School } from './school';
 
@@ -33,6 +34,12 @@ async function extraMember({ school, owner, teamId }: Scene) {
   return userId;
 }
 
+async function offeredWatch({ member }: Scene) {
+  const { publicKeys } = newKeys();
+  await member.call('offerWatch', { ...publicKeys, label: 'Test watch' });
+  return { publicKeys, code: watchCode(cipher, publicKeys) };
+}
+
 export const SAMPLES: Record<RouteName, (scene: Scene) => unknown> = {
   createFirstSchool: () => ({ token: cipher.randomText(32), schoolName: 'Another', email: newAddress() }),
   requestLink: () => ({ email: newAddress(), language: 'de' }),
@@ -57,6 +64,17 @@ export const SAMPLES: Record<RouteName, (scene: Scene) => unknown> = {
     wanted: [{ conversationId: channel, version: 1 }],
   }),
   revokeDevice: async (scene) => ({ deviceId: await secondDevice(scene) }),
+  offerWatch: () => () => ({ ...newKeys().publicKeys, label: 'Test watch' }),
+  findWatch: async (scene) => ({ code: (await offeredWatch(scene)).code }),
+  async pairWatch(scene) {
+    const watches = await Promise.all(Array.from({ length: 11 }, () => offeredWatch(scene)));
+    const boxes = [{ conversationId: scene.channel, version: 1, box: cipher.randomText(80) }];
+    // An offer serves once, so each caller gets their own.
+    return (caller) => {
+      const { code, publicKeys } = watches.pop()!;
+      return { code, boxes, ...caller.approvalOf(cipher.deviceId(caller.userId, publicKeys)) };
+    };
+  },
 
   overview: () => ({}),
   directory: ({ schoolId }) => ({ schoolId }),

@@ -7,8 +7,11 @@ import { erasePersonalStores } from '../storage/personalStores';
 const SavedSession = z.object({ token: z.string(), userId: z.string(), hasDevice: z.boolean() });
 export type SavedSession = z.infer<typeof SavedSession>;
 
-const DeviceSecrets = z.object({ seed: z.string(), storageKey: z.string() });
+const DeviceSecrets = z.object({ seed: z.string(), storageKey: z.string(), isWatch: z.boolean().optional() });
 export type DeviceSecrets = z.infer<typeof DeviceSecrets>;
+
+const WatchOffer = z.object({ seed: z.string(), token: z.string(), expiresAt: z.number() });
+export type WatchOffer = z.infer<typeof WatchOffer>;
 
 const Revocation = z.object({ token: z.string(), deviceId: z.string() });
 
@@ -41,6 +44,8 @@ export class Credentials {
   readonly session: Slot<typeof SavedSession>;
   /** A sign-out that the server has yet to hear of. */
   readonly revocation: Slot<typeof Revocation>;
+  /** The keys of a watch that is waiting to be paired. */
+  readonly watchOffer: Slot<typeof WatchOffer>;
   /** What to say if the next start finds no session. It is kept apart from the secrets, and so outlives them. */
   readonly ending: Slot<typeof Ending>;
 
@@ -50,6 +55,7 @@ export class Credentials {
   ) {
     this.session = new Slot(platform.secrets, 'session', SavedSession);
     this.revocation = new Slot(platform.secrets, 'revocation', Revocation);
+    this.watchOffer = new Slot(platform.secrets, 'watchOffer', WatchOffer);
     this.ending = new Slot(platform.notes, 'ending', Ending);
   }
 

@@ -5,6 +5,7 @@ import type { Keyring } from '../keys/keyring';
 import type { Inbox } from '../log/inbox';
 import { ownDevices } from '../people/knownDevices';
 import type { KnownDevice } from '../storage/state';
+import { approveWatch } from '../watch/approveWatch';
 
 /** Five bits each, so at least 128 in all. */
 export const RECOVERY_CODE_LENGTH = 26;
@@ -57,6 +58,14 @@ export class Devices {
       signature: cipher.sign('approval', deviceId, me.sign),
     });
     await this.sync();
+  }
+
+  /** False if no watch shows that code. */
+  async pairWatch(typedCode: string): Promise<boolean> {
+    await this.sync();
+    if (!(await approveWatch(this.context, typedCode))) return false;
+    this.context.inBackground(this.sync());
+    return true;
   }
 
   async revoke(deviceId: string): Promise<void> {

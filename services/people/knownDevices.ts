@@ -12,7 +12,9 @@ function checkApprovals(cipher: Cipher, devices: KnownDevice[], listed: Map<stri
       const claim = listed.get(device.id);
       if (device.approved || !claim?.approved) continue;
       const { approval } = claim;
-      const approver = devices.find(({ id, approved }) => approved && id === approval?.by);
+      const approver = devices.find(
+        ({ id, approved, kind }) => approved && kind !== 'watch' && id === approval?.by,
+      );
       const holds = approval
         ? approver && cipher.verify('approval', device.id, approval.signature, approver.signKey)
         : !devices.slice(0, index).some(isInUse);

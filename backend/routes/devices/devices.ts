@@ -19,14 +19,14 @@ type Vouched = { approved: true; approvedBy: string; approvalSignature: string }
 
 const badSignature = (): Refused => new Refused('invalid', { message: 'The signature does not hold.' });
 
-async function checkApproval(
+export async function checkApproval(
   db: Queries,
   cipher: Cipher,
   device: { id: string; userId: string },
   { by, signature }: Approval,
 ): Promise<Vouched> {
   const approver = await requireOwnDevice(db, device.userId, by);
-  if (!approver.approved) throw new Refused('notFound');
+  if (!approver.approved || approver.kind === 'watch') throw new Refused('notFound');
   if (!cipher.verify('approval', device.id, signature, approver.signKey)) throw badSignature();
   return { approved: true, approvedBy: by, approvalSignature: signature };
 }

@@ -27,14 +27,23 @@ export function readGrants(
   );
 }
 
+export async function storeBoxes(
+  db: Queries,
+  userId: string,
+  deviceId: string,
+  boxes: (KeyRef & { box: string })[],
+): Promise<void> {
+  await db.execute(sql`
+    insert into key_boxes (device_id, conversation_id, version, box)
+    select ${deviceId}, conversation_id, version, box from ${keysAmong(boxes, userId)}
+    order by 2, 3 on conflict do nothing`);
+}
+
 export const historyHandlers: Handlers<'shareKeys' | 'fetchKeys'> = {
   async shareKeys({ deviceId, boxes }, { userId, approved }, { db }) {
     if (!approved) throw new Refused('notFound');
     await requireOwnDevice(db, userId, deviceId);
-    await db.execute(sql`
-      insert into key_boxes (device_id, conversation_id, version, box)
-      select ${deviceId}, conversation_id, version, box from ${keysAmong(boxes, userId)}
-      order by 2, 3 on conflict do nothing`);
+    await storeBoxes(db, userId, deviceId, boxes);
     return {};
   },
 
