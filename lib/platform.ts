@@ -1,12 +1,15 @@
 import type { Platform } from '@/services/ports';
+import { watchPlatform } from '@/services/watch/platform';
 import { openBlobs } from './blobs';
 import { device } from './device';
 import { notes } from './notes';
 import { openRecords } from './records';
 import { openSecrets } from './secrets';
 import { loadSodium } from './sodium';
+import { IS_WATCH } from './variant';
 
 export async function openPlatform(serverUrl: string): Promise<Platform> {
   const [sodium, secrets] = await Promise.all([loadSodium(), openSecrets()]);
-  return { serverUrl, device, sodium, secrets, notes, openRecords, openBlobs };
+  const platform = { serverUrl, device, sodium, secrets, notes, openRecords, openBlobs };
+  return IS_WATCH ? watchPlatform(platform) : platform;
 }

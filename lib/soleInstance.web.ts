@@ -1,3 +1,5 @@
+import { IS_WATCH } from './variant';
+
 /** Takes over from any older tab, and calls `onReplaced` when a newer one does the same. */
 export function becomeSoleInstance(onReplaced: () => void): Promise<void> {
   return new Promise((resolve) => {
@@ -5,7 +7,7 @@ export function becomeSoleInstance(onReplaced: () => void): Promise<void> {
       resolve();
       return new Promise(() => {});
     };
-    navigator.locks.request('app', { steal: true }, holdForGood).catch(onReplaced);
+    navigator.locks.request(IS_WATCH ? 'watch' : 'app', { steal: true }, holdForGood).catch(onReplaced);
   });
 }
 

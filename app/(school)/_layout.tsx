@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { Loading } from '@/components/design-system';
 import { ScreenStack } from '@/components/ScreenStack';
 import { useSession } from '@/contexts/session';
+import { IS_WATCH } from '@/lib/variant';
 import { SchoolFrame } from '@/screens/frame/SchoolFrame';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SchoolLayout(): ReactNode {
   const session = useSession();
+  if (IS_WATCH) return <Redirect href="/watch" />;
   if (session.phase === 'starting') return <Loading />;
   if (session.phase !== 'ready')
     return <Redirect href={session.phase === 'joining' ? '/join' : '/sign-in'} />;

@@ -10,11 +10,14 @@ import { entrance } from './entrance';
 import { failures } from './failures';
 import { forms } from './forms';
 import { home } from './home';
+import { notifications } from './notifications';
 import { photoEditor } from './photoEditor';
 import { polls } from './polls';
 import { previews } from './previews';
 import { settings } from './settings';
+import { suggestions } from './suggestions';
 import { teams } from './teams';
+import { watch } from './watch';
 
 const AREAS = {
   // One line per area, in alphabetical order.
@@ -30,11 +33,14 @@ const AREAS = {
   failures,
   forms,
   home,
+  notifications,
   photoEditor,
   polls,
   previews,
   settings,
+  suggestions,
   teams,
+  watch,
 };
 
 export type Texts = { [Area in keyof typeof AREAS]: (typeof AREAS)[Area]['en'] };

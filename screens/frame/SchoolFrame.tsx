@@ -10,6 +10,7 @@ import { showUnreadInTitle } from '@/lib/unreadTitle';
 import { unreadIn } from '@/services/chats/unread';
 import { HomeScreen } from '../home/HomeScreen';
 import { tabOf, WithTabBar } from './TabBar';
+import { useNotificationLinks } from './useNotificationLinks';
 
 function UnreadTitle(): null {
   const { appName } = useTexts().common;
@@ -43,6 +44,7 @@ export function SchoolFrame({ children }: { children: ReactNode }): ReactNode {
   const path = usePathname();
   const tab = tabOf(path);
   useChosenSchool(path);
+  useNotificationLinks(path);
 
   return (
     <WithTabBar shown={wide && tab !== undefined}>

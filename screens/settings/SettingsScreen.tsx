@@ -9,6 +9,7 @@ import { useLocalState } from '@/contexts/messenger';
 import { useOwnDevices } from '@/contexts/useOwnDevices';
 import { RetentionRow } from '../camera/vault/RetentionRow';
 import { DisplaySettings } from './DisplaySettings';
+import { MessageSettings } from './MessageSettings';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen(): ReactNode {
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactNode {
           />
         </Section>
       )}
+      <MessageSettings />
       <DisplaySettings />
       <Section label={camera.title}>
         <RetentionRow />

@@ -14,6 +14,7 @@ import { column } from '../list/column';
 import { MentionSuggestions } from '../mentions/MentionSuggestions';
 import { canEdit, startEdit } from '../message/actions';
 import { PollButton } from '../polls/PollButton';
+import { Suggestions } from '../suggestions/Suggestions';
 import type { OpenChat } from '../useOpenChat';
 import { fieldKeys, focusFieldAtDesk, useGrowing } from './fieldKeys';
 import { InsertEmoji, type Selection } from './InsertEmoji';
@@ -56,6 +57,7 @@ function Writing({ chat, field }: ComposerProps): ReactNode {
   return (
     <View style={styles.column}>
       {subject ? <Subject key={subject} chat={chat} messageId={subject} editing={Boolean(editing)} /> : null}
+      <Suggestions chat={chat} />
       <LengthNote text={text} />
       {chat.type === 'channel' && <MentionSuggestions chat={chat} text={text} />}
       <View style={styles.controls}>

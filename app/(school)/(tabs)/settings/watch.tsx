@@ -1,0 +1,1 @@
+export { PairWatchScreen as default } from '@/screens/settings/PairWatchScreen';

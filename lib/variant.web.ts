@@ -1,0 +1,1 @@
+export const IS_WATCH = /^\/watch(\/|$)/.test(location.pathname);

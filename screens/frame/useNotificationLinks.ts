@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { openChat } from '@/components/openChat';
+import { useMessenger } from '@/contexts/messenger';
+import { useAttention } from '@/contexts/notifications';
+import { attempt } from '@/contexts/useAction';
+import { notes } from '@/lib/notes';
+import { notifications } from '@/lib/notifications';
+
+const ASKED = 'askedToNotify';
+
+async function askOnce(): Promise<void> {
+  if (await notes.get(ASKED)) return;
+  await notes.set(ASKED, 'yes');
+  await notifications.ask();
+}
+
+/** Tells the notifier which conversation is on the screen, and opens the one whose notification is tapped. */
+export function useNotificationLinks(path: string): void {
+  const messenger = useMessenger();
+  const open = /^\/chat\/([^/]+)$/.exec(path)?.[1] ?? null;
+  const tapped = useAttention((attention) => attention.tapped);
+
+  useEffect(() => {
+    useAttention.setState({ open });
+    // The first conversation is where the system's question makes sense.
+    if (open && messenger.state.getState().preferences.notifyMode !== 'off') askOnce().catch(() => undefined);
+  }, [open, messenger]);
+
+  useEffect(() => {
+    if (!tapped) return;
+    useAttention.setState({ tapped: null });
+    const schoolId = messenger.state.getState().conversations[tapped]?.schoolId;
+    if (schoolId && tapped !== open) attempt(messenger.prefer({ schoolId }).then(() => openChat(tapped)));
+  }, [tapped, open, messenger]);
+}

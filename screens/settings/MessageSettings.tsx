@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Watch from 'lucide-react-native/icons/watch';
+import type { ReactNode } from 'react';
+import { Row, Section, SwitchRow } from '@/components/design-system';
+import { useTexts } from '@/contexts/appearance';
+import { useLocalState, useMessenger, useSchool } from '@/contexts/messenger';
+import { attempt } from '@/contexts/useAction';
+import { useAiHelpAllowed, useHasModel } from '@/contexts/useAiHelp';
+
+export function MessageSettings(): ReactNode {
+  const { notifications, suggestions, watch } = useTexts();
+  const messenger = useMessenger();
+  const { notifyMode, aiHelpOn } = useLocalState(({ preferences }) => preferences);
+  const allowed = useAiHelpAllowed(useSchool().schoolId);
+  const hasModel = useHasModel();
+  const missing = [!allowed && suggestions.notAllowed, hasModel === false && suggestions.noModel]
+    .filter(Boolean)
+    .join(' ');
+
+  return (
+    // The reason stands under the card, since a disabled row is too faint to read.
+    <Section label={notifications.group} note={missing}>
+      <Row
+        icon={Bell}
+        title={notifications.title}
+        subtitle={notifications.summaries[notifyMode]}
+        chevron
+        onPress={() => router.push('/settings/notifications')}
+      />
+      <Row icon={Watch} title={watch.pair} chevron onPress={() => router.push('/settings/watch')} />
+      <SwitchRow
+        icon={Sparkles}
+        tone="accent"
+        title={suggestions.title}
+        subtitle={suggestions.about}
+        label={[suggestions.title, missing || suggestions.about].join(', ')}
+        disabled={Boolean(missing)}
+        value={aiHelpOn && !missing}
+        onChange={(on) => attempt(messenger.prefer({ aiHelpOn: on }))}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,57 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Banner, Button, goBack, Screen, Section, Text, TopBar } from '@/components/design-system';
+import { RadioGroup } from '@/components/form';
+import { useTexts } from '@/contexts/appearance';
+import { useLocalState, useMessenger } from '@/contexts/messenger';
+import { attempt } from '@/contexts/useAction';
+import { useForeground } from '@/contexts/useForeground';
+import { notifications } from '@/lib/notifications';
+import type { Permission } from '@/services/notifications/display';
+
+const MODES = ['all', 'mentions', 'off'] as const;
+
+function MissingPermission(): ReactNode {
+  const words = useTexts().notifications;
+  const visible = useForeground();
+  const [permission, setPermission] = useState<Permission>('granted');
+  // Again on return, since it is changed in the system's settings.
+  useEffect(() => attempt(notifications.permission().then(setPermission)), [visible]);
+
+  if (permission === 'granted') return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={BellOff}
+      spoken={permission === 'blocked'}
+      message={words.permission[permission]}
+    >
+      {permission === 'askable' && (
+        <Button label={words.allow} onPress={() => attempt(notifications.ask().then(setPermission))} />
+      )}
+    </Banner>
+  );
+}
+
+export function NotificationsScreen(): ReactNode {
+  const words = useTexts().notifications;
+  const messenger = useMessenger();
+  const mode = useLocalState(({ preferences }) => preferences.notifyMode);
+  return (
+    <Screen header={<TopBar title={words.title} onBack={goBack} />}>
+      {mode !== 'off' && <MissingPermission />}
+      <RadioGroup
+        label={words.modeLabel}
+        options={MODES.map((value) => ({ value, label: words.modes[value] }))}
+        value={mode}
+        onChange={(notifyMode) => attempt(messenger.prefer({ notifyMode }))}
+      />
+      <Text variant="detail" color="textSoft">
+        {words.privacy}
+      </Text>
+      <Section label={words.closedTitle} padded>
+        <Text variant="detail">{words.closed}</Text>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { Count, Loading, Tap, Text } from '@/components/design-system';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { useConnection, useLocalState } from '@/contexts/messenger';
+import { themedStyles } from '@/contexts/theme';
+import { unreadChats } from '@/services/watch/unreadChats';
+import { Dial, Remark } from './Dial';
+import { Offline } from './Offline';
+
+/** Shows no message text, since a wrist is in every pupil's view. */
+export function UnreadScreen(): ReactNode {
+  const styles = useStyles();
+  const { common, watch } = useTexts();
+  const state = useLocalState((whole) => whole);
+  const chats = useMemo(() => unreadChats(state), [state]);
+  const { status, caughtUp } = useConnection();
+  const isFetching = !caughtUp && status !== 'offline';
+  const teamOf = (teamId: string | null): string | undefined =>
+    state.teams.find(({ id }) => id === teamId)?.name;
+
+  return (
+    <Dial title={watch.unreadTitle}>
+      <Offline />
+      {chats.map(({ id, title, teamId, unread }) => {
+        const name = [title, teamOf(teamId)].filter(Boolean).join(', ');
+        return (
+          <Tap
+            key={id}
+            label={`${name}, ${common.unread(unread)}`}
+            onPress={() => router.push(`/watch/${id}`)}
+            style={styles.row}
+          >
+            <Text variant="detail" strong lines={2} style={styles.name}>
+              {name}
+            </Text>
+            <Count value={unread} />
+          </Tap>
+        );
+      })}
+      {chats.length === 0 && (isFetching ? <Loading /> : <Remark>{watch.nothingUnread}</Remark>)}
+      <Remark>{watch.pairedWith(state.account.profile?.displayName ?? '')}</Remark>
+    </Dial>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.card,
+  },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, Text } from '@/components/design-system';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { useLocalState, useMessenger } from '@/contexts/messenger';
+import { themedStyles } from '@/contexts/theme';
+import { attempt } from '@/contexts/useAction';
+import { previewOfBody } from '@/services/chats/preview';
+import type { ChatSummary } from '@/services/chats/summaries';
+import type { ChatRow, MessageRow } from '@/services/chats/views';
+import { Remark } from './Dial';
+
+function Bubble({ row, sender }: { row: MessageRow; sender: string }): ReactNode {
+  const styles = useStyles();
+  const { chat, common, dates, previews } = useTexts();
+  const { chats } = useMessenger();
+  const { own, status, text, attachments, poll, delivery, senderId } = row;
+  // Photos, files and polls are only named. They are opened on the phone.
+  const preview = previewOfBody(senderId, { text: '', attachments, poll: poll ?? undefined });
+  const about = previews.line(status === 'readable' ? preview : { ...preview, kind: status });
+  const heading = [sender, row.fromNewDevice && chat.newDevice, dates.brief(row.sentAt)];
+  const soft = own ? 'onFillSoft' : 'textSoft';
+
+  return (
+    <>
+      <View accessible style={[styles.bubble, own && styles.own]}>
+        <Text variant="caption" color={soft}>
+          {heading.filter(Boolean).join(', ')}
+        </Text>
+        <Text variant="detail" color={own ? 'onFill' : 'text'} style={styles.text}>
+          {[about, text].filter(Boolean).join('\n')}
+        </Text>
+        {delivery && (
+          <Text variant="caption" color={soft} aria-live="polite">
+            {chat.delivery[delivery.state]}
+          </Text>
+        )}
+      </View>
+      {delivery?.state === 'failed' && (
+        <Button
+          kind="danger"
+          label={common.tryAgain}
+          onPress={() => attempt(chats.retry(delivery.outboxId))}
+        />
+      )}
+    </>
+  );
+}
+
+export function WatchMessage({ row, chat: { schoolId } }: { row: ChatRow; chat: ChatSummary }): ReactNode {
+  const { chat, common, watch } = useTexts();
+  const people = useLocalState(({ schools }) => schools[schoolId]?.people);
+  const nameOf = (userId: string): string => people?.[userId]?.displayName ?? chat.formerColleague;
+
+  if (row.type === 'locked') return <Remark>{watch.onPhone}</Remark>;
+  if (row.type === 'message')
+    return <Bubble row={row} sender={row.own ? common.you : nameOf(row.senderId)} />;
+  if (row.notice === 'unverified') return <Remark warning>{chat.notices.unverified}</Remark>;
+  return <Remark>{chat.notices[row.notice](row.userIds.map(nameOf).join(', '), row.userIds.length)}</Remark>;
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  bubble: { padding: SPACE.sm, borderRadius: RADIUS.control, backgroundColor: colors.card },
+  own: { backgroundColor: colors.fill },
+  text: { writingDirection: 'auto' },
+}));

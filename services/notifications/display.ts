@@ -1,0 +1,30 @@
+/** `askable`: the system has not said yes, and may still put the question. */
+export type Permission = 'granted' | 'askable' | 'blocked' | 'unsupported';
+
+/** All of its words are the app's own. */
+export type Notice = {
+  conversationId: string;
+  title: string;
+  body: string;
+  /** The heading under which the system's settings list these notifications. */
+  group: string;
+  replies: { label: string; send: string; phrases: string[] };
+};
+
+export type NoticeListener = {
+  onOpen(conversationId: string): void;
+  /** The phone stays awake until it resolves. */
+  onReply(conversationId: string, text: string): Promise<void>;
+};
+
+/** The system's notifications: at most one per conversation. */
+export interface NotificationDisplay {
+  permission(): Promise<Permission>;
+  ask(): Promise<Permission>;
+  /** Does nothing without the permission. */
+  show(notice: Notice): Promise<void>;
+  /** One conversation's, or all. */
+  clear(conversationId?: string): Promise<void>;
+  /** Call it once, as the app loads: a tap or a reply may be what started it. */
+  listen(listener: NoticeListener): void;
+}
