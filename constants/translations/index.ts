@@ -18,6 +18,7 @@ import { settings } from './settings';
 import { suggestions } from './suggestions';
 import { teams } from './teams';
 import { watch } from './watch';
+import { voice } from './voice';
 
 const AREAS = {
   // One line per area, in alphabetical order.
@@ -41,6 +42,7 @@ const AREAS = {
   suggestions,
   teams,
   watch,
+  voice,
 };
 
 export type Texts = { [Area in keyof typeof AREAS]: (typeof AREAS)[Area]['en'] };

@@ -9,6 +9,7 @@ import { useChat, useConnection } from '@/contexts/messenger';
 import { useLayout } from '@/contexts/theme';
 import { attempt } from '@/contexts/useAction';
 import type { ChatSummary } from '@/services/chats/summaries';
+import { PhotoViewer } from './attachments/viewer/PhotoViewer';
 import { Composer } from './composer/Composer';
 import { Timeline } from './list/Timeline';
 import { MessageMenu } from './menu/MessageMenu';
@@ -68,6 +69,7 @@ function Conversation({ summary, at }: { summary: ChatSummary; at?: number }): R
       <Timeline chat={chat} />
       <Composer chat={chat} field={field} />
       <MessageMenu chat={chat} />
+      <PhotoViewer conversationId={id} />
     </Screen>
   );
 }

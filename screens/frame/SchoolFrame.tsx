@@ -9,6 +9,7 @@ import { attempt } from '@/contexts/useAction';
 import { showUnreadInTitle } from '@/lib/unreadTitle';
 import { unreadIn } from '@/services/chats/unread';
 import { HomeScreen } from '../home/HomeScreen';
+import { ShareWatcher } from '../share/ShareWatcher';
 import { tabOf, WithTabBar } from './TabBar';
 import { useNotificationLinks } from './useNotificationLinks';
 
@@ -49,6 +50,7 @@ export function SchoolFrame({ children }: { children: ReactNode }): ReactNode {
   return (
     <WithTabBar shown={wide && tab !== undefined}>
       <UnreadTitle />
+      <ShareWatcher />
       <View style={styles.panes}>
         {wide && tab === 'home' && (
           <View style={styles.list}>

@@ -42,10 +42,15 @@ export class Selection {
 
   constructor(private readonly images: Pick<Images, 'prepare'>) {}
 
-  add(files: PickedFile[]): Promise<void> {
-    this.state.setState(({ waiting }) => ({ waiting: waiting + files.length }));
+  add(files: PickedFile[]): void {
+    if (!this.discarded) this.state.setState(({ waiting }) => ({ waiting: waiting + files.length }));
     for (const file of files) this.work = this.work.then(() => this.take(file));
-    return this.work;
+  }
+
+  /** Waits until every file has been looked at. False if the selection is discarded by then. */
+  async settle(): Promise<boolean> {
+    while (this.state.getState().waiting > 0) await this.work;
+    return !this.discarded;
   }
 
   remove(id: number): void {

@@ -10,6 +10,8 @@ import { useTexts } from '@/contexts/appearance';
 import { themedStyles, useLayout, useTheme } from '@/contexts/theme';
 import { lightHaptic } from '@/lib/haptics';
 import { canSubmit } from '@/services/chats/composition';
+import { AttachButton } from '../attachments/AttachButton';
+import { VoiceButton } from '../attachments/voice/VoiceButton';
 import { column } from '../list/column';
 import { MentionSuggestions } from '../mentions/MentionSuggestions';
 import { canEdit, startEdit } from '../message/actions';
@@ -37,7 +39,7 @@ function editLatest(chat: OpenChat): void {
 function Writing({ chat, field }: ComposerProps): ReactNode {
   const styles = useStyles();
   const { chat: words, common } = useTexts();
-  const { wide, height } = useLayout();
+  const { wide, height, largeText } = useLayout();
   const { lineHeight } = useTheme().font('body');
   const { composition, focusField } = chat;
   const composing = useStore(composition.store);
@@ -45,6 +47,7 @@ function Writing({ chat, field }: ComposerProps): ReactNode {
   const selection = useRef<Selection>(null);
   const subject = editing?.row.key ?? replyTo;
   const lines = Math.max(1, Math.min(MOST_LINES, Math.floor((height * MOST_OF_SCREEN) / lineHeight)));
+  const attach = !editing && <AttachButton conversationId={chat.id} composition={composition} />;
 
   useGrowing(field, text);
   useEffect(() => focusFieldAtDesk({ focusField }), [focusField]);
@@ -61,6 +64,7 @@ function Writing({ chat, field }: ComposerProps): ReactNode {
       <LengthNote text={text} />
       {chat.type === 'channel' && <MentionSuggestions chat={chat} text={text} />}
       <View style={styles.controls}>
+        {!largeText && attach}
         <View style={styles.holder}>
           <BareInput
             ref={field}
@@ -79,8 +83,10 @@ function Writing({ chat, field }: ComposerProps): ReactNode {
             style={[styles.field, { maxHeight: lines * lineHeight + 2 * (FIELD_PADDING + 1) }]}
           />
         </View>
+        {largeText && attach}
         {!editing && (wide || !text) && <PollButton conversationId={chat.id} />}
         {wide && <InsertEmoji chat={chat} selection={selection} />}
+        {!editing && !text && <VoiceButton conversationId={chat.id} composition={composition} />}
         <IconButton
           label={editing ? common.save : words.composer.send}
           icon={editing ? Check : SendHorizontal}

@@ -7,6 +7,7 @@ import { useTexts } from '@/contexts/appearance';
 import { themedStyles } from '@/contexts/theme';
 import { previewOfRow } from '@/services/chats/preview';
 import type { MessageRow } from '@/services/chats/views';
+import { MessageAttachments } from '../attachments/MessageAttachments';
 import { mentionedPeople } from '../mentions/WithMentions';
 import { PollCard } from '../polls/PollCard';
 import type { OpenChat } from '../useOpenChat';
@@ -60,6 +61,7 @@ export function Bubble({ chat, row, onMenu }: BubbleProps): ReactNode {
     <View style={[styles.bubble, onFill && styles.own, status !== 'readable' && styles.empty]}>
       <Quote chat={chat} row={row} onMenu={onMenu} />
       {row.poll && <PollCard chat={chat} messageId={row.key} poll={row.poll} onMenu={onMenu} />}
+      {row.attachments.length > 0 && <MessageAttachments row={row} onLongPress={onMenu} />}
       <View style={styles.words}>
         {row.text ? (
           <MessageText text={row.text} mentioned={mentionedPeople(chat, row)} onFill={onFill} />

@@ -5,6 +5,7 @@ import { attempt } from '@/contexts/useAction';
 import { previewOfRow } from '@/services/chats/preview';
 import type { MessageRow } from '@/services/chats/views';
 import { splitLinks } from '@/utils/splitLinks';
+import { attachmentParts } from '../attachments/attachmentParts';
 import { pollPart } from '../polls/describePoll';
 import type { OpenChat } from '../useOpenChat';
 import { goToQuoted, type MessageAction } from './actions';
@@ -69,7 +70,12 @@ function quotePart(chat: OpenChat, { quote }: MessageRow, texts: Texts): SpokenP
 
 /** The whole message as one stop: sender, content, time and status. */
 export function describeMessage(chat: OpenChat, row: MessageRow, texts: Texts): Required<SpokenPart> {
-  const parts = [textPart(row, texts), pollPart(chat, row, texts), quotePart(chat, row, texts)];
+  const parts = [
+    textPart(row, texts),
+    attachmentParts(row, texts, chat.messenger),
+    pollPart(chat, row, texts),
+    quotePart(chat, row, texts),
+  ];
   const sender = chat.nameOf(row.senderId) + (row.fromNewDevice ? `, ${texts.chat.newDevice}` : '');
   const sentences = [
     ...parts.map(({ spoken }) => spoken),

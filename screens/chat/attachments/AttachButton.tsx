@@ -1,0 +1,84 @@
+import { router, useIsFocused } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { type ReactNode, useEffect, useState } from 'react';
+import { IconButton, Row, Sheet } from '@/components/design-system';
+import { DropZone } from '@/components/DropZone';
+import { useTexts } from '@/contexts/appearance';
+import { attempt } from '@/contexts/useAction';
+import { images } from '@/lib/images';
+import { pickDocuments, pickPhotos } from '@/lib/pickers';
+import type { PickedFile } from '@/services/files/pickedFile';
+import { Selection } from '@/services/files/selection';
+import type { Draft } from '@/services/storage/state';
+import type { ComposerProps } from './composing';
+import { ReviewSheet } from './review/ReviewSheet';
+
+/** Every way in which photos and files enter a conversation: the pickers, the class camera, paste and drop. */
+export function AttachButton({ conversationId, composition }: ComposerProps): ReactNode {
+  const texts = useTexts().attachments;
+  const focused = useIsFocused();
+  const [choosing, setChoosing] = useState(false);
+  const [review, setReview] = useState<{ selection: Selection; draft: Draft } | null>(null);
+  useEffect(() => () => review?.selection.discard(), [review]);
+
+  function add(files: PickedFile[]): void {
+    if (files.length === 0) return;
+    const open = review ?? { selection: new Selection(images), draft: composition.draft };
+    open.selection.add(files);
+    setChoosing(false);
+    setReview(open);
+  }
+
+  function choose(pick: typeof pickPhotos): void {
+    setChoosing(false);
+    attempt(pick().then(add));
+  }
+
+  function openVault(): void {
+    setChoosing(false);
+    router.push(`/camera/vault?to=${conversationId}`);
+  }
+
+  function closeReview(sent: boolean): void {
+    setReview(null);
+    if (sent) composition.clear();
+  }
+
+  return (
+    <>
+      <IconButton
+        label={texts.attach}
+        icon={Paperclip}
+        aria-haspopup="dialog"
+        onPress={() => setChoosing(true)}
+      />
+      <Sheet flush open={choosing} title={texts.attach} onClose={() => setChoosing(false)}>
+        <Row
+          icon={Images}
+          title={texts.photos}
+          subtitle={texts.photosHint}
+          onPress={() => choose(pickPhotos)}
+        />
+        <Row
+          icon={FileText}
+          tone="success"
+          title={texts.files}
+          subtitle={texts.filesHint}
+          onPress={() => choose(pickDocuments)}
+        />
+        <Row
+          icon={Camera}
+          tone="accent"
+          title={texts.classCamera}
+          subtitle={texts.classCameraHint}
+          onPress={openVault}
+        />
+      </Sheet>
+      {focused && <DropZone onFiles={add} />}
+      {review && <ReviewSheet conversationId={conversationId} {...review} onClose={closeReview} />}
+    </>
+  );
+}

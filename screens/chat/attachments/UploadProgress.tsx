@@ -1,0 +1,34 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { IconButton, Text } from '@/components/design-system';
+import { useTexts } from '@/contexts/appearance';
+import { useMessenger } from '@/contexts/messenger';
+import { useTheme } from '@/contexts/theme';
+import { uploadedShare } from '@/services/files/uploadedShare';
+import type { LocalAttachment } from '@/services/outbox/items';
+import { ProgressBar } from './ProgressBar';
+import { useCardStyles } from './useCardStyles';
+
+type UploadProgressProps = { attachments: LocalAttachment[]; onCancel(): void };
+
+export function UploadProgress({ attachments, onCancel }: UploadProgressProps): ReactNode {
+  const styles = useCardStyles();
+  const { largeText } = useTheme();
+  const texts = useTexts().attachments;
+  const share = useStore(useMessenger().attachments.progress, (running) =>
+    uploadedShare(attachments, running),
+  );
+  return (
+    <View style={[styles.card, largeText ? { flexWrap: 'wrap' } : { paddingVertical: 0, paddingEnd: 0 }]}>
+      <View style={[styles.words, largeText && { flexBasis: '100%' }]}>
+        <Text variant="caption" color="textSoft">
+          {share === null ? texts.waiting : `${texts.sending} · ${texts.percent(Math.round(share * 100))}`}
+        </Text>
+        <ProgressBar label={texts.sending} share={share ?? 0} />
+      </View>
+      <IconButton label={texts.cancelSending} icon={X} onPress={onCancel} />
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FileText from 'lucide-react-native/icons/file-text';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
+import { useStore } from 'zustand';
+import { Banner, IconButton, Row, Section, Text } from '@/components/design-system';
+import { TextField } from '@/components/form';
+import { LIMITS } from '@/constants/limits';
+import { useTexts } from '@/contexts/appearance';
+import { announce, moveFocus } from '@/lib/accessibility';
+import { lengthOf } from '@/services/chats/composition';
+import { countOf, type Selection } from '@/services/files/selection';
+import { PhotoReview } from './PhotoReview';
+import { describeLeftOut } from './sendSelection';
+
+type SelectionReviewProps = { selection: Selection; caption: string; onCaption(caption: string): void };
+
+/** What is about to be sent, and what was left out. */
+export function SelectionReview({ selection, caption, onCaption }: SelectionReviewProps): ReactNode {
+  const { attachments: texts, failures } = useTexts();
+  const chosen = useStore(selection.state);
+  const { photos, documents, leftOut, waiting } = chosen;
+  const status = useRef<ComponentRef<typeof Text>>(null);
+  const ready = texts.ready(countOf(chosen));
+  const holdsFiles = countOf(chosen) + waiting > 0;
+  const said = holdsFiles && waiting === 0 && ready;
+  useEffect(() => {
+    if (said) announce(said);
+  }, [said]);
+
+  function remove({ id, name }: { id: number; name: string }, buttonGoes: boolean): void {
+    selection.remove(id);
+    announce(texts.removed(name));
+    if (buttonGoes) moveFocus(status.current);
+  }
+
+  return (
+    <>
+      <Text ref={status} variant="detail" color="textSoft">
+        {waiting > 0 ? texts.preparing(waiting) : holdsFiles ? ready : texts.nothingChosen}
+      </Text>
+      {leftOut.length > 0 && (
+        <Banner
+          spoken={waiting === 0}
+          tone="warning"
+          icon={CircleAlert}
+          title={texts.leftOut}
+          message={describeLeftOut(leftOut)}
+        />
+      )}
+      <PhotoReview
+        selection={selection}
+        photos={photos}
+        onRemove={(photo) => remove(photo, photos.length === 1)}
+      />
+      {documents.length > 0 && (
+        <Section>
+          {documents.map((document) => (
+            <Row
+              key={document.id}
+              icon={FileText}
+              title={document.name}
+              subtitle={texts.size(document.file.size)}
+              action={
+                <IconButton
+                  label={texts.remove(document.name)}
+                  icon={Trash}
+                  color="danger"
+                  onPress={() => remove(document, true)}
+                />
+              }
+            />
+          ))}
+        </Section>
+      )}
+      <TextField
+        label={holdsFiles ? texts.caption : texts.message}
+        multiline
+        style={{ minHeight: undefined }}
+        error={lengthOf(caption) > LIMITS.textLength ? failures.tooLong(LIMITS.textLength) : null}
+        value={caption}
+        onChangeText={onCaption}
+      />
+    </>
+  );
+}

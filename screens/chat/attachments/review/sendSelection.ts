@@ -1,0 +1,68 @@
+import { LIMITS } from '@/constants/limits';
+import { currentTexts } from '@/contexts/appearance';
+import { confirm, notify } from '@/contexts/dialogs';
+import type { Chats } from '@/services/chats/chats';
+import { lengthOf } from '@/services/chats/composition';
+import { countOf, type LeftOut, type Selection } from '@/services/files/selection';
+import type { Draft } from '@/services/storage/state';
+
+/** Someone who drops a folder's 500 photos needs no 480 lines. */
+const NAMED_AT_MOST = 20;
+
+export function describeLeftOut(leftOut: LeftOut[]): string {
+  const { problems, andMore } = currentTexts().attachments;
+  const lines = leftOut
+    .slice(0, NAMED_AT_MOST)
+    .map((item) =>
+      (item.kind === 'photo' ? problems.photo[item.reason] : problems.file[item.reason])(item.name),
+    );
+  if (leftOut.length > NAMED_AT_MOST) lines.push(andMore(leftOut.length - NAMED_AT_MOST));
+  return lines.join('\n');
+}
+
+function objectionTo(selection: Selection, { text }: Draft): string | null {
+  const { attachments, failures } = currentTexts();
+  const chosen = selection.state.getState();
+  const wordy = chosen.photos.find(({ description }) => lengthOf(description) > LIMITS.descriptionLength);
+  if (wordy) return `${wordy.name}: ${failures.tooLong(LIMITS.descriptionLength)}`;
+  if (lengthOf(text) > LIMITS.textLength) return failures.tooLong(LIMITS.textLength);
+  return countOf(chosen) > 0 || text.trim() ? null : attachments.nothingChosen;
+}
+
+/** True once the message is in the outbox. Names whatever was left out that the review has not yet named. */
+export async function sendSelection(
+  chats: Chats,
+  conversationId: string,
+  selection: Selection,
+  draft: Draft,
+): Promise<boolean> {
+  const named = selection.state.getState().leftOut.length;
+  if (!(await selection.settle())) return false;
+  const objection = objectionTo(selection, draft);
+  if (objection) {
+    notify(objection, 'failure');
+    return false;
+  }
+  const late = selection.state.getState().leftOut.slice(named);
+  const skipped = await chats.send(conversationId, {
+    ...draft,
+    text: draft.text.trim(),
+    attachments: selection.attachments(),
+  });
+  const missing = [
+    ...late,
+    ...skipped.map(({ name }): LeftOut => ({ name, kind: 'file', reason: 'unreadable' })),
+  ];
+  if (missing.length > 0) notify(describeLeftOut(missing), 'failure');
+  return true;
+}
+
+/** Asks first if something that the person wrote or hid would be lost. */
+export async function mayDiscard(selection: Selection, captionChanged: boolean): Promise<boolean> {
+  const { discardTitle: title, discardMessage: message, discard, keep } = currentTexts().attachments;
+  const worked = selection.state.getState().photos.some(({ edited, description }) => edited || description);
+  return (
+    !(captionChanged || worked) ||
+    confirm({ title, message, confirmLabel: discard, cancelLabel: keep, danger: true })
+  );
+}

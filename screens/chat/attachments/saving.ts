@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+import { currentTexts } from '@/contexts/appearance';
+import { notify } from '@/contexts/dialogs';
+import { saveFile } from '@/lib/saveFile';
+import type { Attachments } from '@/services/files/attachments';
+import { FileProblem } from '@/services/files/sealedFiles';
+import type { LocalAttachment } from '@/services/outbox/items';
+import { extensionOf, safeFileName } from '@/utils/safeFileName';
+import { describeFileFailure } from './problems';
+
+/** By file key, the files that are being fetched and saved. */
+export const useSaving = create<Record<string, true>>(() => ({}));
+
+/** What shows as a photo is saved as one, whatever its sender called it. */
+export function savedNameOf({ kind, name }: LocalAttachment): string {
+  const isMisnamed = kind === 'photo' && extensionOf(name) !== '.jpg';
+  return safeFileName(isMisnamed ? `${name}.jpg` : name);
+}
+
+/** Saves the file, or cancels its download if that is running. */
+export async function saveOrCancel(attachments: Attachments, attachment: LocalAttachment): Promise<void> {
+  const { file } = attachment;
+  if (useSaving.getState()[file.fileKey]) return attachments.cancelDownload(file);
+  const name = savedNameOf(attachment);
+  useSaving.setState({ [file.fileKey]: true });
+  try {
+    if (await saveFile(name, attachments.chunks(file))) notify(currentTexts().attachments.saved(name));
+  } catch (error) {
+    const cancelled = error instanceof FileProblem && error.reason === 'cancelled';
+    notify(describeFileFailure(error, name), cancelled ? 'done' : 'failure');
+  } finally {
+    useSaving.setState(({ [file.fileKey]: _ended, ...others }) => others, true);
+  }
+}

@@ -1,0 +1,18 @@
+import { useTexts } from '@/contexts/appearance';
+import { useLocalState, useMessenger } from '@/contexts/messenger';
+import type { SharedFile } from '@/services/chats/search';
+
+export type Byline = { sender: string; moment: string };
+
+/** Who sent a file in this conversation, and when. */
+export function useByline(conversationId: string): (sent: Pick<SharedFile, 'senderId' | 'sentAt'>) => Byline {
+  const { common, dates } = useTexts();
+  const { userId } = useMessenger();
+  const people = useLocalState(
+    ({ schools, conversations }) => schools[conversations[conversationId]?.schoolId ?? '']?.people,
+  );
+  return ({ senderId, sentAt }) => ({
+    sender: senderId === userId ? common.you : (people?.[senderId]?.displayName ?? ''),
+    moment: dates.moment(sentAt),
+  });
+}

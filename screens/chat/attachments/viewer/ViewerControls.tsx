@@ -1,0 +1,91 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton, type IconShape } from '@/components/design-system';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useTexts } from '@/contexts/appearance';
+import { themedStyles } from '@/contexts/theme';
+import { announce } from '@/lib/accessibility';
+import { clamp } from '@/services/images/geometry';
+import { MAX_ZOOM } from '@/services/redaction/viewport';
+import type { Direction, Zoom } from './useZoom';
+
+const ARROWS = { left: ArrowLeft, up: ArrowUp, down: ArrowDown, right: ArrowRight };
+
+type StageButtonProps = { label: string; icon: IconShape; spent?: boolean; onPress(): void };
+
+/** A spent button is dimmed and not disabled, since a disabled one would drop the focus. */
+export function StageButton({ spent, ...button }: StageButtonProps): ReactNode {
+  return <IconButton {...button} color={spent ? 'outline' : 'onStage'} />;
+}
+
+/** Dragging, by single taps. */
+export function LookButtons({ look }: Pick<Zoom, 'look'>): ReactNode {
+  const styles = useStyles();
+  const texts = useTexts().attachments;
+  return (
+    <View style={styles.floating}>
+      {(Object.keys(ARROWS) as Direction[]).map((way) => (
+        <StageButton key={way} label={texts.look[way]} icon={ARROWS[way]} onPress={() => look(way)} />
+      ))}
+    </View>
+  );
+}
+
+type ViewerControlsProps = Pick<Zoom, 'zoom' | 'zoomBy'> & {
+  at: number;
+  count: number;
+  step(by: number): void;
+};
+
+export function ViewerControls({ zoom, zoomBy, at, count, step }: ViewerControlsProps): ReactNode {
+  const styles = useStyles();
+  const texts = useTexts().attachments;
+
+  function zoomAloud(factor: number): void {
+    zoomBy(factor);
+    announce(texts.zoomed(Math.round(clamp(zoom * factor, 1, MAX_ZOOM) * 100)));
+  }
+
+  return (
+    <View style={styles.row}>
+      {count > 1 && (
+        <StageButton label={texts.previous} icon={ChevronLeft} spent={at === 0} onPress={() => step(-1)} />
+      )}
+      <StageButton label={texts.zoomOut} icon={ZoomOut} spent={zoom === 1} onPress={() => zoomAloud(1 / 2)} />
+      <StageButton
+        label={texts.zoomIn}
+        icon={ZoomIn}
+        spent={zoom === MAX_ZOOM}
+        onPress={() => zoomAloud(2)}
+      />
+      {count > 1 && (
+        <StageButton
+          label={texts.next}
+          icon={ChevronRight}
+          spent={at === count - 1}
+          onPress={() => step(1)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.xl, padding: SPACE.xs },
+  floating: {
+    position: 'absolute',
+    bottom: SPACE.sm,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.stage,
+  },
+}));

@@ -1,0 +1,120 @@
+import MicOff from 'lucide-react-native/icons/mic-off';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import Square from 'lucide-react-native/icons/square';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner, Button, Loading, Sheet, Text } from '@/components/design-system';
+import { useTexts } from '@/contexts/appearance';
+import { confirm } from '@/contexts/dialogs';
+import { attempt, useAction } from '@/contexts/useAction';
+import { moveFocus } from '@/lib/accessibility';
+import { openAppSettings } from '@/lib/appSettings';
+import type { Clip } from '@/services/voice/ports';
+import type { Ending, Recorder } from '@/services/voice/recorder';
+import { playOrPause } from './playback';
+import { VoiceCard } from './VoiceCard';
+
+const PREVIEW_ID = 'preview';
+
+type RecorderSheetProps = { recorder: Recorder; onSend(clip: Clip): Promise<void> };
+
+function Preview({
+  recorder,
+  onSend,
+  clip,
+  ending,
+}: RecorderSheetProps & { clip: Clip; ending: Ending }): ReactNode {
+  const { voice, attachments } = useTexts();
+  const { run, busy, error } = useAction();
+  const player = useRef<View>(null);
+  useEffect(() => moveFocus(player.current), []);
+
+  async function* read(): AsyncGenerator<Uint8Array> {
+    yield clip.bytes;
+  }
+
+  return (
+    <>
+      {ending !== 'stopped' && <Banner spoken tone="warning" message={voice.ended[ending]} />}
+      <VoiceCard
+        ref={player}
+        id={PREVIEW_ID}
+        seconds={clip.seconds}
+        onPress={() => playOrPause(PREVIEW_ID, clip.type, read)}
+      />
+      {error && <Banner spoken tone="danger" message={error} />}
+      <Button
+        label={attachments.send}
+        icon={SendHorizontal}
+        busy={busy}
+        onPress={() => run(() => onSend(clip))}
+      />
+      <Button label={attachments.discard} kind="secondary" onPress={() => recorder.discard()} />
+    </>
+  );
+}
+
+function Running({ seconds, onStop }: { seconds: number; onStop(): void }): ReactNode {
+  const { voice } = useTexts();
+  const stop = useRef<View>(null);
+  // A second press, of the screen or of Enter, then stops it.
+  useEffect(() => moveFocus(stop.current), []);
+  return (
+    <>
+      <View accessible role="timer" aria-label={`${voice.recording}, ${voice.length(seconds)}`}>
+        <Text variant="title" color="danger" centered>
+          {voice.clock(seconds)}
+        </Text>
+        <Text variant="detail" color="textSoft" centered>
+          {`${voice.recording} · ${voice.limit}`}
+        </Text>
+      </View>
+      <Button ref={stop} label={voice.stop} kind="danger" icon={Square} onPress={onStop} />
+    </>
+  );
+}
+
+function Refusal({ denied, onRetry }: { denied: boolean; onRetry(): void }): ReactNode {
+  const { voice, common } = useTexts();
+  const advice = openAppSettings ? voice.denied : `${voice.denied} ${voice.deniedInBrowser}`;
+  return (
+    <>
+      <Banner spoken tone="warning" icon={MicOff} message={denied ? advice : voice.failed} />
+      {denied && openAppSettings && (
+        <Button label={voice.openSettings} onPress={() => attempt(openAppSettings!())} />
+      )}
+      <Button label={common.tryAgain} kind="secondary" onPress={onRetry} />
+    </>
+  );
+}
+
+export function RecorderSheet({ recorder, onSend }: RecorderSheetProps): ReactNode {
+  const { voice, attachments } = useTexts();
+  const take = useStore(recorder.take);
+
+  async function close(): Promise<void> {
+    await recorder.stop();
+    const { discard: confirmLabel, keep: cancelLabel } = attachments;
+    const isWorthAsking = recorder.take.getState().stage === 'recorded';
+    if (
+      !isWorthAsking ||
+      (await confirm({ title: voice.discardTitle, confirmLabel, cancelLabel, danger: true }))
+    )
+      recorder.discard();
+  }
+
+  return (
+    <Sheet open={take.stage !== 'idle'} title={voice.title} onClose={close}>
+      {take.stage === 'starting' && <Loading label={voice.starting} />}
+      {take.stage === 'recording' && <Running seconds={take.seconds} onStop={() => recorder.stop()} />}
+      {take.stage === 'finishing' && <Loading />}
+      {take.stage === 'recorded' && (
+        <Preview recorder={recorder} onSend={onSend} clip={take.clip} ending={take.ending} />
+      )}
+      {(take.stage === 'denied' || take.stage === 'failed') && (
+        <Refusal denied={take.stage === 'denied'} onRetry={() => recorder.start()} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+import { router, usePathname } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { DropZone } from '@/components/DropZone';
+import { currentTexts } from '@/contexts/appearance';
+import { notify } from '@/contexts/dialogs';
+import { watchShares } from '@/lib/sharedIn';
+import type { Share } from '@/services/files/pickedFile';
+import { takeWaitingShare, useWaitingShare } from './waitingShare';
+
+function receive({ files, text }: Share): void {
+  const earlier = takeWaitingShare();
+  useWaitingShare.setState({ files: [...(earlier?.files ?? []), ...files], text }, true);
+  router.navigate('/share');
+}
+
+/** Leads to the share screen when another app shares something, or files are dropped on Home. */
+export function ShareWatcher(): ReactNode {
+  const path = usePathname();
+  useEffect(() => watchShares(receive, () => notify(currentTexts().attachments.shareFailed, 'failure')), []);
+  return (
+    (path === '/' || path === '/share') && <DropZone onFiles={(files) => receive({ files, text: '' })} />
+  );
+}

@@ -1,0 +1,111 @@
+import { expect, test, vi } from 'vitest';
+import { LIMITS } from '@/constants/limits';
+import { drawn, jpegOf, pngOf } from '@/lib/imaging/testing/pictures';
+import { acceptedHeader } from '../images/header';
+import { sourceOf } from './sealedFiles';
+import { Selection } from './selection';
+
+const PIXELS = drawn({ width: 8, height: 8 }, () => 0x336699);
+const photoOf = (text: string) => {
+  const jpeg = { bytes: Buffer.from(text), width: 8, height: 8 };
+  return { ...jpeg, thumbnail: { ...jpeg, bytes: Buffer.from(`small ${text}`) } };
+};
+/** The real gate, and no decoder. The browser tests re-encode for real. */
+const images = { prepare: async (bytes: Uint8Array) => (acceptedHeader(bytes), photoOf('re-encoded')) };
+
+function picked(name: string, content: Uint8Array | string, mimeType = '') {
+  const bytes = typeof content === 'string' ? Buffer.from(content, 'latin1') : content;
+  return { ...sourceOf(bytes), name, mimeType, discard: vi.fn() };
+}
+
+async function selectionOf(...files) {
+  const selection = new Selection(images);
+  selection.add(files);
+  await selection.settle();
+  return selection;
+}
+
+const contentOf = async (source) => String(await source.read(0, source.size));
+
+test('a picture is re-encoded whatever its name and type claim', async () => {
+  const selection = await selectionOf(
+    picked('minutes.pdf', jpegOf(PIXELS), 'application/pdf'),
+    picked('scan', pngOf(PIXELS)),
+    picked('IMG_1.HEIC', jpegOf(PIXELS), 'image/heic'),
+  );
+  const sent = selection.attachments();
+  expect(sent.map(({ kind, name, mimeType }) => [kind, name, mimeType])).toEqual([
+    ['photo', 'minutes.jpg', 'image/jpeg'],
+    ['photo', 'scan.jpg', 'image/jpeg'],
+    ['photo', 'IMG_1.jpg', 'image/jpeg'],
+  ]);
+  for (const { source } of sent) expect(await contentOf(source)).toBe('re-encoded');
+});
+
+test.each([
+  ['a cut JPEG under another name', picked('a.dat', '\xff\xd8\xff\xe1\0\x10Exif')],
+  ['a TIFF under another name', picked('a.dat', 'II*\0\x08\0\0\0')],
+  ['a raw photo', picked('a.cr3', '\0\0\0\x18ftypcrx \0\0\0\x01')],
+  ['a drawing that can hold scripts', picked('a.svg', '<svg/>')],
+  ['something that only its type calls a picture', picked('a', '????', 'image/x-new')],
+])('%s is named and never sent raw', async (_, file) => {
+  const selection = await selectionOf(file);
+  expect(selection.attachments()).toEqual([]);
+  expect(selection.state.getState().leftOut).toEqual([
+    { name: file.name, kind: 'photo', reason: 'unreadable' },
+  ]);
+  expect(file.discard).toHaveBeenCalled();
+});
+
+test.each([
+  ['empty.txt', ''],
+  ['BMX club.txt', 'BMX club meets on Monday'],
+  ['play.mp4', '\0\0\0\x18ftypmp42\0\0\0\0'],
+  ['song.wav', 'RIFF\0\0\0\0WAVEfmt '],
+])('%s stays a file', async (name, content) => {
+  expect((await selectionOf(picked(name, content))).attachments()).toMatchObject([{ kind: 'file', name }]);
+});
+
+test('a refused file takes none of the twenty places', async () => {
+  const selection = await selectionOf(
+    { ...picked('film.mp4', ''), size: LIMITS.fileBytes + 1 },
+    { ...picked('folder', ''), read: () => Promise.reject(new Error('A folder')) },
+    ...Array.from({ length: 21 }, (_, index) => picked(`${index + 1}.txt`, 'a')),
+  );
+  expect(selection.attachments()).toHaveLength(20);
+  expect(selection.state.getState().leftOut.map(({ name, reason }) => `${name} ${reason}`)).toEqual([
+    'film.mp4 tooLarge',
+    'folder unreadable',
+    '21.txt tooMany',
+  ]);
+});
+
+test('an edited photo leaves without its original, its old thumbnail and its name', async () => {
+  const selection = await selectionOf(picked('Mia Weber.jpg', jpegOf(PIXELS)));
+  const [{ id }] = selection.state.getState().photos;
+  selection.describe(id, ' A model volcano ');
+  selection.replace(id, photoOf('hidden'), 'Photo');
+
+  const [sent] = selection.attachments();
+  expect(sent).toMatchObject({ name: 'Photo.jpg', description: 'A model volcano' });
+  expect([await contentOf(sent.source), await contentOf(sent.thumbnail)]).toEqual(['hidden', 'small hidden']);
+});
+
+test('every plain copy is deleted: once read, once removed, or with the selection', async () => {
+  const [photo, removed, kept, late] = [
+    picked('a.jpg', jpegOf(PIXELS)),
+    picked('b', 'b'),
+    picked('c', 'c'),
+    picked('d', 'd'),
+  ];
+  const deleted = () => [photo, removed, kept, late].map(({ discard }) => discard.mock.calls.length);
+  const selection = await selectionOf(photo, removed, kept);
+  selection.remove(selection.state.getState().documents[0].id);
+  expect(deleted()).toEqual([1, 1, 0, 0]);
+
+  selection.add([late]);
+  selection.discard();
+  expect(await selection.settle()).toBe(false);
+  await expect.poll(deleted).toEqual([1, 1, 1, 1]);
+  expect(selection.attachments()).toEqual([]);
+});

@@ -1,0 +1,18 @@
+import type { LocalAttachment } from '../outbox/items';
+import { filesOf } from './filesOf';
+import { sealedSize } from './sealedFiles';
+
+/** How much of a message's files the server has, from 0 to 1. Null until the first one starts. */
+export function uploadedShare(
+  attachments: LocalAttachment[],
+  running: Record<string, number>,
+): number | null {
+  const files = filesOf(attachments);
+  if (!files.some(({ objectKey, fileKey }) => objectKey || fileKey in running)) return null;
+  let [sent, all] = [0, 0];
+  for (const { objectKey, fileKey, size } of files) {
+    sent += sealedSize(size) * (objectKey ? 1 : (running[fileKey] ?? 0));
+    all += sealedSize(size);
+  }
+  return sent / all;
+}
