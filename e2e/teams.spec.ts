@@ -1,0 +1,133 @@
+import { SECOND } from '@/constants/limits';
+import { expectAccessible, expectNothingLost, showLargestText } from './support/accessibility';
+import { button, expect, field, row, send, tab } from './support/fixtures';
+import { test, tripsChannel } from './support/inspectedServer';
+
+const dialog = (page, name) => page.getByRole('dialog', { name, exact: true });
+
+test('check 3: a team that the admin creates shows its channel on a member’s Home within 5 seconds', async ({ school }) => {
+  const [{ page }, ben] = await Promise.all([
+    school.colleague('Ada Lovelace', { admin: true }),
+    school.colleague('Ben Okafor'),
+  ]);
+  await tab(page, 'Admin').click();
+  await row(page, 'Teams and channels').click();
+  await button(page, 'New team').click();
+  await button(page, 'Create team').click();
+  await expect(field(page, 'Team name')).toHaveAccessibleDescription('Enter a name.');
+  await field(page, 'Team name').fill('Year 4');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await button(page, 'Create team').click();
+
+  await button(page, 'New channel').click();
+  await field(page, 'Channel name').fill('x'.repeat(41));
+  await button(page, 'Create channel').click();
+  await expect(field(page, 'Channel name')).toHaveAccessibleDescription('Use at most 40 characters.');
+  await expectAccessible(page);
+  await field(page, 'Channel name').fill(' Trips ');
+  await field(page, 'Topic').fill('Coaches and consent forms');
+  await button(page, 'Create channel').click();
+
+  await button(page, 'Add members').click();
+  await page.getByRole('checkbox', { name: /^Ben Okafor/ }).click();
+  await expectAccessible(page);
+  await button(page, 'Add 1 to team').click();
+  await expect(row(ben.page, 'Trips')).toBeVisible({ timeout: 5 * SECOND });
+  await expect(row(page, 'Ben Okafor')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(ben.page, 'Members and channels of Year 4').click();
+  await expect(button(ben.page, 'Leave team')).toBeVisible();
+  await expect(button(ben.page, /New channel|Add members/)).toHaveCount(0);
+  await row(page, 'Ben Okafor').click();
+  await page.getByRole('switch', { name: /^Owner/ }).click();
+  await expect(button(ben.page, 'New channel')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Remove from team').click();
+  await button(dialog(page, 'Remove Ben Okafor from Year 4?'), 'Remove from team').click();
+  await expect(ben.page.getByText('You are not in this team.')).toBeVisible();
+  await button(ben.page, 'Back').click();
+  await expect(ben.page.getByText('No conversations yet.')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await expect(row(page, 'Year 4')).toHaveAccessibleName('Year 4, 1 member · 1 channel');
+  await expectAccessible(page);
+});
+
+test('check 4: a text in a channel reaches its members, and the database holds only ciphertext', async ({ school, inspected }) => {
+  const [ada, ben] = await school.colleagues('Ada Lovelace', 'Ben Okafor');
+  const { teamId, channel } = await tripsChannel(school, ada, ben, await school.member('Béa Marsh'));
+  await row(ada.page, 'Trips').click();
+  await field(ada.page, 'Message').pressSequentially('@be');
+  await expect(button(ada.page, /^Mention/)).toHaveCount(2);
+  await expectAccessible(ada.page);
+  await button(ada.page, 'Mention Ben Okafor').click();
+  await ada.page.keyboard.type('the coach leaves at nine');
+  await button(ada.page, 'Send').click();
+
+  await expect(row(ben.page, 'Trips')).toHaveAccessibleName(/1 unread/);
+  await row(ben.page, 'Trips').click();
+  await expect(ben.page.getByRole('article')).toHaveAccessibleName(
+    /^Ada Lovelace: @Ben Okafor the coach leaves at nine\. Mentions you/,
+  );
+  await expect(ada.page.getByRole('article')).toHaveAccessibleName(/Read by 1/);
+  await expectAccessible(ben.page);
+
+  const entries = await inspected.query(`select * from entries where conversation_id = '${channel}'`);
+  expect(entries).toHaveLength(1);
+  expect(JSON.stringify(entries)).not.toContain(ben.userId);
+  expect(Buffer.from(entries[0].ciphertext, 'base64url').toString()).not.toContain('leaves at nine');
+  expect(await inspected.dumpDatabase()).not.toContain('leaves at nine');
+
+  await school.head.call('removeTeamMember', { teamId, userId: ben.userId });
+  await expect(field(ben.page, 'Message')).toBeHidden();
+  await send(ada, 'While Ben is away');
+  await expect(ada.page.getByRole('article').last()).toHaveAccessibleName(/Sent/);
+  await school.head.call('addTeamMembers', { teamId, userIds: [ben.userId] });
+  await send(ada, 'Welcome back');
+  await expect(ben.page.getByRole('log').getByText('Welcome back')).toBeVisible();
+  await expect(ben.page.getByText('While Ben is away')).toHaveCount(0);
+});
+
+test('a team whose last owner left is still managed by an administrator, also at 320 px with 350% text', async ({ school }) => {
+  const [ada, { page }] = await Promise.all([
+    school.colleague('Ada Lovelace'),
+    school.colleague('Cleo Marsh', { admin: true }),
+  ]);
+  const { teamId } = await tripsChannel(school, ada, await school.member('Ben Okafor-Featherstonehaugh'));
+  await button(ada.page, 'Members and channels of Year 4').click();
+  await button(ada.page, 'Leave team').click();
+  await expect(dialog(ada.page, 'Leave Year 4?')).toContainText('You are its last owner');
+  await button(dialog(ada.page, 'Leave Year 4?'), 'Leave team').click();
+  await expect(ada.page.getByText('No conversations yet.')).toBeVisible();
+
+  await showLargestText(page);
+  await button(page, 'Create or manage teams').click();
+  await expect(row(page, 'Year 4')).toHaveAccessibleName(/No owner/);
+  await expectNothingLost(page);
+  await row(page, 'Year 4').click();
+  await expect(page.getByText('This team has no owner.')).toBeVisible();
+  await expect(row(page, 'Trips')).toHaveCount(0);
+  await expectNothingLost(page);
+
+  await button(page, 'New channel').click();
+  await field(page, 'Channel name').fill('trips');
+  await button(page, 'Create channel').click();
+  await expect(field(page, 'Channel name')).toHaveAccessibleDescription(/already in use/);
+  await expectNothingLost(page);
+  await field(page, 'Channel name').fill('Swimming');
+  await button(page, 'Create channel').click();
+  await button(page, 'Add members').click();
+  await page.getByRole('checkbox', { name: /^Ada Lovelace/ }).click();
+  await expectNothingLost(page);
+  await button(page, 'Add 1 to team').click();
+  await expect(row(ada.page, 'Swimming')).toBeVisible();
+
+  await row(page, 'Ben Okafor').click();
+  await page.getByRole('switch', { name: /^Owner/ }).click();
+  await expect(page.getByRole('switch', { name: /^Owner/ })).toBeChecked();
+  await expectNothingLost(page);
+  const { teams } = await school.head.call('listTeams', { schoolId: school.id });
+  expect(teams).toMatchObject([{ id: teamId, ownerIds: [expect.any(String)] }]);
+});
