@@ -57,6 +57,8 @@ export const camera = inBothLanguages(
       deleteQuestion: (count: number): string => `Delete ${counted(count, 'photo', 'photos')}?`,
       deleteWarning: 'This cannot be undone. Copies that you have shared stay in their conversations.',
       deleted: (count: number): string => `${counted(count, 'photo', 'photos')} deleted`,
+      lostOnSignOut: (count: number): string =>
+`${counted(count, 'class photo is', 'class photos are')} only on this device, and cannot be brought back.`,
       gone: 'This photo has expired or was deleted.',
       retention: 'Keep class photos',
       days: (days: number): string => counted(days, 'day', 'days'),
@@ -69,7 +71,7 @@ export const camera = inBothLanguages(
       confirm: 'Everything is hidden',
       preparing: 'Preparing the photo',
       picture: 'The photo as it will be sent',
-      exactly: 'This is exactly what will be sent. Tap the photo to look closer.',
+      exactly: 'It will be sent exactly like this. Tap it to zoom.',
       edit: 'Edit photo',
       nothingHidden: 'Nothing is hidden in this photo.',
       wholeBlurred: 'Whole photo blurred',
@@ -147,6 +149,8 @@ export const camera = inBothLanguages(
       deleteWarning:
         'Das lässt sich nicht rückgängig machen. Geteilte Kopien bleiben in ihren Unterhaltungen.',
       deleted: (count) => `${counted(count, 'Foto', 'Fotos')} gelöscht`,
+      lostOnSignOut: (count) =>
+`${counted(count, 'Klassenfoto liegt', 'Klassenfotos liegen')} nur auf diesem Gerät. Es gibt keine Sicherung.`,
       gone: 'Dieses Foto ist abgelaufen oder wurde gelöscht.',
       retention: 'Klassenfotos behalten',
       days: (days) => counted(days, 'Tag', 'Tage'),
@@ -159,7 +163,7 @@ export const camera = inBothLanguages(
       confirm: 'Alles ist verborgen',
       preparing: 'Das Foto wird vorbereitet',
       picture: 'Das Foto, wie es gesendet wird',
-      exactly: 'Genau so wird es gesendet. Tippen Sie auf das Foto, um es zu vergrößern.',
+      exactly: 'Genau so wird es gesendet. Zum Zoomen antippen.',
       edit: 'Foto bearbeiten',
       nothingHidden: 'In diesem Foto ist nichts verborgen.',
       wholeBlurred: 'Ganzes Foto unscharf',

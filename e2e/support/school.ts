@@ -1,4 +1,4 @@
-import { type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import { type BrowserContextOptions, expect, type Locator, type Page } from '@playwright/test';
 import type { Actor } from '@/backend/testing/actor';
 import { signIn } from '@/backend/testing/school';
 import { call } from '@/backend/testing/wire';
@@ -14,7 +14,7 @@ export const button = (page: Page, name: string | RegExp) => page.getByRole('but
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 /** A row's name starts with its title. */
-export const row = (page: Page, title: string) => page.getByRole('button', { name: new RegExp(`^${title}`) });
+export const row = (page: Page | Locator, title: string) => page.getByRole('button', { name: new RegExp(`^${title}`) });
 
 export const EMPTY_HOME =
   'No conversations yet. Start a direct message or ask your administrator to add you to a team.';

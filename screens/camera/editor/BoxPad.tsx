@@ -58,7 +58,7 @@ export function BoxPad({ editing, box }: { editing: Editing; box: ShapeDescripti
   return (
     <View role="group" aria-label={nameOfBox(texts, box)} style={styles.pad}>
       <View style={styles.heading}>
-        <Text variant="detail" strong lines={3} style={styles.name}>
+        <Text variant="detail" strong style={styles.name}>
           {nameOfBox(texts, box)}
         </Text>
         <IconButton label={remove} icon={Trash} color="danger" onPress={() => editing.remove(id)} />

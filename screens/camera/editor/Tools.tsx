@@ -43,7 +43,7 @@ type ToolsProps = {
 /** The current mode's tools, and no others. */
 export function Tools({ editing, onNews }: ToolsProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, largeText } = useTheme();
   const texts = useTexts().photoEditor;
   const mode = useStore(editing.store, (state) => state.mode);
   const edits = useStore(editing.store, ({ history }) => history.present);
@@ -53,6 +53,9 @@ export function Tools({ editing, onNews }: ToolsProps): ReactNode {
   const zoomed = useStore(editing.zoom.sight, ({ viewport }) => viewport.zoom > 1);
   const addButton = useWantedFocus<View>(editing, 'addBox');
   const box = describeShapes(edits).find(({ shape }) => shape.id === selectedId);
+  // With large text it fills the tools' room, so the buttons come first.
+  const tip = (
+<Text variant="caption" color="textSoft" centered={!largeText}>{texts.tips[mode]}</Text>);
 
   return (
     <>
@@ -62,9 +65,7 @@ export function Tools({ editing, onNews }: ToolsProps): ReactNode {
         value={mode}
         onChange={(chosen) => editing.setMode(chosen)}
       />
-      <Text variant="caption" color="textSoft" centered>
-        {texts.tips[mode]}
-      </Text>
+      {!largeText && tip}
       <View style={styles.row}>
         {mode === 'blur' && (
           <Button
@@ -86,6 +87,7 @@ export function Tools({ editing, onNews }: ToolsProps): ReactNode {
           style={styles.tool}
         />
       </View>
+      {largeText && tip}
       {box && (
         <View key={box.shape.id} onLayout={mode === 'text' ? undefined : onNews}>
           <BoxPad editing={editing} box={box} />

@@ -19,7 +19,7 @@ import { Zoom } from '../stage/zoom';
 import { useLoaded } from '../useLoaded';
 import { reasonFor, whatIsHidden } from '../wording';
 
-const TOOLS_HEIGHT = 280;
+const TOOLS_HEIGHT = 272;
 const CLOSER = 3;
 
 function lookingThrough(zoom: Zoom): Pointer {

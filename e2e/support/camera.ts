@@ -1,0 +1,136 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Page } from '@playwright/test';
+import { coloursIn, jpegOf, pixelsOf, samplePhoto } from '@/lib/imaging/testing/pictures';
+import { roundOutwards, scaleRect, type Point, type Rect } from '@/services/images/geometry';
+import type { Pixels } from '@/services/images/ports';
+import { TestDevice } from '@/services/testing/testDevice';
+import { button, type Colleague, expect, row, test as base } from './fixtures';
+
+export const WITH_CAMERA = { permissions: ['camera'] };
+
+/** Ben, on the real client in Node, where his photos' bytes can be read. */
+export class Recipient {
+  constructor(readonly device: TestDevice) {}
+
+  async photos() {
+    const { device } = this;
+    await device.sync();
+    const messages = await Promise.all(Object.keys(device.state.conversations).map((id) => device.messages(id)));
+    return messages.flat().flatMap(({ attachments }) => attachments);
+  }
+
+  /** Waits until exactly this many photos have arrived. */
+  async received(count: number) {
+    await expect.poll(async () => (await this.photos()).length).toBe(count);
+    const { attachments } = this.device.messenger;
+    return Promise.all(
+      (await this.photos()).map(async ({ file, thumbnail, ...details }) => {
+        const [bytes, smallBytes] = [await attachments.bytes(file), await attachments.bytes(thumbnail!)];
+        return { ...details, bytes, smallBytes, pixels: pixelsOf(bytes), small: pixelsOf(smallBytes) };
+      }),
+    );
+  }
+}
+
+export const test = base.extend<{ ben: Recipient; ada: Colleague }>({
+  ben: async ({ school, server }, provide) => {
+    const { email } = await school.member('Ben Okafor');
+    const device = await new TestDevice(server.url, email).launch();
+    await device.client.requestLink(email, 'en');
+    await device.client.signIn({ token: (await server.signInMail(email)).token });
+    await device.sync();
+    await provide(new Recipient(device));
+    await device.client.stop();
+  },
+  ada: async ({ school, ben: _joinedFirst }, provide) => provide(await school.colleague('Ada Lovelace', {}, WITH_CAMERA)),
+});
+
+/** In a browser whose camera sees three faces. */
+export const testWithFaces = test.extend({
+  launchOptions: [
+    async ({ launchOptions }, provide) => {
+      const folder = mkdtempSync(join(tmpdir(), 'school-camera-'));
+      const film = join(folder, 'faces.mjpeg');
+      writeFileSync(film, jpegOf(samplePhoto()));
+      await provide({ ...launchOptions, args: [...launchOptions.args!, `--use-file-for-fake-video-capture=${film}`] });
+      rmSync(folder, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+});
+
+export const shownPhoto = (page: Page) => page.getByRole('img', { name: 'The photo', exact: true });
+export const finalPhoto = (page: Page) => page.getByRole('img', { name: 'The photo as it will be sent' });
+export const boxes = (page: Page) => page.getByRole('list', { name: 'Boxes' }).getByRole('button');
+export const tiles = (page: Page, role: 'button' | 'checkbox' = 'button') => page.getByRole(role, { name: /^Photo \d+ of/ });
+
+export async function chooseFiles(page: Page, open: () => Promise<unknown>, pictures: Uint8Array[]) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), open()]);
+  await chooser.setFiles(
+    pictures.map((bytes, index) => ({ name: `${index + 1}.jpg`, mimeType: 'image/jpeg', buffer: Buffer.from(bytes) })),
+  );
+}
+
+/** From the camera. */
+export const importPhotos = (page: Page, ...pictures: Uint8Array[]) =>
+  chooseFiles(page, () => button(page, 'Import photo').click(), pictures);
+
+/** Where a point of the photo, in fractions, is in the window now. */
+export async function onScreen(page: Page, { x, y }: Point) {
+  const frame = (await shownPhoto(page).boundingBox())!;
+  return { x: frame.x + x * frame.width, y: frame.y + y * frame.height };
+}
+
+export async function drag(page: Page, from: Point, to: Point, steps = 4) {
+  const [start, end] = [await onScreen(page, from), await onScreen(page, to)];
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, { steps });
+  await page.mouse.up();
+}
+
+export const drawBox = (page: Page, { x, y, width, height }: Rect) => drag(page, { x, y }, { x: x + width, y: y + height });
+
+/** From the conversation picker. */
+export async function sendToBen(page: Page) {
+  await row(page.getByRole('dialog'), 'Ben Okafor').click();
+  await button(page, 'Send').click();
+  await page.waitForURL('**/chat/*');
+}
+
+/** The red, green and blue of each pixel in an area that is given in fractions. */
+export const pixelsUnder = (pixels: Pixels, box: Rect) => coloursIn(pixels, roundOutwards(scaleRect(box, pixels)));
+
+/** The mean step in brightness from one pixel to the next. A blur leaves almost none. */
+export function detailIn(pixels: Pixels, box: Rect) {
+  const { width } = roundOutwards(scaleRect(box, pixels));
+  const green = pixelsUnder(pixels, box).map((channels) => channels[1]);
+  const steps = green.slice(1).flatMap((value, index) => ((index + 1) % width ? Math.abs(value - green[index]) : []));
+  return steps.reduce((sum, step) => sum + step, 0) / steps.length;
+}
+
+/** The first bytes of every file and binary value that the site stores, as text. */
+export function storedStarts(page: Page) {
+  return page.evaluate(async () => {
+    const found: { store: string; start: string }[] = [];
+    const settled = <Value>(request: IDBRequest<Value>) => new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const note = async (store: string, value: BlobPart) =>
+      found.push({ store, start: String.fromCharCode(...new Uint8Array(await new Blob([value]).slice(0, 4096).arrayBuffer())) });
+
+    for (const { name } of await indexedDB.databases()) {
+      const database = await settled(indexedDB.open(name!));
+      for (const store of database.objectStoreNames) {
+        for (const value of await settled(database.transaction(store).objectStore(store).getAll())) await note(name!, value);
+      }
+      database.close();
+    }
+    for (const value of [...Object.values(localStorage), ...Object.values(sessionStorage)]) await note('web storage', value);
+    for (const name of await caches.keys()) {
+      for (const response of await (await caches.open(name)).matchAll()) await note('cache', await response.blob());
+    }
+    for await (const name of (await navigator.storage.getDirectory()).keys()) await note('file system', name);
+    return found;
+  });
+}
