@@ -59,7 +59,7 @@ async function loadTable(db: Queries, table: Table, path: string, expectedRows: 
 async function beginNewEpoch(db: Queries, { files }: Manifest, now: number): Promise<void> {
   // Versions jump to a count of seconds, which also passes those used after any earlier restore.
   const seconds = Math.floor((now - VERSION_CLOCK_START) / SECOND);
-  await db.execute(sql`update installation set epoch = gen_random_uuid()`);
+  await db.execute(sql`update installation set epoch = gen_random_uuid(), first_key_version = ${seconds}`);
   await db.execute(
     sql`update conversations set key_version = greatest(key_version + 1000, ${seconds}), has_key = false`,
   );

@@ -104,6 +104,8 @@ test('a backup taken under traffic restores, under a new epoch', async () => {
   expect(overview.conversations[0].keyVersion).toBeGreaterThan(live.conversations[0].keyVersion + 999);
   expect(bytes.equals(await again.call('download', { objectKey }))).toBe(true);
   expect((await again.send(chat)).position).toBe(log.length + 1);
+  const newChat = await again.call('openDirect', { schoolId: school.id, userId: school.admin.userId });
+  expect(newChat.keyVersion).toBeGreaterThan(1000);
 });
 
 test('the demo prints a working link for each person of its sample school', async () => {

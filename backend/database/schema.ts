@@ -23,7 +23,11 @@ const code = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' }
 const time = customType<{ data: number }>({ dataType: () => 'bigint', fromDriver: Number });
 
 /** One row. The epoch changes when a backup is restored. */
-export const installation = pgTable('installation', { epoch: uuid().primaryKey().defaultRandom() });
+export const installation = pgTable('installation', {
+  epoch: uuid().primaryKey().defaultRandom(),
+  /** Clients may remember a direct chat that a restored backup lacks, and never go back to a lower version. */
+  firstKeyVersion: integer().notNull().default(1),
+});
 
 export const schools = pgTable('schools', {
   id: uuid().primaryKey().defaultRandom(),

@@ -16,7 +16,7 @@ function owner() {
 /** Debian's PostgreSQL with its default settings, in a temporary folder and on a free port. */
 export async function startPostgres() {
   const [version] = (await readdir(DEBIAN_VERSIONS)).sort((one, other) => Number(other) - Number(one));
-  const tool = (name: string) => join(DEBIAN_VERSIONS, version, 'bin', name);
+  const tool = (name: string) => join(DEBIAN_VERSIONS, version!, 'bin', name);
   const folder = await scratchFolder();
   const user = owner();
   if (user) await chown(folder, user.uid, user.gid);

@@ -45,6 +45,7 @@ export async function startS3() {
         '-master.volumeSizeLimitMB=256',
         '-volume.max=50',
         '-volume.minFreeSpace=0',
+        '-s3.port.iceberg=0',
       ],
       ...PORT_FLAGS.map((flag, index) => `${flag}=${ports[index]}`),
     ],

@@ -14,7 +14,7 @@ function builtCommand() {
 
 async function launch(args: string[], env: Env, nodeOptions: string[] = []) {
   return new Program(process.execPath, [...nodeOptions, await builtCommand(), ...args], {
-    env: { PORT: '0', RATE_LIMIT_FACTOR: '10000', ...env },
+    env: { NODE_ENV: 'production', PORT: '0', RATE_LIMIT_FACTOR: '10000', ...env },
   });
 }
 

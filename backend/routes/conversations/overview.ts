@@ -57,7 +57,13 @@ export const overviewHandlers: Handlers<'overview' | 'directory' | 'openDirect'>
       const id = cipher.directId(schoolId, caller.userId, userId);
       const created = await db
         .insert(conversations)
-        .values({ id, schoolId, type: 'direct', createdAt: now })
+        .values({
+          id,
+          schoolId,
+          type: 'direct',
+          keyVersion: sql`(select first_key_version from installation)`,
+          createdAt: now,
+        })
         .onConflictDoNothing()
         .returning();
       if (created.length > 0) {
