@@ -27,7 +27,7 @@ export class Server {
   /** After `stop`, it comes back at the same address. */
   async start() {
     const PORT = this.url ? new URL(this.url).port : '0';
-    const child = spawn(process.execPath, ['dist/server/main.mjs'], {
+    const child = spawn(process.execPath, [process.env.INSTALLED_SERVER ?? 'dist/server/main.mjs'], {
       // None of the settings of whoever runs the tests, such as a real DATABASE_URL.
       env: { PATH: process.env.PATH, PORT, DATA_DIR: this.dataDir, RATE_LIMIT_FACTOR: '100' },
     });
