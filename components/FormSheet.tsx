@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { useTexts } from '@/contexts/appearance';
 import { confirm } from '@/contexts/dialogs';
 import { useAction } from '@/contexts/useAction';
@@ -43,6 +44,7 @@ function Form({
   const { failures, forms } = useTexts();
   const action = useAction();
   const [typed, setTyped] = useState(() => fields.map(() => ''));
+  const inputs = useRef<(TextInput | null)[]>([]);
   const [checked, setChecked] = useState(false);
   const texts = fields.map(({ maxLength }, index) => line(maxLength).safeParse(typed[index]).data);
   const problems = fields.map(({ maxLength, takenNames }, index) => {
@@ -59,9 +61,10 @@ function Form({
   }
 
   function submit(): void {
-    const refused = problems.some(Boolean);
-    setChecked(refused);
-    if (!refused) action.run(() => onSubmit(...(texts as string[])).then(onClose));
+    const wrong = problems.findIndex(Boolean);
+    setChecked(wrong >= 0);
+    if (wrong >= 0) inputs.current[wrong]?.focus();
+    else action.run(() => onSubmit(...(texts as string[])).then(onClose));
   }
 
   return (
@@ -69,6 +72,7 @@ function Form({
       {fields.map(({ label, hint }, index) => (
         <TextField
           key={label}
+          ref={(input) => void (inputs.current[index] = input)}
           label={label}
           hint={hint}
           value={typed[index]}

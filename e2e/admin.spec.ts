@@ -16,7 +16,10 @@ async function invite(page, pasted) {
   await button(page, 'Invite').click();
 }
 
-test('a pasted list gets a result for each line, and invitations can be revoked and sent again', async ({ school, inspected }) => {
+test('a pasted list gets a result for each line, and invitations can be revoked and sent again', async ({
+  school,
+  inspected,
+}) => {
   const { page, email } = await school.colleague('Ada Lovelace', { admin: true }, DESK);
   const main = page.getByRole('main');
   const pending = async () =>
@@ -58,7 +61,9 @@ test('a pasted list gets a result for each line, and invitations can be revoked 
   expect(await pending()).toHaveLength(2);
 });
 
-test('an admin names another, signs out a lost phone, allows AI help and adds a school, at 320 px with 350% text', async ({ school }) => {
+test('an admin names another, signs out a lost phone, allows AI help and adds a school, at 320 px with 350% text', async ({
+  school,
+}) => {
   const [{ page }, ben] = await Promise.all([
     school.colleague('Ada Lovelace', { admin: true }),
     school.colleague('Ben Okafor'),
@@ -98,7 +103,10 @@ test('an admin names another, signs out a lost phone, allows AI help and adds a 
   await expect(row(page, 'Ben Okafor')).toHaveCount(0);
 });
 
-test('check 11: a removed member sees the school as unavailable, and their old keys do not open a new message', async ({ school, inspected }) => {
+test('check 11: a removed member sees the school as unavailable, and their old keys do not open a new message', async ({
+  school,
+  inspected,
+}) => {
   const [ada, ben] = await Promise.all([
     school.colleague('Ada Lovelace', { admin: true }, DESK),
     school.colleague('Ben Okafor'),
@@ -112,7 +120,9 @@ test('check 11: a removed member sees the school as unavailable, and their old k
   await send(ada, 'Before');
   await expect.poll(() => kept.shown(channel)).toContain('Before');
   await kept.launch({ online: false });
-  const keys = (await kept.records.list<string>(HISTORY.key(channel))).map(([, key]) => kept.cipher.decode(key));
+  const keys = (await kept.records.list<string>(HISTORY.key(channel))).map(([, key]) =>
+    kept.cipher.decode(key),
+  );
   await row(ben.page, 'Trips').click();
   await expect(ben.page.getByRole('log').getByText('Before')).toBeVisible();
 
@@ -128,14 +138,18 @@ test('check 11: a removed member sees the school as unavailable, and their old k
   await row(ada.page, 'Trips').click();
   await send(ada, 'After');
   const entries = () =>
-    inspected.query(`select header, ciphertext from entries where conversation_id = '${channel}' order by position`);
+    inspected.query(
+      `select header, ciphertext from entries where conversation_id = '${channel}' order by position`,
+    );
   await expect.poll(entries).toHaveLength(2);
   const opened = (entry) => keys.flatMap((key) => openBody(kept.cipher, entry, key, MessageBody)?.text ?? []);
   expect((await entries()).map(opened)).toEqual([['Before'], []]);
 
   const { keyVersion: version } = JSON.parse((await entries())[1].header);
   const wanted = [{ conversationId: channel, version }];
-  await expect(kept.messenger.api.call('fetchKeys', { deviceId: kept.deviceId, wanted })).rejects.toMatchObject({
+  await expect(
+    kept.messenger.api.call('fetchKeys', { deviceId: kept.deviceId, wanted }),
+  ).rejects.toMatchObject({
     refusal: { code: 'removed' },
   });
   kept.client.setNetwork(true);

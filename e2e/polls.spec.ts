@@ -47,7 +47,8 @@ test('check 5: two votes show live as 1 and 1, and voting ends at the closing ti
   const expectResults = async () => {
     await expect(option(ada.page, 'Planetarium')).toHaveAccessibleName('Planetarium, 1 vote, Ben Okafor');
     await expect(option(ben.page, 'Aquarium')).toHaveAccessibleName('Aquarium, 1 vote, Ada Lovelace');
-    for (const { page } of [ada, ben]) await expect(option(page, 'Castle')).toHaveAccessibleName('Castle, 0 votes');
+    for (const { page } of [ada, ben])
+      await expect(option(page, 'Castle')).toHaveAccessibleName('Castle, 0 votes');
   };
   await expectResults();
   await expect(option(ada.page, 'Aquarium')).toBeChecked();
@@ -86,7 +87,11 @@ test('a poll with ten options and several choices holds at 320 px with 350% text
   await field(page, 'Message').fill('');
 
   await button(page, 'New poll').click();
-  await typePoll(page, 'Which weeks suit you?', Array.from({ length: 10 }, (_, week) => `Week ${week} of term`));
+  await typePoll(
+    page,
+    'Which weeks suit you?',
+    Array.from({ length: 10 }, (_, week) => `Week ${week} of term`),
+  );
   await expect(button(page, 'Add option')).toHaveCount(0);
   await page.getByRole('switch', { name: 'Allow several choices' }).click();
   await page.getByRole('switch', { name: 'Set a closing time' }).click();

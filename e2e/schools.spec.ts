@@ -1,14 +1,16 @@
 import { button, expect, field, row, send } from './support/fixtures';
 import { test, tripsChannel } from './support/inspectedServer';
 
-test('nothing crosses between two schools, and removal from one leaves the other’s messages and sending', async ({ school }) => {
+test('nothing crosses between two schools, and removal from one leaves the other’s messages and sending', async ({
+  school,
+}) => {
   const [ada, ben] = await school.colleagues('Ada Lovelace', 'Ben Okafor');
   const { page } = ada;
   const switchTo = async (name) => {
     await button(page, /^Switch school/).click();
     await row(page.getByRole('dialog'), name).click();
   };
-  await tripsChannel(school, ada, ben);
+  const { channel } = await tripsChannel(school, ada, ben);
   await row(ben.page, 'Trips').click();
   await send(ben, 'Linden coach');
 
@@ -21,7 +23,11 @@ test('nothing crosses between two schools, and removal from one leaves the other
   await field(page, 'Search').fill('o');
   await expect(row(page, 'Helen Head').or(page.getByText('Nothing found'))).toBeVisible();
   await expect(page.getByText(/Ben Okafor|Linden coach/)).toHaveCount(0);
-  await button(page, 'Clear search').click();
+
+  await page.goto(`/chat/${channel}/details`);
+  await expect(page.getByRole('main').getByText('Ben Okafor')).toBeVisible();
+  await button(page, 'Back').click();
+  await switchTo('Birch School');
 
   await button(page, 'Create or manage teams').click();
   await expect(page.getByText('You are not in a team yet.')).toBeVisible();

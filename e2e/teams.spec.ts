@@ -5,7 +5,9 @@ import { test, tripsChannel } from './support/inspectedServer';
 
 const dialog = (page, name) => page.getByRole('dialog', { name, exact: true });
 
-test('check 3: a team that the admin creates shows its channel on a member’s Home within 5 seconds', async ({ school }) => {
+test('check 3: a team that the admin creates shows its channel on a member’s Home within 5 seconds', async ({
+  school,
+}) => {
   const [{ page }, ben] = await Promise.all([
     school.colleague('Ada Lovelace', { admin: true }),
     school.colleague('Ben Okafor'),
@@ -55,7 +57,10 @@ test('check 3: a team that the admin creates shows its channel on a member’s H
   await expectAccessible(page);
 });
 
-test('check 4: a text in a channel reaches its members, and the database holds only ciphertext', async ({ school, inspected }) => {
+test('check 4: a text in a channel reaches its members, and the database holds only ciphertext', async ({
+  school,
+  inspected,
+}) => {
   const [ada, ben] = await school.colleagues('Ada Lovelace', 'Ben Okafor');
   const { teamId, channel } = await tripsChannel(school, ada, ben, await school.member('Béa Marsh'));
   await row(ada.page, 'Trips').click();
@@ -90,7 +95,9 @@ test('check 4: a text in a channel reaches its members, and the database holds o
   await expect(ben.page.getByText('While Ben is away')).toHaveCount(0);
 });
 
-test('a team whose last owner left is still managed by an administrator, also at 320 px with 350% text', async ({ school }) => {
+test('a team whose last owner left is still managed by an administrator, also at 320 px with 350% text', async ({
+  school,
+}) => {
   const [ada, { page }] = await Promise.all([
     school.colleague('Ada Lovelace'),
     school.colleague('Cleo Marsh', { admin: true }),

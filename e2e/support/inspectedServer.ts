@@ -38,6 +38,10 @@ export async function tripsChannel({ head, id: schoolId }: School, ...members: M
   await head.call('addTeamMembers', { teamId, userIds: members.map(({ userId }) => userId) });
   await head.call('setTeamOwner', { teamId, userId: members[0].userId, owner: true });
   await head.call('removeTeamMember', { teamId, userId: head.userId });
-  const { channels } = await head.call('addChannel', { teamId, name: 'Trips', topic: 'Coaches and consent forms' });
+  const { channels } = await head.call('addChannel', {
+    teamId,
+    name: 'Trips',
+    topic: 'Coaches and consent forms',
+  });
   return { teamId, channel: channels[0].id };
 }

@@ -22,6 +22,9 @@ const LOOKS: Record<Outcome, { icon: IconShape; tone: Tone }> = {
   invited: { icon: Check, tone: 'success' },
 };
 
+/** Whatever was pasted by mistake may be one endless line. Any address fits. */
+const excerptOf = (text: string): string => text.replace(/^(.{254}).+/su, '$1…');
+
 export const needsCorrecting = ({ outcome }: LineResult): boolean => LOOKS[outcome].tone === 'danger';
 
 export function InviteResults({ results, onHide }: { results: LineResult[]; onHide(): void }): ReactNode {
@@ -52,7 +55,7 @@ export function InviteResults({ results, onHide }: { results: LineResult[]; onHi
           <Row
             key={index}
             {...LOOKS[outcome]}
-            title={text}
+            title={excerptOf(text)}
             subtitle={`${texts.line(line)} · ${texts.outcomes[outcome]}`}
           />
         )}

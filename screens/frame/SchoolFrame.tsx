@@ -29,7 +29,15 @@ function useChosenSchool(path: string): void {
   const { schoolId, status } = useSchool();
   const isUnchosen = useLocalState(({ preferences }) => preferences.schoolId === null);
   const mustLeave = status === 'removed' && path !== '/' && path !== '/join' && tabOf(path) !== 'settings';
+  // A link may open another school's conversation, whose screens must not show this school's people.
+  const linkedSchool = useLocalState(
+    ({ conversations }) => conversations[path.split('/')[2] ?? '']?.schoolId,
+  );
 
+  useEffect(() => {
+    if (linkedSchool && linkedSchool !== messenger.state.getState().preferences.schoolId)
+      attempt(messenger.prefer({ schoolId: linkedSchool }));
+  }, [linkedSchool, messenger]);
   useEffect(() => {
     if (isUnchosen) attempt(messenger.prefer({ schoolId }));
   }, [isUnchosen, messenger, schoolId]);

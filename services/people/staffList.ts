@@ -15,6 +15,8 @@ const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const CELL_BREAK = /[\t,;|、]/;
 /** Anything else stays in its word, so that "müller@…" is refused whole and never read as "ller@…". */
 const WORD = /[^\s<>()[\]{}:"“”„«»•]+/g;
+/** How many characters on each side of an address are looked at. */
+const CONTEXT = 80;
 const HAS_WORDS = /[\p{L}\p{N}]/u;
 
 /** Takes off what sentences, links and spreadsheets put around an address. */
@@ -33,7 +35,6 @@ function mayBeCut(word: string, before: string, after: string): boolean {
 }
 
 function readCell(cell: string): Finding[] {
-  const CONTEXT = 80;
   const words = [...cell.matchAll(WORD)].filter(([word]) => word.includes('@'));
   return words.flatMap(({ 0: word, index }, place): Finding[] => {
     const start = Math.max(0, index - CONTEXT);

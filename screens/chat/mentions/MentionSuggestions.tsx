@@ -19,7 +19,7 @@ export function MentionSuggestions({ chat, text }: { chat: OpenChat; text: strin
   const people = name ? mentionable(chat.messenger.state.getState(), chat.id) : [];
   const matching = people.filter((person) => name && startsAsTyped(person, name.typed));
   const names = [...new Set(matching.map(({ displayName }) => displayName))]
-    .sort()
+    .sort((one, other) => one.localeCompare(other))
     .slice(0, largeText ? 2 : 4);
 
   const offer = names.length > 0 ? teams.mentionOffer(names.join(', ')) : '';
