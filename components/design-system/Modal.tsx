@@ -57,7 +57,7 @@ function ModalLayer({ label, onClose, onClosed, children }: ModalProps): ReactNo
     <View
       ref={root}
       role="dialog"
-      aria-modal
+      aria-modal={!covered}
       aria-label={label}
       aria-hidden={covered}
       onAccessibilityEscape={onClose}

@@ -1,6 +1,5 @@
 export { ChoiceRow } from './ChoiceRow';
 export { Checkbox, RadioGroup } from './Choices';
-export { DateTimeField } from './DateTimeField';
 export { FieldError } from './FieldError';
 export { SearchField } from './SearchField';
 export { SegmentedControl } from './SegmentedControl';

@@ -9,6 +9,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+// A closing sheet hands the focus back in the next frame, which must come before the test's modules are gone.
+afterAll(() => new Promise(requestAnimationFrame));
 
 // A screen is tested without its navigator. Tests read where it wanted to go from `router`.
 jest.mock('expo-router', () => {

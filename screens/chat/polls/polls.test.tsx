@@ -17,7 +17,7 @@ async function pickDate(date: Date) {
     return act(() => picker.props.onValueChange({}, date));
   }
   jest
-    .spyOn(DateTimePickerAndroid, 'open')
+    .mocked(DateTimePickerAndroid.open)
     .mockImplementation(({ onValueChange }) => onValueChange!({} as never, date));
   fireEvent.press(screen.getByRole('button', { name: /^Date/ }));
 }
