@@ -1,7 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
-const APP_ID = 'org.schoolstaffmessaging.app';
+// docs/phone-builds.md describes these three.
+const APP_ID = process.env.APP_ID || 'org.schoolstaffmessaging.app';
+const SERVER = process.env.SERVER_URL ? serverAt(process.env.SERVER_URL) : null;
+const IS_WATCH = process.env.APP_VARIANT === 'watch';
+
 const INTER = Object.entries({ 400: 'Regular', 500: 'Medium', 600: 'SemiBold', 700: 'Bold' }).map(
   ([weight, name]) => ({
     path: `./node_modules/@expo-google-fonts/inter/${weight}${name}/Inter_${weight}${name}.ttf`,
@@ -20,14 +24,43 @@ const PERMISSION_TEXTS = {
   },
 };
 
-const config: ExpoConfig = {
+const permissions = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
+
+/** What the template and the libraries ask for, and this app never uses. */
+const SPARE_PERMISSIONS = permissions(
+  'ACCESS_NOTIFICATION_POLICY',
+  'ACCESS_WIFI_STATE',
+  'FOREGROUND_SERVICE',
+  'READ_EXTERNAL_STORAGE',
+  'SCHEDULE_EXACT_ALARM',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'WRITE_EXTERNAL_STORAGE',
+);
+
+/** A phone hands a link to an app only if it knew the link's host when it was built. */
+const LINK_HOSTS = SERVER?.protocol === 'https:' ? [SERVER.hostname] : [];
+
+function serverAt(address: string): URL {
+  if (/^(https:\/\/[^/]+|http:\/\/localhost(:\d+)?)\/?$/.test(address.trim())) return new URL(address);
+  throw new Error('SERVER_URL must be an address such as https://chat.school.example');
+}
+
+const phone: ExpoConfig = {
   name: 'School Staff Messaging',
   slug: 'school-staff-messaging',
   scheme: 'school-staff-messaging',
   version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: PERMISSION_TEXTS.en },
+  orientation: 'default',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: PERMISSION_TEXTS.en,
+    associatedDomains: LINK_HOSTS.map((host) => `applinks:${host}`),
+  },
   locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
   android: {
     package: APP_ID,
@@ -37,11 +70,13 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icon-foreground.png',
       backgroundColor: '#1D4ED8',
     },
-    blockedPermissions: [
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
+    blockedPermissions: SPARE_PERMISSIONS,
+    intentFilters: LINK_HOSTS.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, path: '/sign-in' }],
+    })),
   },
   web: { output: 'single' },
   plugins: [
@@ -79,12 +114,41 @@ const config: ExpoConfig = {
         },
       },
     ],
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          icons: [{ name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' }],
+        },
+      },
+    ],
     './modules/plugins/withoutAndroidBackup',
     './modules/plugins/withoutMlKitReporting',
   ],
   experiments: { typedRoutes: true },
   // A school that builds its own phone app sets this. Without it, the app asks for the address once.
-  extra: { serverUrl: process.env.SERVER_URL },
+  extra: { serverUrl: SERVER?.origin },
 };
 
-export default config;
+function watch(): ExpoConfig {
+  if (!SERVER)
+    throw new Error('The watch app needs SERVER_URL, since nobody can type an address on a watch.');
+  const phoneOnly = permissions('CAMERA', 'MODIFY_AUDIO_SETTINGS', 'POST_NOTIFICATIONS', 'RECORD_AUDIO');
+  return {
+    ...phone,
+    platforms: ['android'],
+    android: {
+      ...phone.android,
+      package: `${APP_ID}.watch`,
+      blockedPermissions: [...SPARE_PERMISSIONS, ...phoneOnly],
+      intentFilters: [],
+    },
+    plugins: [
+      ...(phone.plugins ?? []).filter((plugin) => plugin[0] !== 'expo-share-intent'),
+      './modules/plugins/withWearOs',
+    ],
+    extra: { ...phone.extra, watch: true },
+  };
+}
+
+export default IS_WATCH ? watch() : phone;

@@ -1,6 +1,12 @@
 import 'expo-router/entry';
+import { fetchMissedMessages, startNotifications } from '@/contexts/notifications';
 import { keepUp } from '@/contexts/upkeep';
 import { runWhileClosed } from '@/lib/background';
+import { IS_WATCH } from '@/lib/variant';
 
-// Android draws no screen for a background run, so no route or layout could set this up.
-runWhileClosed(keepUp);
+// Android draws no screen for a background run, so no route or layout could set these up.
+// A watch has no class camera, and mirrors the phone's notifications.
+if (!IS_WATCH) {
+  startNotifications();
+  runWhileClosed(() => keepUp().finally(fetchMissedMessages));
+}

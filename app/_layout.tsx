@@ -3,12 +3,10 @@ import { type ReactNode, useEffect } from 'react';
 import { Providers } from '@/components/Providers';
 import { ScreenStack } from '@/components/ScreenStack';
 import { launch, useLaunch } from '@/contexts/launch';
-import { startNotifications } from '@/contexts/notifications';
 import { keepOfflineCopy } from '@/lib/offlineCopy';
 import { Broken, LaunchScreen } from '@/screens/entrance/LaunchScreen';
 
 void SplashScreen.preventAutoHideAsync();
-startNotifications();
 void launch().then(keepOfflineCopy);
 
 export function ErrorBoundary(): ReactNode {

@@ -11,6 +11,7 @@ import { issueSetupToken } from './access/signInLinks';
 import { type Database, value } from './database/database';
 import { sweepRecords } from './database/sweep';
 import { createApp } from './http/app';
+import { mountAppLinks } from './http/appLinks';
 import { sendDueMail } from './mail/queue';
 import type { MailTransport } from './mail/transports';
 import type { ObjectStore } from './media/objectStore';
@@ -96,6 +97,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const services = assemble(parts, publicUrl, newestChange);
   const { realtime, chores } = services;
   const app = createApp(services, { publicUrl, webFolder, trustedProxies: settings.TRUSTED_PROXIES });
+  mountAppLinks(app, settings);
   http.on('request', getRequestListener(app.fetch));
   realtime.start(http, database);
   chores.mail.repeat(5 * SECOND);

@@ -42,6 +42,19 @@ const Variables = z.object({
     .string()
     .regex(/^[^\n]*\S@\S[^\n]*$/, 'must hold an email address')
     .optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be the team id, a dot and the bundle id')
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, "must be the app's package name")
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .toUpperCase()
+    .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be 32 hexadecimal pairs with colons between them')
+    .optional(),
   TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
   RATE_LIMIT_FACTOR: wholeNumber(1, 100_000).default(1),
 });
@@ -53,6 +66,8 @@ export const S3_SETTINGS = SETTING_NAMES.filter((name) => name.startsWith('S3_')
 /** Settings that are of no use without others. */
 const NEEDS = {
   SMTP_URL: ['MAIL_FROM'],
+  ANDROID_APP_ID: ['ANDROID_CERT_SHA256'],
+  ANDROID_CERT_SHA256: ['ANDROID_APP_ID'],
   ...Object.fromEntries(S3_SETTINGS.map((name) => [name, S3_SETTINGS])),
 };
 

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 import { SECOND } from '@/constants/limits';
 import { notifications } from '@/lib/notifications';
-import { IS_WATCH } from '@/lib/variant';
 import type { Session } from '@/services/client';
 import type { Notice } from '@/services/notifications/display';
 import { LocalPushGateway, type Push } from '@/services/notifications/gateway';
@@ -62,14 +61,13 @@ async function reply(conversationId: string, text: string): Promise<void> {
 
 /** Call it as the bundle loads, since a phone may start the app with no screen. */
 export function startNotifications(): void {
-  // A watch mirrors the phone's notifications.
-  if (IS_WATCH) return;
   notifications.listen({ onOpen: (tapped) => useAttention.setState({ tapped }), onReply: reply });
   useRunning.subscribe(({ session }, before) => session !== before.session && follow(session));
 }
 
 /** For a background run: fetches what the sleeping phone missed, and notifies of it. */
 export async function fetchMissedMessages(): Promise<void> {
+  await launch();
   const { session } = useRunning.getState();
   if (session.phase !== 'ready') return;
   await session.messenger.sync.now().finally(() => notifier?.settled());

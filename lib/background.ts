@@ -2,7 +2,8 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
 const TASK = 'upkeep';
-const EVERY_MINUTES = 60;
+/** The shortest interval that either system grants. */
+const EVERY_MINUTES = 15;
 
 /** Has the system run `work` now and then while the app is closed. Call it once, as the app's script loads. */
 export function runWhileClosed(work: () => Promise<void>): void {

@@ -1,42 +1,10 @@
-import { execFile } from 'node:child_process';
-import { cp, mkdtemp, readdir, readFile, rm, symlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
-import { promisify } from 'node:util';
-import { AndroidConfig, XML } from 'expo/config-plugins';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { XML } from 'expo/config-plugins';
+import { expect, test } from 'vitest';
+import { named, prebuild } from './testing/prebuild';
 
-// Writes the native projects in a copy and reads them. Nothing is compiled, and no SDK is needed.
-
-let root;
-let manifest;
-let application;
-
-const read = (path) => readFile(join(root, path), 'utf8');
-const named = (nodes, removed) =>
-  nodes.filter(({ $ }) => ($['tools:node'] === 'remove') === removed).map(({ $ }) => $['android:name']);
-
-async function run(command, ...args) {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
-  return (await promisify(execFile)(resolve('node_modules/.bin', command), args, { cwd: root, env })).stdout;
-}
-
-const linked = async (platform) =>
-  JSON.parse(await run('expo-modules-autolinking', 'resolve', '--platform', platform, '--json'));
-
-beforeAll(async () => {
-  root = await mkdtemp(join(tmpdir(), 'prebuild-'));
-  for (const path of ['package.json', 'app.config.ts', 'assets', 'modules']) {
-    await cp(path, join(root, path), { recursive: true });
-  }
-  await symlink(resolve('node_modules'), join(root, 'node_modules'));
-  await run('expo', 'prebuild', '--no-install');
-  const path = join(root, 'android/app/src/main/AndroidManifest.xml');
-  ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(path));
-  [application] = manifest.application;
-});
-
-afterAll(() => rm(root, { recursive: true }));
+const { root, manifest, application, read, linked } = await prebuild();
 
 test('Android asks for no right to shared storage or the photo library', () => {
   expect(

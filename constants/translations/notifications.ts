@@ -15,6 +15,7 @@ export const notifications = inBothLanguages(
     privacy:
       'A notification never shows a name or what was written. To silence one conversation, mute it in its details. These choices apply to this device.',
     allow: 'Allow notifications',
+    openSettings: 'Open settings',
     permission: {
       askable: 'This device has not allowed notifications yet.',
       blocked: 'Notifications are blocked. Allow them in the settings of your phone or browser.',
@@ -38,6 +39,7 @@ export const notifications = inBothLanguages(
     privacy:
       'Eine Mitteilung zeigt nie einen Namen oder den Inhalt. Eine einzelne Unterhaltung schalten Sie in ihren Details stumm. Diese Auswahl gilt für dieses Gerät.',
     allow: 'Mitteilungen erlauben',
+    openSettings: 'Einstellungen öffnen',
     permission: {
       askable: 'Dieses Gerät erlaubt noch keine Mitteilungen.',
       blocked:

@@ -6,6 +6,7 @@ import { useTexts } from '@/contexts/appearance';
 import { useLocalState, useMessenger } from '@/contexts/messenger';
 import { attempt } from '@/contexts/useAction';
 import { useForeground } from '@/contexts/useForeground';
+import { openAppSettings } from '@/lib/appSettings';
 import { notifications } from '@/lib/notifications';
 import type { Permission } from '@/services/notifications/display';
 
@@ -28,6 +29,9 @@ function MissingPermission(): ReactNode {
     >
       {permission === 'askable' && (
         <Button label={words.allow} onPress={() => attempt(notifications.ask().then(setPermission))} />
+      )}
+      {permission === 'blocked' && openAppSettings && (
+        <Button label={words.openSettings} onPress={openAppSettings} />
       )}
     </Banner>
   );

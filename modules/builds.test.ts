@@ -1,0 +1,137 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { named, prebuild } from './testing/prebuild';
+
+const SCHOOL = { SERVER_URL: 'https://chat.school.example/', APP_ID: 'example.school.chat' };
+const [phone, watch] = await Promise.all([prebuild(SCHOOL), prebuild({ ...SCHOOL, APP_VARIANT: 'watch' })]);
+const [expoModules, otherLibraries] = await Promise.all([
+  phone.linked('android'),
+  phone.linked('android', 'react-native-config'),
+]);
+const IOS_APP = 'ios/SchoolStaffMessaging';
+
+/** As Android's build merges them: the app's and each linked library's, less those that the app removes. */
+function permissionsOf({ manifest }) {
+  const folders = [
+    ...expoModules.modules.flatMap(({ projects }) => projects.map(({ sourceDir }) => sourceDir)),
+    ...Object.values<any>(otherLibraries.dependencies).map(({ platforms }) => platforms.android.sourceDir),
+  ];
+  const fromLibraries = folders
+    .map((folder) => join(folder, 'src/main/AndroidManifest.xml'))
+    .filter((file) => existsSync(file))
+    .flatMap((file) => [
+      ...readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]*?android:name="([^"]+)"/g),
+    ])
+    .map(([, name]) => name);
+  const removed = named(manifest['uses-permission'], true);
+  return [...new Set([...named(manifest['uses-permission']), ...fromLibraries])]
+    .filter((name) => !removed.includes(name))
+    .map((name) => name.replace('android.permission.', ''))
+    .sort();
+}
+
+const filtersOf = ({ application }, action) =>
+  application.activity[0]['intent-filter'].filter((filter) =>
+    named(filter.action).includes(`android.intent.action.${action}`),
+  );
+
+const listIn = (plist, key) =>
+  [...(plist.split(`<key>${key}</key>`)[1]?.split('</array>')[0] ?? '').matchAll(/<string>(.*?)</g)].map(
+    ([, value]) => value,
+  );
+
+describe("a school's phone app", () => {
+  test('asks Android for exactly what it uses', () => {
+    expect(permissionsOf(phone)).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'RECORD_AUDIO',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ]);
+  });
+
+  test('asks iOS for the camera, the microphone and background runs, in both languages, and for no push', async () => {
+    const german = await phone.read(`${IOS_APP}/Supporting/de.lproj/InfoPlist.strings`);
+    const plist = await phone.read(`${IOS_APP}/Info.plist`);
+    for (const texts of [plist, german])
+      expect(texts.match(/NS\w+(?=UsageDescription)/g)!.sort()).toEqual(['NSCamera', 'NSMicrophone']);
+    expect(listIn(plist, 'UIBackgroundModes')).toEqual(['fetch', 'processing']);
+    expect(await phone.read(`${IOS_APP}/SchoolStaffMessaging.entitlements`)).not.toContain('aps-environment');
+  });
+
+  test('takes what other apps share', async () => {
+    expect([...filtersOf(phone, 'SEND'), ...filtersOf(phone, 'SEND_MULTIPLE')]).toHaveLength(2);
+    for (const file of [`${IOS_APP}/SchoolStaffMessaging`, 'ios/ShareExtension/ShareExtension'])
+      expect(await phone.read(`${file}.entitlements`)).toContain('group.example.school.chat');
+    expect(await phone.read('ios/ShareExtension/ShareExtension-Info.plist')).toMatch(
+      /SupportsFileWithMaxCount<\/key>\s*<integer>20</,
+    );
+  });
+
+  test("opens its server's sign-in links", async () => {
+    const verified = filtersOf(phone, 'VIEW').filter(({ $ }) => $?.['android:autoVerify'] === 'true');
+    expect(verified.map(({ data }) => data[0].$)).toEqual([
+      { 'android:scheme': 'https', 'android:host': 'chat.school.example', 'android:path': '/sign-in' },
+    ]);
+    const entitlements = await phone.read(`${IOS_APP}/SchoolStaffMessaging.entitlements`);
+    expect(listIn(entitlements, 'com.apple.developer.associated-domains')).toEqual([
+      'applinks:chat.school.example',
+    ]);
+  });
+
+  test('runs on tablets, upright and sideways', async () => {
+    expect(await phone.read(`${IOS_APP}.xcodeproj/project.pbxproj`)).toContain(
+      'TARGETED_DEVICE_FAMILY = "1,2"',
+    );
+    const plist = await phone.read(`${IOS_APP}/Info.plist`);
+    for (const key of ['UISupportedInterfaceOrientations', 'UISupportedInterfaceOrientations~ipad'])
+      expect(listIn(plist, key)).toHaveLength(4);
+    expect(phone.application.activity[0].$['android:screenOrientation']).toBe('unspecified');
+  });
+
+  test("links its notifications with their icon, Apple's model, and nothing that pushes or updates", async () => {
+    expect(otherLibraries.dependencies).toHaveProperty('react-native-notify-kit');
+    expect(readdirSync(join(phone.root, 'android/app/src/main/res/drawable-xhdpi'))).toContain(
+      'notification_icon.png',
+    );
+    expect(JSON.stringify(await phone.linked('apple'))).toContain('OnDeviceModelModule');
+    expect(JSON.stringify([expoModules, otherLibraries])).not.toMatch(
+      /firebase|expo-notifications|expo-updates"/i,
+    );
+  });
+});
+
+describe('the watch app', () => {
+  test('is for Wear OS alone, and knows that it is the watch', async () => {
+    expect(named(watch.manifest['uses-feature'])).toEqual(['android.hardware.type.watch']);
+    expect(named(watch.application['meta-data'])).toContain('com.google.android.wearable.standalone');
+    expect(existsSync(join(watch.root, 'ios'))).toBe(false);
+    const { extra, android } = JSON.parse(await watch.run('expo', 'config', '--json'));
+    expect(extra).toMatchObject({ watch: true, serverUrl: 'https://chat.school.example' });
+    expect(android.package).toBe('example.school.chat.watch');
+  });
+
+  test('has no camera, microphone, notifications, shares or sign-in links', () => {
+    expect(permissionsOf(watch)).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'INTERNET',
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ]);
+    expect(JSON.stringify(watch.application.activity)).not.toMatch(/action\.SEND|autoVerify/);
+  });
+
+  test('backs up nothing', () => {
+    expect(watch.application.$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/no_backup',
+    });
+  });
+});
