@@ -4,10 +4,9 @@ import Hash from 'lucide-react-native/icons/hash';
 import { type ReactNode, useState } from 'react';
 import { useTexts } from '@/contexts/appearance';
 import { type Destination, useDestinations } from '@/contexts/useDestinations';
-import { Button, Icon, Row, type RowProps, Section, Text } from './design-system';
+import { Icon, Row, type RowProps, Text } from './design-system';
 import { SearchField } from './form';
-
-const ROWS_AT_ONCE = 50;
+import { LongList } from './LongList';
 
 export function DestinationRow({ place, ...rest }: { place: Destination } & Partial<RowProps>): ReactNode {
   const picture = place.type === 'channel' ? { icon: Hash } : { avatar: place.title };
@@ -22,30 +21,21 @@ function Group({
   chosen,
   onChoose,
 }: Choice & { label: string; places: Destination[] }): ReactNode {
-  const { showMore } = useTexts().conversationPicker;
-  const [shown, setShown] = useState(ROWS_AT_ONCE);
-  if (places.length === 0) return null;
-  return (
-    <Section label={label}>
-      {places.slice(0, shown).map((place) => {
-        const selected = place.key === chosen?.key;
-        return (
-          <DestinationRow
-            key={place.key}
-            place={place}
-            // Phones read the first, and browsers the second.
-            accessibilityState={{ selected }}
-            aria-pressed={selected}
-            onPress={() => onChoose(place)}
-            mark={<Icon shape={selected ? CircleCheck : Circle} color={selected ? 'link' : 'outline'} />}
-          />
-        );
-      })}
-      {places.length > shown && (
-        <Button label={showMore} kind="quiet" onPress={() => setShown(shown + ROWS_AT_ONCE)} />
-      )}
-    </Section>
-  );
+  function renderRow(place: Destination): ReactNode {
+    const selected = place.key === chosen?.key;
+    return (
+      <DestinationRow
+        key={place.key}
+        place={place}
+        // Phones read the first, and browsers the second.
+        accessibilityState={{ selected }}
+        aria-pressed={selected}
+        onPress={() => onChoose(place)}
+        mark={<Icon shape={selected ? CircleCheck : Circle} color={selected ? 'link' : 'outline'} />}
+      />
+    );
+  }
+  return <LongList label={label} items={places} renderRow={renderRow} />;
 }
 
 export function DestinationList(choice: Choice): ReactNode {

@@ -4,7 +4,6 @@ export const conversationPicker = inBothLanguages(
   {
     conversations: 'Conversations',
     colleagues: 'Colleagues',
-    showMore: 'Show more',
     noMatch: 'No conversation or colleague matches your search.',
     nobody: 'There is nobody to send to yet. Ask your administrator to invite your colleagues.',
     gone: 'You can no longer write in this conversation.',
@@ -16,7 +15,6 @@ export const conversationPicker = inBothLanguages(
   {
     conversations: 'Unterhaltungen',
     colleagues: 'Kollegium',
-    showMore: 'Mehr anzeigen',
     noMatch: 'Keine Unterhaltung und keine Person passt zu Ihrer Suche.',
     nobody:
       'Es gibt noch niemanden, dem Sie etwas senden können. Bitten Sie Ihre Verwaltung, das Kollegium einzuladen.',

@@ -7,20 +7,24 @@ import { useMessenger } from '@/contexts/messenger';
 import { useClient } from '@/contexts/session';
 import { attempt } from '@/contexts/useAction';
 import { useOwnDevices } from '@/contexts/useOwnDevices';
+import { photoCount } from '@/services/vault/photos';
 
 export function SignOutRow(): ReactNode {
   const texts = useTexts().settings.signOut;
+  const { lostOnSignOut } = useTexts().camera.vault;
   const client = useClient();
   const messenger = useMessenger();
   const { devices, recoveryCode } = useOwnDevices();
 
   async function signOut(): Promise<void> {
     const unsent = Object.values(messenger.state.getState().outbox).filter(({ kind }) => kind === 'message');
+    const photos = photoCount(messenger.state.getState());
     const hasHistoryElsewhere = devices.some(
       ({ isThis, approved, kind }) => !isThis && approved && kind !== 'watch',
     );
     const warnings = [
       texts.erases,
+      photos > 0 && lostOnSignOut(photos),
       unsent.length > 0 && texts.unsent(unsent.length),
       !recoveryCode && (hasHistoryElsewhere ? texts.noCode : texts.noWayBack),
     ];

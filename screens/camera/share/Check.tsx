@@ -8,6 +8,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Banner, Button, Screen, Text, TopBar } from '@/components/design-system';
 import { useTexts } from '@/contexts/appearance';
 import { useTheme } from '@/contexts/theme';
+import { useLoaded } from '@/contexts/useLoaded';
 import { moveFocus } from '@/lib/accessibility';
 import { images } from '@/lib/images';
 import type { Photo } from '@/services/images/pictures';
@@ -16,7 +17,6 @@ import type { Pointer } from '../stage/gestures';
 import { PhotoStage } from '../stage/PhotoStage';
 import { BAR_TEXT_SCALE, StageLayout } from '../stage/StageLayout';
 import { Zoom } from '../stage/zoom';
-import { useLoaded } from '../useLoaded';
 import { reasonFor, whatIsHidden } from '../wording';
 
 const TOOLS_HEIGHT = 272;

@@ -2,13 +2,13 @@ import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { Modal } from '@/components/design-system';
 import { useTexts } from '@/contexts/appearance';
 import { confirm } from '@/contexts/dialogs';
+import { useLoaded } from '@/contexts/useLoaded';
 import { images } from '@/lib/images';
 import type { Photo } from '@/services/images/pictures';
 import { NO_EDITS } from '@/services/redaction/edits';
 import type { Draft } from '../drafts';
 import { Editor } from '../editor/Editor';
 import { Opening } from '../Opening';
-import { useLoaded } from '../useLoaded';
 import { Check } from './Check';
 
 type HideFacesProps = {

@@ -2,18 +2,18 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { ConversationPicker } from '@/components/ConversationPicker';
-import { Tap } from '@/components/design-system';
 import { TextField } from '@/components/form';
 import { openChat } from '@/components/openChat';
+import { PhotoStrip, SmallPhoto } from '@/components/PhotoStrip';
+import { PlainImage } from '@/components/PlainImage';
 import { LIMITS } from '@/constants/limits';
-import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { useMessenger } from '@/contexts/messenger';
 import { themedStyles, useLayout } from '@/contexts/theme';
 import { announce } from '@/lib/accessibility';
 import { photoAttachment } from '@/services/files/photoAttachment';
 import type { Photo } from '@/services/images/pictures';
-import { PlainImage } from '../PlainImage';
 
 /** Of the window's height. The list needs room under the photo. */
 const PICTURE_SHARE = { withList: 0.2, alone: 0.4 };
@@ -46,11 +46,7 @@ export function SendStep({ photos, to, onBack, onSent }: SendStepProps): ReactNo
     else openChat(conversationId);
   }
 
-  const preview = (
-    <View style={styles.small}>
-      <PlainImage bytes={photos[shown]!.thumbnail.bytes} />
-    </View>
-  );
+  const preview = <SmallPhoto photo={photos[shown]!} />;
   return (
     <ConversationPicker
       title={share.sendTitle(photos.length)}
@@ -63,25 +59,12 @@ export function SendStep({ photos, to, onBack, onSent }: SendStepProps): ReactNo
         <View style={[styles.picture, { height: height * PICTURE_SHARE[to ? 'alone' : 'withList'] }]}>
           <PlainImage key={shown} bytes={photos[shown]!.bytes} label={share.picture} contentFit="contain" />
         </View>
-        {several && (
-          <View role="tablist" aria-label={share.sendTitle(photos.length)} style={styles.strip}>
-            {photos.map(({ thumbnail }, index) => (
-              <Tap
-                key={index}
-                role="tab"
-                label={share.numbered(index + 1, photos.length)}
-                aria-selected={index === shown}
-                reachedByArrows={index !== shown}
-                onPress={() => setShown(index)}
-                style={[styles.choice, index === shown && styles.chosen]}
-              >
-                <View style={styles.small}>
-                  <PlainImage bytes={thumbnail.bytes} />
-                </View>
-              </Tap>
-            ))}
-          </View>
-        )}
+        <PhotoStrip
+          label={share.sendTitle(photos.length)}
+          photos={photos.map((photo, index) => ({ photo, label: share.numbered(index + 1, photos.length) }))}
+          shown={shown}
+          onShow={setShown}
+        />
         <TextField
           label={several ? share.descriptionOf(shown + 1) : share.description}
           hint={share.descriptionHint}
@@ -98,8 +81,4 @@ export function SendStep({ photos, to, onBack, onSent }: SendStepProps): ReactNo
 const useStyles = themedStyles(({ colors }) => ({
   photos: { gap: SPACE.md },
   picture: { borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colors.inset },
-  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
-  choice: { padding: 2, borderWidth: 3, borderRadius: RADIUS.control, borderColor: colors.page },
-  chosen: { borderColor: colors.link },
-  small: { width: SIZE.control, height: SIZE.control, borderRadius: RADIUS.small, overflow: 'hidden' },
 }));

@@ -2,9 +2,9 @@ import { memo, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { PlainImage } from '@/components/PlainImage';
 import { watchWheel } from '@/lib/deskInput';
 import type { Rect } from '@/services/images/geometry';
-import { PlainImage } from '../PlainImage';
 import { type Pointer, stageGestures } from './gestures';
 import type { Zoom } from './zoom';
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
+import { PlainImage } from '@/components/PlainImage';
 import { useMessenger } from '@/contexts/messenger';
+import { useLoaded } from '@/contexts/useLoaded';
 import type { VaultPhoto } from '@/services/vault/photos';
-import { PlainImage } from '../PlainImage';
-import { useLoaded } from '../useLoaded';
 
 /** Fills its parent. Give it the photo's id as its key. */
 export function Thumbnail({ photo }: { photo: VaultPhoto }): ReactNode {

@@ -3,10 +3,10 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Icon, Tap, Text } from '@/components/design-system';
+import { PlainImage } from '@/components/PlainImage';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { themedStyles } from '@/contexts/theme';
-import { PlainImage } from '@/screens/camera/PlainImage';
 import type { LocalAttachment } from '@/services/outbox/items';
 import { thumbnailOf, usePicture } from './usePicture';
 

@@ -2,14 +2,15 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton, Tap } from '@/components/design-system';
+import { Button, IconButton } from '@/components/design-system';
 import { TextField } from '@/components/form';
+import { PhotoStrip } from '@/components/PhotoStrip';
+import { PlainImage } from '@/components/PlainImage';
 import { LIMITS } from '@/constants/limits';
-import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { themedStyles, useLayout } from '@/contexts/theme';
 import { HideFaces } from '@/screens/camera';
-import { PlainImage } from '@/screens/camera/PlainImage';
 import { lengthOf } from '@/services/chats/composition';
 import type { ChosenPhoto, Selection } from '@/services/files/selection';
 
@@ -39,25 +40,12 @@ export function PhotoReview({ selection, photos, onRemove }: PhotoReviewProps): 
       >
         <PlainImage bytes={current.photo.bytes} contentFit="contain" />
       </View>
-      {photos.length > 1 && (
-        <View role="radiogroup" aria-label={texts.photos} style={styles.strip}>
-          {photos.map((chosen, index) => (
-            <Tap
-              key={chosen.id}
-              role="radio"
-              label={labelOf(chosen, index)}
-              aria-checked={index === at}
-              reachedByArrows={index !== at}
-              onPress={() => setWanted(index)}
-              style={[styles.frame, index === at && styles.chosen]}
-            >
-              <View style={styles.thumbnail}>
-                <PlainImage bytes={chosen.photo.thumbnail.bytes} />
-              </View>
-            </Tap>
-          ))}
-        </View>
-      )}
+      <PhotoStrip
+        label={texts.photos}
+        photos={photos.map((chosen, index) => ({ photo: chosen.photo, label: labelOf(chosen, index) }))}
+        shown={at}
+        onShow={setWanted}
+      />
       <View style={styles.tools}>
         <Button
           label={texts.hide}
@@ -97,10 +85,6 @@ export function PhotoReview({ selection, photos, onRemove }: PhotoReviewProps): 
 const useStyles = themedStyles(({ colors, largeText }) => ({
   column: { gap: SPACE.sm },
   stage: { borderRadius: RADIUS.control, backgroundColor: colors.inset, overflow: 'hidden' },
-  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
-  frame: { padding: 2, borderWidth: 2, borderColor: colors.card, borderRadius: RADIUS.control },
-  chosen: { borderColor: colors.link },
-  thumbnail: { width: SIZE.target, height: SIZE.target, borderRadius: RADIUS.small, overflow: 'hidden' },
   tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   hide: largeText ? { width: '100%' } : { flex: 1, paddingHorizontal: SPACE.sm },
 }));
