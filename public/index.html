@@ -38,6 +38,9 @@
         outline: none;
         box-shadow: none;
       }
+      [data-decoration]::before {
+        content: attr(data-decoration);
+      }
       #announcements {
         position: absolute;
         top: 0;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZE, type Tone, TYPE } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
+import { decorativeText } from '@/lib/decoration';
 import { initials } from '@/utils/initials';
 import { Text } from './Text';
 
@@ -25,9 +26,12 @@ export function Avatar({ name, size = SIZE.avatar }: { name: string; size?: numb
       aria-hidden
       style={[styles.round, { width: size, height: size, backgroundColor: colors[`${tone}Tint`] }]}
     >
-      <Text strong color={tone} style={{ fontSize, lineHeight: fontSize * TYPE.body.leading }}>
-        {initials(name)}
-      </Text>
+      <Text
+        strong
+        color={tone}
+        style={{ fontSize, lineHeight: fontSize * TYPE.body.leading }}
+        {...decorativeText(initials(name))}
+      />
     </View>
   );
 }
