@@ -10,11 +10,12 @@ import { FieldError, TextField } from './form';
 /** Closes a form's sheet, after a question if something was entered. */
 export function useDiscardQuestion(onClose: () => void): { close(): void; setEntered(yes: boolean): void } {
   const { discard } = useTexts().forms;
-  const [entered, setEntered] = useState(false);
+  // Not state, which reaches a sheet only after a further render: too late for a quick Escape.
+  const entered = useRef(false);
   async function close(): Promise<void> {
-    if (!entered || (await confirm({ ...discard, danger: true }))) onClose();
+    if (!entered.current || (await confirm({ ...discard, danger: true }))) onClose();
   }
-  return { close: () => void close(), setEntered };
+  return { close: () => void close(), setEntered: (yes) => void (entered.current = yes) };
 }
 
 type Field = {
