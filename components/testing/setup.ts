@@ -32,6 +32,7 @@ jest.mock('expo-router', () => {
   };
   return {
     router,
+    Redirect: jest.fn(() => null),
     useRouter: () => router,
     useFocusEffect: (effect) => useEffect(effect, [effect]),
     useIsFocused: () => true,

@@ -51,6 +51,8 @@ export const test = base.extend<PerTest, PerWorker>({
 
   school: async ({ server, firstSchool, openBrowser }, provide) => {
     const { id, admin } = await firstSchool.sister('Linden School');
-    await provide(new School(server, id, admin, openBrowser));
+    const school = new School(server, id, admin, openBrowser);
+    await provide(school);
+    await school.close();
   },
 });

@@ -2,6 +2,7 @@ import { type BrowserContextOptions, expect, type Locator, type Page } from '@pl
 import type { Actor } from '@/backend/testing/actor';
 import { signIn } from '@/backend/testing/school';
 import { call } from '@/backend/testing/wire';
+import { TestDevice } from '@/services/testing/testDevice';
 import type { JobRole } from '@/types/people';
 import type { Server } from './server';
 
@@ -49,6 +50,7 @@ export async function send({ page }: { page: Page }, text: string) {
 /** A school of one test's own. Its head teacher, Helen Head, administers it over the API, with no browser. */
 export class School {
   private readonly domain: string;
+  private readonly phones: TestDevice[] = [];
   private hired = 0;
 
   constructor(
@@ -86,6 +88,28 @@ export class School {
     await button(page, 'Continue').click();
     await expect(button(page, 'New direct message')).toBeVisible();
     return { ...member, page };
+  }
+
+  /** Signs the member in with the real client in Node, which is far quicker than a browser. */
+  async phone({ email }: Member) {
+    const phone = await new TestDevice(this.server.url, email).launch();
+    this.phones.push(phone);
+    await phone.client.requestLink(email, 'en');
+    await phone.client.signIn({ token: (await this.server.signInMail(email)).token });
+    await phone.sync();
+    return phone;
+  }
+
+  /** Sends texts from a phone in its direct chat with the member, and returns that chat's id. */
+  async write(phone: TestDevice, { userId }: Member, ...texts: string[]) {
+    await phone.sync();
+    const chat = await phone.chats.directWith(this.id, userId);
+    for (const text of texts) await phone.say(chat, text);
+    return chat;
+  }
+
+  async close() {
+    await Promise.all(this.phones.map(({ client }) => client.stop()));
   }
 
   async colleague(name: string, terms?: Terms, options?: BrowserContextOptions) {

@@ -1,17 +1,14 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Hash from 'lucide-react-native/icons/hash';
 import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { DeliveryMark } from '@/components/DeliveryMark';
 import { Avatar, Count, Icon, IconButton, RoundIcon, Tap, Text } from '@/components/design-system';
 import { openChat } from '@/components/openChat';
 import { SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
-import { useMessenger } from '@/contexts/messenger';
 import { themedStyles, useTheme } from '@/contexts/theme';
-import { attempt } from '@/contexts/useAction';
 import type { ChatSummary } from '@/services/chats/summaries';
 import { sameJson } from '@/utils/sameJson';
 import { ChatOptions } from './ChatOptions';
@@ -22,9 +19,8 @@ type ChatListRowProps = { chat: ChatSummary; isOpen: boolean };
 
 function ChatListRowView({ chat, isOpen }: ChatListRowProps): ReactNode {
   const styles = useStyles();
-  const { common, dates, home, previews } = useTexts();
+  const { chat: chatTexts, common, dates, home, previews } = useTexts();
   const { largeText } = useTheme();
-  const { chats } = useMessenger();
   const [hasOptions, setHasOptions] = useState(false);
   const { id, title, last, unread, markedUnread, pinned, unsent } = chat;
   const today = useToday();
@@ -34,28 +30,24 @@ function ChatListRowView({ chat, isOpen }: ChatListRowProps): ReactNode {
   const draft = previews.line({ kind: 'text', text: chat.draft, attachmentCount: 0 });
   const excerpt = draft ? `${home.row.draft}: ${draft}` : lastLine || chat.topic || home.row.noMessages;
   const time = last && dates.brief(last.at, today);
+  const delivery = unsent ?? (draft ? undefined : last?.ticks?.state);
   const isUnread = unread > 0 || markedUnread;
   const spoken = [
     title,
     note,
     unread > 0 ? common.unread(unread) : markedUnread && home.row.markedUnread,
-    unsent && home.row[unsent],
     excerpt,
+    delivery && chatTexts.delivery[delivery],
     time,
     pinned && home.row.pinned,
   ];
-
-  function open(): void {
-    if (markedUnread) attempt(chats.mark(id, { markedUnread: false }));
-    if (!isOpen) openChat(id);
-  }
 
   return (
     <View style={[styles.row, isOpen && styles.open]}>
       <Tap
         label={spoken.filter(Boolean).join(', ')}
         aria-current={isOpen ? 'page' : undefined}
-        onPress={open}
+        onPress={() => openChat(id)}
         onLongPress={() => setHasOptions(true)}
         style={styles.main}
       >
@@ -89,8 +81,11 @@ function ChatListRowView({ chat, isOpen }: ChatListRowProps): ReactNode {
             >
               {excerpt}
             </Text>
-            {unsent === 'queued' && <Icon shape={Clock} size={16} />}
-            {unsent === 'failed' && <Icon shape={CircleAlert} size={18} color="danger" />}
+            {delivery && (
+              <View aria-hidden>
+                <DeliveryMark delivery={{ state: delivery }} />
+              </View>
+            )}
             {isUnread && <Count value={unread} />}
           </View>
         </View>

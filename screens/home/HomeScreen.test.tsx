@@ -1,0 +1,81 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { fakeSchool } from '@/components/testing/fakeSchool';
+import { renderScreen } from '@/components/testing/renderScreen';
+import { HomeScreen } from './HomeScreen';
+
+const button = (name) => screen.getByRole('button', { name });
+
+test('an empty Home says what to do, and opens the class camera', async () => {
+  renderScreen(<HomeScreen />, await fakeSchool());
+  expect(screen.getByText(/^No conversations yet\./)).toBeOnTheScreen();
+  fireEvent.press(button('Class camera'));
+  expect(router.push).toHaveBeenCalledWith('/camera');
+});
+
+test.each([1, 3.5])(
+  'at text size %d a row is one stop that says it all, and a long press pins it',
+  async (textScale) => {
+    const { client, ben, chatWith, receive } = await fakeSchool();
+    const id = await chatWith(ben);
+    await receive(id, ben, { text: 'Bring the\nregister' }, new Date(2020, 2, 4, 9).getTime());
+    renderScreen(<HomeScreen />, { client, appearance: { textScale } });
+
+    const row = button('Ben Okafor, 1 unread, Bring the register, 4 Mar 2020');
+    fireEvent(row, 'longPress');
+    fireEvent.press(button('Pin to the top'));
+    fireEvent.press(await screen.findByRole('button', { name: /^Ben Okafor.*Pinned$/ }));
+    expect(router.push).toHaveBeenCalledWith({ pathname: '/chat/[id]', params: { id } });
+  },
+);
+
+test('a message that waits or has failed is marked on its row', async () => {
+  const { client, messenger, database, ben, chatWith } = await fakeSchool();
+  await messenger.chats.send(await chatWith(ben), { text: 'On my way' });
+  renderScreen(<HomeScreen />, { client });
+  expect(button(/^Ben Okafor, You: On my way, Waiting to send/)).toBeOnTheScreen();
+
+  const [item] = Object.values(database.state.outbox);
+  await act(() =>
+    database.transact((change) => change.setRow('outbox', item.id, { ...item, failure: 'network' })),
+  );
+  expect(button(/^Ben Okafor, You: On my way, Not sent/)).toBeOnTheScreen();
+});
+
+test('a folded team hides its channels and keeps their count', async () => {
+  const { client, database, schoolId, ben, chatWith, receive } = await fakeSchool();
+  const directId = await chatWith(ben);
+  const direct = database.state.conversations[directId];
+  await database.transact((change) => {
+    change.setValue('teams', [
+      { id: 'team', schoolId, name: 'Year 4', ownerIds: [], memberIds: [], channels: [] },
+    ]);
+    change.setRow('conversations', 'trips', {
+      ...direct,
+      id: 'trips',
+      type: 'channel',
+      teamId: 'team',
+      name: 'Trips',
+      listed: true,
+    });
+  });
+  await receive('trips', ben, { text: 'Coach at nine' });
+  renderScreen(<HomeScreen />, { client });
+  expect(button(/^Trips, 1 unread, Ben Okafor: Coach at nine/)).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('button', { name: /^Year 4/, expanded: true }));
+  expect(screen.queryByRole('button', { name: /^Trips/ })).toBeNull();
+  expect(button('Year 4, 1 channel, 1 unread')).toBeCollapsed();
+});
+
+test('search finds messages and colleagues, and says when it finds nothing', async () => {
+  const { client, ben, chatWith, receive } = await fakeSchool();
+  await receive(await chatWith(ben), ben, { text: 'The trip to the MÄRSH is on' });
+  renderScreen(<HomeScreen />, { client });
+
+  fireEvent.changeText(screen.getByLabelText('Search'), 'marsh');
+  expect(await screen.findByText('The trip to the MÄRSH is on')).toBeOnTheScreen();
+  expect(button('Cleo Marsh, Teacher')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Search'), 'zebra');
+  expect(await screen.findByText(/^Nothing found/)).toBeOnTheScreen();
+});
