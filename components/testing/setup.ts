@@ -40,3 +40,12 @@ jest.mock('expo-router', () => {
     useLocalSearchParams: jest.fn(() => ({})),
   };
 });
+
+// Its module reaches into the native classes as it loads.
+jest.mock('expo-audio', () => ({
+  AudioModule: { AudioRecorder: jest.fn() },
+  RecordingPresets: { HIGH_QUALITY: {} },
+  requestRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(),
+}));

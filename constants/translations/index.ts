@@ -17,8 +17,8 @@ import { previews } from './previews';
 import { settings } from './settings';
 import { suggestions } from './suggestions';
 import { teams } from './teams';
-import { watch } from './watch';
 import { voice } from './voice';
+import { watch } from './watch';
 
 const AREAS = {
   // One line per area, in alphabetical order.
@@ -41,8 +41,8 @@ const AREAS = {
   settings,
   suggestions,
   teams,
-  watch,
   voice,
+  watch,
 };
 
 export type Texts = { [Area in keyof typeof AREAS]: (typeof AREAS)[Area]['en'] };

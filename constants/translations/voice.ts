@@ -37,10 +37,9 @@ export const voice = inBothLanguages(
       interrupted: 'The recording was interrupted. What you said until then is here.',
     },
     discardTitle: 'Discard this recording?',
-    denied: 'This app may not use the microphone. Allow it in the settings, then try again.',
+    deniedInApp: 'This app may not use the microphone. Allow it in the settings, then try again.',
     deniedInBrowser:
-      'Choose the icon before the address at the top of the browser, and allow the microphone.',
-    openSettings: 'Open settings',
+      'This site may not use the microphone. Choose the icon beside your browser’s address bar, allow the microphone, and try again.',
     failed: 'Nothing was recorded. Check that a microphone is connected and that no call is using it.',
     unplayable: 'This voice message cannot be played on this device.',
   },
@@ -62,10 +61,10 @@ export const voice = inBothLanguages(
       interrupted: 'Die Aufnahme wurde unterbrochen. Was Sie bis dahin gesagt haben, ist hier.',
     },
     discardTitle: 'Diese Aufnahme verwerfen?',
-    denied:
+    deniedInApp:
       'Diese App darf das Mikrofon nicht nutzen. Erlauben Sie es in den Einstellungen und versuchen Sie es erneut.',
-    deniedInBrowser: 'Wählen Sie oben im Browser das Symbol vor der Adresse und erlauben Sie das Mikrofon.',
-    openSettings: 'Einstellungen öffnen',
+    deniedInBrowser:
+      'Diese Website darf das Mikrofon nicht nutzen. Erlauben Sie es über das Symbol neben der Adresszeile und versuchen Sie es erneut.',
     failed:
       'Es wurde nichts aufgenommen. Prüfen Sie, ob ein Mikrofon angeschlossen ist und kein Anruf es belegt.',
     unplayable: 'Diese Sprachnachricht lässt sich auf diesem Gerät nicht abspielen.',

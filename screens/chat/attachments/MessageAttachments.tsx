@@ -4,7 +4,7 @@ import { SPACE } from '@/constants/theme';
 import { useMessenger } from '@/contexts/messenger';
 import { themedStyles } from '@/contexts/theme';
 import type { MessageRow } from '@/services/chats/views';
-import { cancelSending, ofKind } from './attachmentParts';
+import { ofKind } from './attachmentParts';
 import { FileCard } from './FileCard';
 import { PhotoGrid } from './PhotoGrid';
 import { UploadProgress } from './UploadProgress';
@@ -14,14 +14,10 @@ import { VoiceCard } from './voice/VoiceCard';
 
 const WIDTH = 280;
 
+type MessageAttachmentsProps = { row: MessageRow; onCancel(): void; onLongPress?(): void };
+
 /** A message's photos, files and voice, inside its bubble. */
-export function MessageAttachments({
-  row,
-  onLongPress,
-}: {
-  row: MessageRow;
-  onLongPress?(): void;
-}): ReactNode {
+export function MessageAttachments({ row, onCancel, onLongPress }: MessageAttachmentsProps): ReactNode {
   const styles = useStyles();
   const messenger = useMessenger();
   const photos = ofKind(row, 'photo');
@@ -42,9 +38,7 @@ export function MessageAttachments({
           onLongPress={onLongPress}
         />
       ))}
-      {row.index === null && (
-        <UploadProgress attachments={row.attachments} onCancel={() => cancelSending(messenger, row)} />
-      )}
+      {row.index === null && <UploadProgress attachments={row.attachments} onCancel={onCancel} />}
     </View>
   );
 }

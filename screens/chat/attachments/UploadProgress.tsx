@@ -16,7 +16,7 @@ type UploadProgressProps = { attachments: LocalAttachment[]; onCancel(): void };
 export function UploadProgress({ attachments, onCancel }: UploadProgressProps): ReactNode {
   const styles = useCardStyles();
   const { largeText } = useTheme();
-  const texts = useTexts().attachments;
+  const { attachments: texts, chat } = useTexts();
   const share = useStore(useMessenger().attachments.progress, (running) =>
     uploadedShare(attachments, running),
   );
@@ -24,11 +24,13 @@ export function UploadProgress({ attachments, onCancel }: UploadProgressProps): 
     <View style={[styles.card, largeText ? { flexWrap: 'wrap' } : { paddingVertical: 0, paddingEnd: 0 }]}>
       <View style={[styles.words, largeText && { flexBasis: '100%' }]}>
         <Text variant="caption" color="textSoft">
-          {share === null ? texts.waiting : `${texts.sending} · ${texts.percent(Math.round(share * 100))}`}
+          {share === null
+            ? chat.delivery.queued
+            : `${texts.sending} · ${texts.percent(Math.round(share * 100))}`}
         </Text>
         <ProgressBar label={texts.sending} share={share ?? 0} />
       </View>
-      <IconButton label={texts.cancelSending} icon={X} onPress={onCancel} />
+      <IconButton label={chat.actions.cancelSending} icon={X} onPress={onCancel} />
     </View>
   );
 }

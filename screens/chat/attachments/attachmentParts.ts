@@ -1,5 +1,4 @@
 import type { Texts } from '@/constants/translations';
-import { attempt } from '@/contexts/useAction';
 import type { MessageRow } from '@/services/chats/views';
 import type { Messenger } from '@/services/messenger';
 import type { LocalAttachment } from '@/services/outbox/items';
@@ -18,11 +17,6 @@ export const photoLabel = (
   index: number,
   count: number,
 ): string => [texts.attachments.photoOf(index + 1, count), description].filter(Boolean).join(': ');
-
-export function cancelSending({ state, chats }: Messenger, { key }: MessageRow): void {
-  const item = state.getState().outbox[key];
-  if (item) attempt(chats.delete(item.conversationId, key));
-}
 
 /** What a screen reader says of a message's attachments, and an action for each thing that can be pressed. */
 export function attachmentParts(row: MessageRow, texts: Texts, messenger: Messenger): AttachmentParts {
@@ -53,7 +47,5 @@ export function attachmentParts(row: MessageRow, texts: Texts, messenger: Messen
       run: () => playAttachment(messenger.attachments, clip),
     })),
   ];
-  if (row.index === null && actions.length > 0)
-    actions.push({ label: words.cancelSending, run: () => cancelSending(messenger, row) });
   return { spoken: spoken.filter(Boolean).join('. '), actions };
 }

@@ -11,7 +11,7 @@ import { MessageAttachments } from '../attachments/MessageAttachments';
 import { mentionedPeople } from '../mentions/WithMentions';
 import { PollCard } from '../polls/PollCard';
 import type { OpenChat } from '../useOpenChat';
-import { goToQuoted } from './actions';
+import { goToQuoted, removal } from './actions';
 import { bothTimes, mentionNote, quoteWords } from './describe';
 import { MessageText } from './MessageText';
 
@@ -61,7 +61,9 @@ export function Bubble({ chat, row, onMenu }: BubbleProps): ReactNode {
     <View style={[styles.bubble, onFill && styles.own, status !== 'readable' && styles.empty]}>
       <Quote chat={chat} row={row} onMenu={onMenu} />
       {row.poll && <PollCard chat={chat} messageId={row.key} poll={row.poll} onMenu={onMenu} />}
-      {row.attachments.length > 0 && <MessageAttachments row={row} onLongPress={onMenu} />}
+      {row.attachments.length > 0 && (
+        <MessageAttachments row={row} onCancel={removal(chat, row, texts).run} onLongPress={onMenu} />
+      )}
       <View style={styles.words}>
         {row.text ? (
           <MessageText text={row.text} mentioned={mentionedPeople(chat, row)} onFill={onFill} />

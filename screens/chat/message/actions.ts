@@ -66,7 +66,7 @@ export function sendingAction(
   };
 }
 
-function removal(chat: OpenChat, row: MessageRow, texts: Texts): MenuAction {
+export function removal(chat: OpenChat, row: MessageRow, texts: Texts): MenuAction {
   const { actions, deleteQuestion, cancelQuestion } = texts.chat;
   const unsent = row.index === null;
   const label = unsent ? actions.cancelSending : actions.delete;

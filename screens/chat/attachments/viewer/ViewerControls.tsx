@@ -29,7 +29,7 @@ export function StageButton({ spent, ...button }: StageButtonProps): ReactNode {
 /** Dragging, by single taps. */
 export function LookButtons({ look }: Pick<Zoom, 'look'>): ReactNode {
   const styles = useStyles();
-  const texts = useTexts().attachments;
+  const texts = useTexts().photoEditor;
   return (
     <View style={styles.floating}>
       {(Object.keys(ARROWS) as Direction[]).map((way) => (
@@ -47,7 +47,7 @@ type ViewerControlsProps = Pick<Zoom, 'zoom' | 'zoomBy'> & {
 
 export function ViewerControls({ zoom, zoomBy, at, count, step }: ViewerControlsProps): ReactNode {
   const styles = useStyles();
-  const texts = useTexts().attachments;
+  const { photoEditor: texts, attachments } = useTexts();
 
   function zoomAloud(factor: number): void {
     zoomBy(factor);
@@ -57,7 +57,12 @@ export function ViewerControls({ zoom, zoomBy, at, count, step }: ViewerControls
   return (
     <View style={styles.row}>
       {count > 1 && (
-        <StageButton label={texts.previous} icon={ChevronLeft} spent={at === 0} onPress={() => step(-1)} />
+        <StageButton
+          label={attachments.previous}
+          icon={ChevronLeft}
+          spent={at === 0}
+          onPress={() => step(-1)}
+        />
       )}
       <StageButton label={texts.zoomOut} icon={ZoomOut} spent={zoom === 1} onPress={() => zoomAloud(1 / 2)} />
       <StageButton
@@ -68,7 +73,7 @@ export function ViewerControls({ zoom, zoomBy, at, count, step }: ViewerControls
       />
       {count > 1 && (
         <StageButton
-          label={texts.next}
+          label={attachments.next}
           icon={ChevronRight}
           spent={at === count - 1}
           onPress={() => step(1)}

@@ -76,14 +76,13 @@ function Running({ seconds, onStop }: { seconds: number; onStop(): void }): Reac
 }
 
 function Refusal({ denied, onRetry }: { denied: boolean; onRetry(): void }): ReactNode {
-  const { voice, common } = useTexts();
-  const advice = openAppSettings ? voice.denied : `${voice.denied} ${voice.deniedInBrowser}`;
+  const { voice, camera, common } = useTexts();
+  const openSettings = denied ? openAppSettings : null;
+  const advice = openSettings ? voice.deniedInApp : voice.deniedInBrowser;
   return (
     <>
       <Banner spoken tone="warning" icon={MicOff} message={denied ? advice : voice.failed} />
-      {denied && openAppSettings && (
-        <Button label={voice.openSettings} onPress={() => attempt(openAppSettings!())} />
-      )}
+      {openSettings && <Button label={camera.openSettings} onPress={() => attempt(openSettings())} />}
       <Button label={common.tryAgain} kind="secondary" onPress={onRetry} />
     </>
   );

@@ -1,0 +1,63 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { button, row } from './school';
+import type { Server } from './server';
+
+export type Upload = { name: string; mimeType: string; buffer: Buffer };
+
+export const upload = (name: string, content: string | Uint8Array, mimeType = 'text/plain'): Upload => ({
+  name,
+  mimeType,
+  buffer: Buffer.from(content),
+});
+
+export const review = (page: Page) => page.getByRole('dialog', { name: /^Send to/ });
+
+/** Through Attach and the system's picker, as far as the review. */
+export async function attach(page: Page, picker: 'Photos' | 'Files', files: Upload[] | string[]) {
+  await button(page, 'Attach').click();
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), row(page, `${picker},`).click()]);
+  await chooser.setFiles(files);
+  await expect(review(page).getByText(/ready to send|No photo or file/)).toBeVisible();
+}
+
+export async function sendReviewed(page: Page) {
+  await review(page).getByRole('button', { name: 'Send', exact: true }).click();
+  await expect(review(page)).toBeHidden();
+}
+
+/** Presses something that saves a file, and returns what the browser wrote. */
+export async function saved(control: Locator) {
+  const [download] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
+  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
+}
+
+/** The sealed files in the server's folder, by name. */
+export function storedObjects({ dataDir }: Server) {
+  const folder = join(dataDir, 'media');
+  return existsSync(folder) ? readdirSync(folder).filter((name) => name !== 'unfinished') : [];
+}
+
+/** The server's files, its database's among them, that hold one of these in the clear. */
+export function serverFilesWith({ dataDir }: Server, secrets: (string | Buffer)[]) {
+  return readdirSync(dataDir, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+    .filter((path) => {
+      const content = existsSync(path) ? readFileSync(path) : Buffer.of();
+      return secrets.some((secret) => content.includes(secret));
+    });
+}
+
+/** How many sealed files this browser holds for the person's messages. */
+export function blobCount({ page, userId }: { page: Page; userId: string }) {
+  return page.evaluate(async (name) => {
+    const answer = (request: IDBRequest) =>
+      new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await answer(indexedDB.open(name));
+    const count = await answer(database.transaction('blobs').objectStore('blobs').count());
+    database.close();
+    return count as number;
+  }, `blobs-${userId}-attachments`);
+}

@@ -1,0 +1,138 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AudioModule, requestRecordingPermissionsAsync } from 'expo-audio';
+import { router } from 'expo-router';
+import { Linking } from 'react-native';
+import { fakeSchool } from '@/components/testing/fakeSchool';
+import { renderScreen } from '@/components/testing/renderScreen';
+import { pickDocuments } from '@/lib/pickers';
+import { saveFile } from '@/lib/saveFile';
+import { ShareScreen } from '@/screens/share/ShareScreen';
+import { useWaitingShare } from '@/screens/share/waitingShare';
+import { joinChunks, sourceOf } from '@/services/files/sealedFiles';
+import { ChatScreen } from '../ChatScreen';
+import { SharedFilesScreen } from './SharedFilesScreen';
+
+jest.mock('@/lib/pickers', () => ({ pickPhotos: jest.fn(), pickDocuments: jest.fn() }));
+jest.mock('@/lib/saveFile', () => ({ saveFile: jest.fn() }));
+jest.mock('@/lib/plainFiles', () => ({
+  takePlainFile: async () => Uint8Array.of(1, 2),
+  discardPlainFile() {},
+}));
+jest.mock('@/lib/images', () => ({
+  images: {
+    prepare: async (bytes) => ({ bytes, width: 4, height: 3, thumbnail: { bytes, width: 4, height: 3 } }),
+    link: () => ({ uri: 'data:,', release() {} }),
+  },
+}));
+
+const GIF = Uint8Array.from(Buffer.from('GIF89a\x04\0\x03\0\0\0\0', 'latin1'));
+const picked = (name, bytes) => ({ ...sourceOf(bytes), name, mimeType: '', discard: jest.fn() });
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const queued = ({ messenger }) => Object.values(messenger.state.getState().outbox).map(({ body }) => body);
+
+async function openChat(appearance = {}) {
+  const school = await fakeSchool();
+  const chat = await school.chatWith(school.ben);
+  renderScreen(<ChatScreen conversationId={chat} />, { client: school.client, appearance });
+  return { ...school, chat };
+}
+
+function runAction(message, label) {
+  const { name } = message.props.accessibilityActions.find((action) => action.label === label);
+  return act(async () => fireEvent(message, 'accessibilityAction', { nativeEvent: { actionName: name } }));
+}
+
+test('a screen reader can send a photo and a file, and reach each from one stop', async () => {
+  const school = await openChat({ textScale: 3.5 });
+  const rota = picked('Rota.pdf', Uint8Array.of(1, 2, 3));
+  jest.mocked(pickDocuments).mockResolvedValue([picked('volcano.gif', GIF), rota]);
+  await press('Attach');
+  await press(/^Files/);
+  await screen.findByText('2 ready to send');
+  fireEvent.changeText(screen.getByLabelText('Description of this photo'), 'A model volcano');
+  fireEvent.changeText(screen.getByLabelText('Caption'), 'Science week');
+  await press('Send');
+
+  const message = await screen.findByLabelText(
+    /^You: Science week\. Photo: A model volcano\. Rota\.pdf, 1 KB\./,
+  );
+  expect(queued(school)).toHaveLength(1);
+  await waitFor(() => expect(rota.discard).toHaveBeenCalled());
+
+  await runAction(message, 'Save Rota.pdf');
+  const [name, chunks] = jest.mocked(saveFile).mock.lastCall;
+  expect([name, [...(await joinChunks(chunks, 3))]]).toEqual(['Rota.pdf', [1, 2, 3]]);
+
+  await runAction(message, 'Open Photo');
+  expect(await screen.findByRole('img', { name: 'Photo: A model volcano' })).toBeTruthy();
+  await press('Zoom in');
+  await press('Look left');
+  await press('Close');
+  expect(screen.queryByRole('img')).toBeNull();
+});
+
+test('the class camera is opened for this conversation', async () => {
+  const { chat } = await openChat();
+  await press('Attach');
+  await press(/^Class camera photos/);
+  expect(router.push).toHaveBeenLastCalledWith(`/camera/vault?to=${chat}`);
+});
+
+test('a file is listed under a name that shows what it is', async () => {
+  const { client, ben, chatWith, receive } = await fakeSchool();
+  const chat = await chatWith(ben);
+  const file = { fileKey: 'k', hash: 'h', size: 2048, objectKey: 'o' };
+  await receive(chat, ben, {
+    text: '',
+    attachments: [{ kind: 'file', name: 'rota\u202efdp.exe', mimeType: 'application/pdf', file }],
+  });
+  renderScreen(<SharedFilesScreen conversationId={chat} />, { client });
+  await screen.findByText(/^No photos yet/);
+  fireEvent.press(screen.getByRole('tab', { name: 'Files' }));
+  expect(screen.getByText('rotafdp.exe')).toBeTruthy();
+  expect(screen.getByText(/^EXE · 2 KB · Ben Okafor/)).toBeTruthy();
+});
+
+test('what another app shares goes to the chosen colleague', async () => {
+  const school = await fakeSchool();
+  useWaitingShare.setState({ files: [picked('a.gif', GIF)], text: 'From the trip' }, true);
+  renderScreen(<ShareScreen />, { client: school.client });
+  await screen.findByRole('button', { name: 'Hide faces and names' });
+  await press(/^Cleo Marsh/);
+  await press('Send');
+  await waitFor(() =>
+    expect(queued(school)).toMatchObject([{ text: 'From the trip', attachments: [{ name: 'a.jpg' }] }]),
+  );
+});
+
+test('a call interrupts a recording at 20 s: the 20 s are in the preview, and can be sent', async () => {
+  const school = await openChat();
+  const status = { isRecording: true, durationMillis: 20_000 };
+  const recorder = {
+    prepareToRecordAsync() {},
+    record() {},
+    stop() {},
+    release: jest.fn(),
+    getStatus: () => status,
+  };
+  jest.mocked(AudioModule.AudioRecorder).mockImplementation(() => recorder);
+  jest.mocked(requestRecordingPermissionsAsync).mockResolvedValue({ granted: true });
+  await press('Record voice message');
+  await screen.findByText('0:20');
+
+  Object.assign(status, { isRecording: false, durationMillis: 0 });
+  await screen.findByRole('button', { name: 'Play voice message, 20 seconds' });
+  expect(recorder.release).toHaveBeenCalled();
+  expect(queued(school)).toEqual([]);
+  await press('Send');
+  await screen.findByLabelText(/^You: Voice message, 20 seconds/);
+});
+
+test('a denied microphone leads to the settings', async () => {
+  await openChat();
+  jest.mocked(requestRecordingPermissionsAsync).mockResolvedValue({ granted: false });
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await press('Record voice message');
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+});
