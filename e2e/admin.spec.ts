@@ -79,6 +79,7 @@ test('an admin names another, signs out a lost phone, allows AI help and adds a 
 
   await expect(tab(ben.page, 'Admin')).toHaveCount(0);
   await row(page, 'Ben Okafor').click();
+  await expect(page.getByRole('dialog')).toContainText(ben.email);
   await expectNothingLost(page);
   await expectAccessible(page);
   await page.getByRole('switch', { name: /^Administrator/ }).click();

@@ -106,5 +106,6 @@ test('a poll with ten options and several choices holds at 320 px with 350% text
   await expect(page.getByText('1 person voted')).toBeVisible();
   await expectNothingLost(page);
   await button(page, 'Results').click();
+  await expect(page.getByRole('dialog')).toContainText('Week 9');
   await expectNothingLost(page);
 });

@@ -5,7 +5,7 @@ import { type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner, IconButton } from '@/components/design-system';
 import { BareInput } from '@/components/form';
-import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { themedStyles, useLayout, useTheme } from '@/contexts/theme';
 import { lightHaptic } from '@/lib/haptics';
@@ -26,6 +26,8 @@ import { Subject } from './Subject';
 const MOST_LINES = 8;
 /** Leaves room for the messages and for a keyboard. */
 const MOST_OF_SCREEN = 0.2;
+/** Wide enough for the placeholder. */
+const FIELD_EMS = 6.4;
 const FIELD_PADDING = 10;
 
 type ComposerProps = { chat: OpenChat; field: RefObject<TextInput | null> };
@@ -125,19 +127,21 @@ const useStyles = themedStyles((theme) => {
       gap: largeText ? SPACE.xs : SPACE.sm,
       paddingVertical: largeText ? SPACE.xs : SPACE.sm,
     },
-    // With large text the field has a row to itself, and the buttons wrap to the next.
+    // With large text the field has a row to itself. Buttons that don't fit beside it wrap to the next.
     controls: {
       flexDirection: 'row',
-      flexWrap: largeText ? 'wrap' : 'nowrap',
+      flexWrap: 'wrap',
       alignItems: 'flex-end',
       justifyContent: 'flex-end',
-      gap: SPACE.xs,
+      gap: largeText ? SPACE.xs : 0,
     },
-    holder: largeText ? { width: '100%' } : { flex: 1, marginEnd: SPACE.xs },
+    holder: largeText
+      ? { width: '100%' }
+      : { flex: 1, minWidth: FIELD_EMS * theme.textScale * TYPE.body.size, marginHorizontal: SPACE.xs },
     field: {
       minHeight: SIZE.target,
       lineHeight: font('body').lineHeight,
-      paddingHorizontal: largeText ? SPACE.sm : SPACE.lg,
+      paddingHorizontal: largeText ? SPACE.sm : SPACE.md,
       paddingTop: FIELD_PADDING,
       paddingBottom: FIELD_PADDING,
       borderRadius: RADIUS.composer,
