@@ -277,9 +277,10 @@ export const entries = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.conversationId, table.position] }),
-    uniqueIndex().on(table.conversationId, table.id),
-    index()
-      .on(table.conversationId, table.target)
+    // Joined into one value, or a plan made while logs were short would scan a whole log by its primary key.
+    uniqueIndex('entries_by_id').on(sql`(conversation_id || id)`),
+    index('entries_by_target')
+      .on(sql`(conversation_id || target)`)
       .where(sql`target is not null`),
   ],
 );

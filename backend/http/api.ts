@@ -43,7 +43,7 @@ async function identify(
   const { access } = ROUTES[name];
   if (access === 'public') return visitor;
   const token = tokenOf(visitor.incoming);
-  const bearer = { ...visitor, token, tokenHash: hashOf(token) };
+  const bearer = { token, tokenHash: hashOf(token), ...visitor };
   limits.countRequest('session', bearer.tokenHash);
   if (CHECKS_ITS_SESSION.has(name)) return bearer;
   const session = await sessions.authenticate(bearer.tokenHash, access === 'device');

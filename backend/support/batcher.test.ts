@@ -7,23 +7,29 @@ test('every job gets its own result, and jobs with a common claim run apart and 
     maxLength: 30,
   });
   await fc.assert(
-    fc.asyncProperty(claimLists, fc.integer({ min: 1, max: 8 }), async (claims, maxSize) => {
-      const batches: number[][] = [];
-      const batcher = new Batcher<number, number>({
-        maxSize,
-        claims: (job) => claims[job],
-        run: async (jobs) => (batches.push(jobs), jobs.map((job) => -job)),
-      });
-      expect(await Promise.all(claims.map((_, job) => batcher.add(job)))).toEqual(
-        claims.map((_, job) => -job),
-      );
-      for (const claim of 'abcd') {
-        const turns = claims.flatMap((list, job) =>
-          list.includes(claim as 'a') ? batches.findIndex((batch) => batch.includes(job)) : [],
+    fc.asyncProperty(
+      claimLists,
+      fc.integer({ min: 1, max: 8 }),
+      fc.boolean(),
+      async (claims, maxSize, overlaps) => {
+        const batches: number[][] = [];
+        const batcher = new Batcher<number, number>({
+          maxSize,
+          overlaps,
+          claims: (job) => claims[job],
+          run: async (jobs) => (batches.push(jobs), jobs.map((job) => -job)),
+        });
+        expect(await Promise.all(claims.map((_, job) => batcher.add(job)))).toEqual(
+          claims.map((_, job) => -job),
         );
-        expect(turns).toEqual([...new Set(turns)].sort((one, other) => one - other));
-      }
-    }),
+        for (const claim of 'abcd') {
+          const turns = claims.flatMap((list, job) =>
+            list.includes(claim as 'a') ? batches.findIndex((batch) => batch.includes(job)) : [],
+          );
+          expect(turns).toEqual([...new Set(turns)].sort((one, other) => one - other));
+        }
+      },
+    ),
     { seed: 1 },
   );
 });

@@ -4,6 +4,8 @@ type Rules<Job, Result> = {
   maxSize: number;
   /** Jobs that claim the same thing never share a batch, and keep their order. */
   claims?(job: Job): string[];
+  /** Starts the next batch before handing out results, so that the database works while the callers do. */
+  overlaps?: boolean;
   /** One result for each job, in order. */
   run(jobs: Job[]): Promise<Result[]>;
 };
@@ -44,12 +46,15 @@ export class Batcher<Job, Result> {
 
   private async runBatch(): Promise<void> {
     const batch = this.take();
-    try {
-      const results = await this.rules.run(batch.map(({ job }) => job));
-      batch.forEach(({ resolve }, index) => resolve(results[index] as Result));
-    } catch (error) {
-      for (const { reject } of batch) reject(error);
+    const settle = await this.rules.run(batch.map(({ job }) => job)).then(
+      (results) => () => batch.forEach(({ resolve }, index) => resolve(results[index] as Result)),
+      (error: unknown) => () => batch.forEach(({ reject }) => reject(error)),
+    );
+    if (this.rules.overlaps && this.waiting.length > 0) {
+      setImmediate(settle);
+      return void this.runBatch();
     }
+    settle();
     this.busy = false;
     this.schedule();
   }

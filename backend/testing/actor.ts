@@ -111,7 +111,7 @@ export class Actor {
   /** Makes a new key whenever the server asks for one, as a client does. */
   async send(conversationId: string, fields: Partial<EntryHeader> = {}, bodyBytes?: number) {
     const id = fields.id ?? cipher.randomText(16);
-    const unlessStale = (error) => {
+    const unlessStale = (error: any) => {
       if (error.refusal?.code !== 'staleKey') throw error;
     };
     for (;;) {

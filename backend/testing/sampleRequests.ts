@@ -6,7 +6,7 @@ import { linkAnotherDevice, type School } from './school';
 
 /** A channel with a message and a file, in a team that has an owner and a member. */
 export async function setScene(school: School) {
-  const [owner, member] = await school.staff(2);
+  const [owner, member] = [await school.hire(), await school.hire()];
   const { teamId, channel } = await school.channel(owner, member);
   const objectKey = await owner.upload(new Uint8Array(64));
   const { id: messageId } = await owner.send(channel, { objects: [objectKey] });
@@ -18,9 +18,9 @@ export type Scene = Awaited<ReturnType<typeof setScene>>;
 type Sample = (caller: Actor) => unknown;
 const newAddress = () => `${randomUUID()}@school.example`;
 
-async function entry({ owner, channel }: Scene, fields): Promise<Sample> {
+async function entry({ owner, channel }: Scene, fields: object): Promise<Sample> {
   const { version: keyVersion } = await owner.publishKey(channel);
-  return (caller) => caller.seal(channel, { ...fields, keyVersion });
+  return (caller: Actor) => caller.seal(channel, { ...fields, keyVersion });
 }
 
 async function secondDevice({ school, member }: Scene) {
@@ -44,16 +44,16 @@ export const SAMPLES: Record<RouteName, (scene: Scene) => unknown> = {
   createFirstSchool: () => ({ token: cipher.randomText(32), schoolName: 'Another', email: newAddress() }),
   requestLink: () => ({ email: newAddress(), language: 'de' }),
   verify: () => ({ token: cipher.randomText(32) }),
-  linkDevice: () => (caller) => caller.linking(),
+  linkDevice: () => (caller: Actor) => caller.linking(),
   account: () => ({}),
   async join({ school, schoolId }) {
     await school.admin.call('invite', { schoolId, emails: [newAddress()] });
     const { invitations } = await school.admin.call('listInvitations', { schoolId });
-    return { invitationId: invitations[0].id, displayName: 'Not me', jobRole: 'office' };
+    return { invitationId: invitations[0]!.id, displayName: 'Not me', jobRole: 'office' };
   },
   updateProfile: () => ({ displayName: 'New name', jobRole: 'office' }),
 
-  addDevice: () => (caller) => caller.recoveryCode(newKeys()),
+  addDevice: () => (caller: Actor) => caller.recoveryCode(newKeys()),
   approveDevice: async (scene) => scene.member.approvalOf(await secondDevice(scene)),
   shareKeys: ({ member, channel }) => ({
     deviceId: member.deviceId,
@@ -70,7 +70,7 @@ export const SAMPLES: Record<RouteName, (scene: Scene) => unknown> = {
     const watches = await Promise.all(Array.from({ length: 11 }, () => offeredWatch(scene)));
     const boxes = [{ conversationId: scene.channel, version: 1, box: cipher.randomText(80) }];
     // An offer serves once, so each caller gets their own.
-    return (caller) => {
+    return (caller: Actor) => {
       const { code, publicKeys } = watches.pop()!;
       return { code, boxes, ...caller.approvalOf(cipher.deviceId(caller.userId, publicKeys)) };
     };
@@ -83,7 +83,7 @@ export const SAMPLES: Record<RouteName, (scene: Scene) => unknown> = {
   readLogs: ({ channel }) => ({ cursors: [{ conversationId: channel }] }),
   async publishKey({ owner, channel }) {
     const { version, recipients } = await owner.keyTerms(channel);
-    return (caller) => caller.keyUpload(channel, version, recipients);
+    return (caller: Actor) => caller.keyUpload(channel, version, recipients);
   },
   renewKey: ({ channel }) => ({ conversationId: channel, version: 1 }),
   sendMessage: (scene) => entry(scene, {}),

@@ -27,8 +27,8 @@ export async function linkAnotherDevice(server: Reachable, { email }: Actor) {
 export async function acceptInvitation(actor: Actor) {
   const [invitation] = (await actor.call('account')).invitations;
   await actor.call('join', {
-    invitationId: invitation.id,
-    displayName: actor.email.split('@')[0],
+    invitationId: invitation!.id,
+    displayName: actor.email.split('@')[0]!,
     jobRole: 'teacher',
   });
   await actor.call('linkDevice', actor.linking());
@@ -51,7 +51,7 @@ export class School {
       email,
     });
     const admin = await acceptInvitation(new Actor(server.url, token, account.userId, email));
-    return new School(server, account.invitations[0].schoolId, admin);
+    return new School(server, account.invitations[0]!.schoolId, admin);
   }
 
   private hired = 0;
@@ -86,7 +86,7 @@ export class School {
     const { id: teamId } = await owner.call('createTeam', { schoolId: this.id, name: 'Year 4' });
     await owner.call('addTeamMembers', { teamId, userIds: members.map(({ userId }) => userId) });
     const { channels } = await owner.call('addChannel', { teamId, name: 'Trips', topic: '' });
-    return { teamId, channel: channels[0].id };
+    return { teamId, channel: channels[0]!.id };
   }
 
   remove({ userId }: Actor) {

@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { rows } from '../database/database';
-import { mailTransportFor } from '../mail/transports';
+import { type Mail, mailTransportFor } from '../mail/transports';
 import { startServer } from '../server';
 import { readSettings } from '../settings';
 import { openStore } from '../storage';
@@ -42,7 +42,7 @@ export async function startTestServer({ env, webFolder }: Options = {}) {
     store: await openStore(settings),
     transport: settings.SMTP_URL
       ? mailTransportFor(settings, () => {})
-      : async (mail) => void mails.push(parseMail(mail)),
+      : async (mail: Mail) => void mails.push(parseMail(mail)),
     now: () => Date.now() + clockShift,
     webFolder: webFolder ?? null,
   };

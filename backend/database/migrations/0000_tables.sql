@@ -55,7 +55,8 @@ CREATE TABLE "entries" (
 );
 --> statement-breakpoint
 CREATE TABLE "installation" (
-	"epoch" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL
+	"epoch" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"first_key_version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "invitations" (
@@ -177,6 +178,15 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "watch_offers" (
+	"code" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"token_hash" text COLLATE "C" NOT NULL,
+	"label" text NOT NULL,
+	"box_key" text NOT NULL,
+	"sign_key" text NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -196,8 +206,8 @@ ALTER TABLE "teams" ADD CONSTRAINT "teams_school_id_schools_id_fk" FOREIGN KEY (
 CREATE INDEX "conversation_members_user_id_index" ON "conversation_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "conversations_team_id_index" ON "conversations" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "entries_conversation_id_id_index" ON "entries" USING btree ("conversation_id","id");--> statement-breakpoint
-CREATE INDEX "entries_conversation_id_target_index" ON "entries" USING btree ("conversation_id","target") WHERE target is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "entries_by_id" ON "entries" USING btree ((conversation_id || id));--> statement-breakpoint
+CREATE INDEX "entries_by_target" ON "entries" USING btree ((conversation_id || target)) WHERE target is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_school_id_email_index" ON "invitations" USING btree ("school_id","email");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "mails_due_at_index" ON "mails" USING btree ("due_at");--> statement-breakpoint

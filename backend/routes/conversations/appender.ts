@@ -24,6 +24,7 @@ export function createAppender(db: Queries, now: Clock): Appender {
     .prepare('append_entries');
   return new Batcher({
     maxSize: 200,
+    overlaps: true,
     claims: ({ id, target, objects }) => (target ? [id, target] : [id, ...objects]),
     run: async (batch) => only(await append.execute({ batch: JSON.stringify(batch), now: now() })).outcomes,
   });

@@ -20,7 +20,7 @@ function findUnread(db: Queries, userId: string, cursors: Cursor[]): Promise<Unr
   return rows(
     db,
     sql`select c.id, c.head, greatest(member.since,
-        (select position from entries where conversation_id = c.id and id = cursor.after)) as start
+        (select position from entries where conversation_id || id = c.id || cursor.after)) as start
       from rows from (json_to_recordset(${JSON.stringify(distinct)}) as ("conversationId" text, after text))
         with ordinality cursor
       join conversations c on c.id = cursor."conversationId"

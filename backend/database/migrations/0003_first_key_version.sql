@@ -1,1 +1,0 @@
-ALTER TABLE "installation" ADD COLUMN "first_key_version" integer DEFAULT 1 NOT NULL;
