@@ -11,6 +11,8 @@ const LIGHT = {
   onFillSoft: '#EFF6FF',
   link: '#1D4ED8',
   linkTint: '#EFF6FF',
+  /** For the page itself, on which the tint hardly shows. */
+  linkShade: '#DBEAFE',
   accent: '#7C3AED',
   accentTint: '#F5F3FF',
   success: '#166534',
@@ -43,6 +45,7 @@ const DARK: Palette = {
   textSoft: '#CBD5E1',
   link: '#93C5FD',
   linkTint: '#1E3A5F',
+  linkShade: '#1E3A5F',
   accent: '#C4B5FD',
   accentTint: '#3B2A6B',
   success: '#4ADE80',

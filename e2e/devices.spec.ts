@@ -93,6 +93,7 @@ test('the newer of two tabs takes over, and the app opens with the server away',
   const chat = await school.write(ben, ada, 'One');
   await row(page, 'Ben Okafor').click();
 
+  await expect(page.getByRole('log')).toContainText('One');
   const newer = await page.context().newPage();
   await newer.goto(`/chat/${chat}`);
   await expect(button(page, 'Use here')).toBeVisible();

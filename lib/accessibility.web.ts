@@ -18,12 +18,27 @@ export function moveFocus(target: FocusTarget): void {
   HTMLElement.prototype.focus.call(target, { preventScroll: true });
 }
 
+const isShown = (element: Element): boolean => element.getClientRects().length > 0;
+
+let lastPressed: HTMLElement | undefined;
+/** The controls that opened a screen over their own. Going back returns the focus to them. */
+let openers: HTMLElement[] = [];
+
 export function rescueFocus(target: FocusTarget): void {
+  const opener = openers.findLast(isShown);
+  openers = [...openers, ...(lastPressed ? [lastPressed] : [])].filter(
+    (control) => control.isConnected && !isShown(control),
+  );
+  lastPressed = undefined;
   const focused = document.activeElement;
-  if (focused === document.body || !focused?.getClientRects().length) moveFocus(target);
+  if (focused && focused !== document.body && isShown(focused)) return;
+  if (opener) opener.focus();
+  else moveFocus(target);
 }
 
-export function notePress(): void {}
+export function notePress(target: FocusTarget): void {
+  if (target instanceof HTMLElement) lastPressed = target;
+}
 
 export function focusedControl(): FocusTarget {
   return document.activeElement as unknown as FocusTarget;

@@ -1,5 +1,8 @@
 import { IS_WATCH } from './variant';
 
+/** The router forgets its place once the screens are gone. */
+let addressWhenReplaced: string | undefined;
+
 /** Takes over from any older tab, and calls `onReplaced` when a newer one does the same. */
 export function becomeSoleInstance(onReplaced: () => void): Promise<void> {
   return new Promise((resolve) => {
@@ -7,7 +10,10 @@ export function becomeSoleInstance(onReplaced: () => void): Promise<void> {
       resolve();
       return new Promise(() => {});
     };
-    navigator.locks.request(IS_WATCH ? 'watch' : 'app', { steal: true }, holdForGood).catch(onReplaced);
+    navigator.locks.request(IS_WATCH ? 'watch' : 'app', { steal: true }, holdForGood).catch(() => {
+      addressWhenReplaced = location.href;
+      onReplaced();
+    });
   });
 }
 
@@ -15,5 +21,6 @@ export function becomeSoleInstance(onReplaced: () => void): Promise<void> {
 export const IS_SECURE_CONTEXT = isSecureContext;
 
 export function restartApp(): void {
+  history.replaceState(null, '', addressWhenReplaced);
   location.reload();
 }

@@ -4,8 +4,6 @@ import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/contexts/theme';
 import { Text } from './Text';
 
-const HIGHEST_SHOWN = 99;
-
 /** A number on a blue pill, or a dot for zero. Whatever holds it says the number. */
 export function Count({ value, maxScale }: { value: number; maxScale?: number }): ReactNode {
   const styles = useStyles();
@@ -13,7 +11,7 @@ export function Count({ value, maxScale }: { value: number; maxScale?: number })
     <View aria-hidden style={value > 0 ? styles.pill : styles.dot}>
       {value > 0 && (
         <Text variant="caption" strong color="onFill" maxScale={maxScale}>
-          {value > HIGHEST_SHOWN ? `${HIGHEST_SHOWN}+` : value}
+          {value}
         </Text>
       )}
     </View>

@@ -22,12 +22,11 @@ type RoundIconProps = { shape: IconShape; size?: number; tone?: Tone };
 
 export function RoundIcon({ shape: Shape, size = SIZE.avatar, tone = 'link' }: RoundIconProps): ReactNode {
   const { colors } = useTheme();
+  const isLarge = size > SIZE.topBar;
+  const ground = isLarge && tone === 'link' ? colors.linkShade : colors[`${tone}Tint`];
   return (
-    <View
-      aria-hidden
-      style={[styles.round, { width: size, height: size, backgroundColor: colors[`${tone}Tint`] }]}
-    >
-      <Shape size={size / 2} color={colors[tone]} strokeWidth={size > SIZE.topBar ? 1.6 : 2} />
+    <View aria-hidden style={[styles.round, { width: size, height: size, backgroundColor: ground }]}>
+      <Shape size={size / 2} color={colors[tone]} strokeWidth={isLarge ? 1.6 : 2} />
     </View>
   );
 }

@@ -32,7 +32,7 @@ const useStyles = themedStyles(({ colors, largeText }) => {
       justifyContent: 'center',
     },
     plain: {},
-    tinted: { backgroundColor: colors.linkTint },
+    tinted: { backgroundColor: colors.linkShade },
     filled: { backgroundColor: colors.fill },
   };
 });

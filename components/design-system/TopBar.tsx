@@ -55,7 +55,7 @@ export function TopBar({ title, subtitle, onBack, leading, actions, large }: Top
           </Text>
         ) : null}
       </View>
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      {actions ? <View style={[styles.actions, large && styles.largeActions]}>{actions}</View> : null}
     </View>
   );
 }
@@ -74,4 +74,5 @@ const useStyles = themedStyles(({ colors, largeText }) => ({
   largeWords: largeText ? { flexBasis: '100%' } : {},
   indented: { paddingStart: SPACE.sm },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  largeActions: { gap: SPACE.sm },
 }));

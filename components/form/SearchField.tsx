@@ -29,12 +29,13 @@ export function SearchField(props: SearchFieldProps): ReactNode {
     <View style={styles.field}>
       <BareInput
         label={common.search}
-        placeholder={common.search}
         enterKeyHint="search"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         {...props}
+        // A placeholder cannot wrap.
+        placeholder={(!largeText && props.placeholder) || common.search}
         ref={input}
         style={styles.input}
       />

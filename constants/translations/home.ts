@@ -3,7 +3,7 @@ import { inBothLanguages } from './inBothLanguages';
 export const home = inBothLanguages(
   {
     tabs: { label: 'Main menu', home: 'Home', admin: 'Admin', settings: 'Settings' },
-    title: 'Conversations',
+    title: 'Chats',
     camera: 'Class camera',
     newMessage: 'New direct message',
     teams: 'Teams',
@@ -25,7 +25,7 @@ export const home = inBothLanguages(
     },
     search: {
       placeholder: 'Search chats and messages',
-      chats: 'Chats',
+      chats: 'Conversations',
       colleagues: 'Colleagues',
       messages: 'Messages',
       nothing: 'Nothing found. Try fewer words, or another spelling.',
@@ -48,7 +48,7 @@ export const home = inBothLanguages(
   },
   {
     tabs: { label: 'Hauptmenü', home: 'Übersicht', admin: 'Verwaltung', settings: 'Einstellungen' },
-    title: 'Gespräche',
+    title: 'Chats',
     camera: 'Klassenkamera',
     newMessage: 'Neue Direktnachricht',
     teams: 'Teams',
@@ -71,7 +71,7 @@ export const home = inBothLanguages(
     },
     search: {
       placeholder: 'Chats und Nachrichten suchen',
-      chats: 'Chats',
+      chats: 'Gespräche',
       colleagues: 'Kollegium',
       messages: 'Nachrichten',
       nothing: 'Nichts gefunden. Versuchen Sie weniger Wörter oder eine andere Schreibweise.',

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { SIZE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
+import { useDialogs } from '@/contexts/dialogs';
 import { useLocalState, useMessenger, useSchool } from '@/contexts/messenger';
 import { themedStyles, useLayout } from '@/contexts/theme';
 import { attempt } from '@/contexts/useAction';
@@ -54,6 +55,8 @@ export function SchoolFrame({ children }: { children: ReactNode }): ReactNode {
   const tab = tabOf(path);
   useChosenSchool(path);
   useNotificationLinks(path);
+  // A question that names a colleague must not outlast the session.
+  useEffect(() => () => useDialogs.getState().question?.answer(false), []);
 
   return (
     <WithTabBar shown={wide && tab !== undefined}>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { DeliveryMark } from '@/components/DeliveryMark';
 import { Avatar, Count, Icon, IconButton, RoundIcon, Tap, Text } from '@/components/design-system';
 import { openChat } from '@/components/openChat';
-import { SPACE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { themedStyles, useTheme } from '@/contexts/theme';
 import type { ChatSummary } from '@/services/chats/summaries';
@@ -32,13 +32,14 @@ function ChatListRowView({ chat, isOpen }: ChatListRowProps): ReactNode {
   const time = last && dates.brief(last.at, today);
   const delivery = unsent ?? (draft ? undefined : last?.ticks?.state);
   const isUnread = unread > 0 || markedUnread;
+  // In the order shown, so that someone who controls the device by voice can read it out.
   const spoken = [
     title,
-    note,
-    unread > 0 ? common.unread(unread) : markedUnread && home.row.markedUnread,
-    excerpt,
-    delivery && chatTexts.delivery[delivery],
     time,
+    note,
+    excerpt,
+    unread > 0 ? common.unread(unread) : markedUnread && home.row.markedUnread,
+    delivery && chatTexts.delivery[delivery],
     pinned && home.row.pinned,
   ];
 
@@ -104,17 +105,15 @@ function ChatListRowView({ chat, isOpen }: ChatListRowProps): ReactNode {
 export const ChatListRow = memo(ChatListRowView, sameJson);
 
 const useStyles = themedStyles(({ colors, largeText }) => ({
-  row: largeText ? {} : { flexDirection: 'row', alignItems: 'center' },
+  row: { justifyContent: 'center' },
   open: { backgroundColor: colors.linkTint },
   main: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
     paddingVertical: SPACE.md,
     paddingStart: largeText ? SPACE.sm : SPACE.md,
-    paddingEnd: largeText ? SPACE.sm : 0,
+    paddingEnd: largeText ? SPACE.sm : SIZE.target,
   },
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: largeText ? 'wrap' : 'nowrap', alignItems: 'center', gap: 6 },
@@ -122,5 +121,5 @@ const useStyles = themedStyles(({ colors, largeText }) => ({
   time: { flexShrink: 0 },
   medium: { fontWeight: '500' },
   bold: { fontWeight: '700' },
-  options: { alignSelf: largeText ? 'flex-end' : 'center' },
+  options: largeText ? { alignSelf: 'flex-end' } : { position: 'absolute', end: 0 },
 }));

@@ -21,7 +21,7 @@ test.each([1, 3.5])(
     await receive(id, ben, { text: 'Bring the\nregister' }, new Date(2020, 2, 4, 9).getTime());
     renderScreen(<HomeScreen />, { client, appearance: { textScale } });
 
-    const row = button('Ben Okafor, 1 unread, Bring the register, 4 Mar 2020');
+    const row = button('Ben Okafor, 4 Mar 2020, Bring the register, 1 unread');
     fireEvent(row, 'longPress');
     fireEvent.press(button('Pin to the top'));
     fireEvent.press(await screen.findByRole('button', { name: /^Ben Okafor.*Pinned$/ }));
@@ -33,13 +33,13 @@ test('a message that waits or has failed is marked on its row', async () => {
   const { client, messenger, database, ben, chatWith } = await fakeSchool();
   await messenger.chats.send(await chatWith(ben), { text: 'On my way' });
   renderScreen(<HomeScreen />, { client });
-  expect(button(/^Ben Okafor, You: On my way, Waiting to send/)).toBeOnTheScreen();
+  expect(button(/^Ben Okafor.*You: On my way, Waiting to send/)).toBeOnTheScreen();
 
   const [item] = Object.values(database.state.outbox);
   await act(() =>
     database.transact((change) => change.setRow('outbox', item.id, { ...item, failure: 'network' })),
   );
-  expect(button(/^Ben Okafor, You: On my way, Not sent/)).toBeOnTheScreen();
+  expect(button(/^Ben Okafor.*You: On my way, Not sent/)).toBeOnTheScreen();
 });
 
 test('a folded team hides its channels and keeps their count', async () => {
@@ -61,7 +61,7 @@ test('a folded team hides its channels and keeps their count', async () => {
   });
   await receive('trips', ben, { text: 'Coach at nine' });
   renderScreen(<HomeScreen />, { client });
-  expect(button(/^Trips, 1 unread, Ben Okafor: Coach at nine/)).toBeOnTheScreen();
+  expect(button(/^Trips.*Ben Okafor: Coach at nine, 1 unread/)).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: /^Year 4/, expanded: true }));
   expect(screen.queryByRole('button', { name: /^Trips/ })).toBeNull();
