@@ -2,11 +2,11 @@
 
 async function openConversation(id) {
   const windows = await self.clients.matchAll({ includeUncontrolled: true });
-  // The most recently used comes first.
-  const app = windows.find(({ url }) => !new URL(url).pathname.startsWith('/watch'));
-  if (!app) return self.clients.openWindow(`/chat/${encodeURIComponent(id)}`);
-  app.postMessage({ openConversation: id });
-  return app.focus();
+  const tabs = windows.filter(({ url }) => !new URL(url).pathname.startsWith('/watch'));
+  if (tabs.length === 0) return self.clients.openWindow(`/chat/${encodeURIComponent(id)}`);
+  // Only one tab runs the app, and it is most likely the one that was used last, which comes first.
+  for (const tab of tabs) tab.postMessage({ openConversation: id });
+  return tabs[0].focus();
 }
 
 self.addEventListener('notificationclick', (event) => {

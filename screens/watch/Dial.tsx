@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { ScreenTitle, Text } from '@/components/design-system';
 import { SPACE } from '@/constants/theme';
@@ -6,11 +6,14 @@ import { themedStyles } from '@/contexts/theme';
 
 const WIDEST = 280;
 
+type DialProps = { title: string; children: ReactNode; ref?: Ref<ScrollView> };
+
 /** A watch's screen: one scrolling column, padded so that its first and last lines clear a round edge. */
-export function Dial({ title, children }: { title: string; children: ReactNode }): ReactNode {
+export function Dial({ title, children, ref }: DialProps): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       style={styles.page}

@@ -1,15 +1,21 @@
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/design-system';
+import { SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { useChat, useMessenger } from '@/contexts/messenger';
+import { useLayout } from '@/contexts/theme';
 import { attempt } from '@/contexts/useAction';
 import { useForeground } from '@/contexts/useForeground';
 import { Dial, Remark } from './Dial';
 import { Offline } from './Offline';
 import { Replies } from './Replies';
 import { WatchMessage } from './WatchMessage';
+
+/** As a share of the screen's height, above where a round one narrows. */
+const REPLY_ENDS_AT = 0.75;
 
 /** What was unread when it opened, or else the last message; then whatever follows, and the ways to answer. */
 export function MessagesScreen({ conversationId }: { conversationId: string }): ReactNode {
@@ -30,10 +36,21 @@ export function MessagesScreen({ conversationId }: { conversationId: string }): 
     if (visible && seen !== null) window.markSeen(seen);
   }, [window, visible, seen]);
 
+  const dial = useRef<ScrollView>(null);
+  const { height } = useLayout();
+  /** A reply is chosen below the messages. Without this it would appear out of sight, and be sent twice. */
+  function revealReply({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const last = shown.at(-1);
+    if (last?.type === 'message' && last.own)
+      dial.current?.scrollTo({ y: layout.y + layout.height - height * REPLY_ENDS_AT, animated: false });
+  }
+
   const writable = summary && (summary.hindrance ?? 'noDevice') === 'noDevice';
   return (
-    <Dial title={summary?.title ?? common.appName}>
-      {summary && shown.map((row) => <WatchMessage key={row.key} row={row} chat={summary} />)}
+    <Dial ref={dial} title={summary?.title ?? common.appName}>
+      <View onLayout={revealReply} style={styles.messages}>
+        {summary && shown.map((row) => <WatchMessage key={row.key} row={row} chat={summary} />)}
+      </View>
       {hasNewer && <Button kind="quiet" label={watch.more} onPress={() => attempt(window.loadNewer())} />}
       <Offline />
       {writable ? (
@@ -45,3 +62,5 @@ export function MessagesScreen({ conversationId }: { conversationId: string }): 
     </Dial>
   );
 }
+
+const styles = StyleSheet.create({ messages: { gap: SPACE.xs } });

@@ -10,8 +10,11 @@ const apart = (store: TextStore): TextStore => ({
 
 /** Stores of the watch's own, so that it is a separate device even in a browser that also runs the app. */
 export function watchPlatform(platform: Platform): Platform {
+  const { label } = platform.device;
   return {
     ...platform,
+    // Or Linked devices could list two of one name.
+    device: { ...platform.device, label: /watch/i.test(label) ? label : `Watch (${label})` },
     secrets: apart(platform.secrets),
     notes: apart(platform.notes),
     openRecords: (name) => platform.openRecords(PREFIX + name),

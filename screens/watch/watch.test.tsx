@@ -1,0 +1,58 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { fakeSchool, signedOutClient } from '@/components/testing/fakeSchool';
+import { renderScreen } from '@/components/testing/renderScreen';
+import { useForeground } from '@/contexts/useForeground';
+import { MessagesScreen } from './MessagesScreen';
+import { UnreadScreen } from './UnreadScreen';
+import { WatchFrame } from './WatchFrame';
+
+beforeEach(() => useForeground.setState(true, true));
+
+const home = (
+  <WatchFrame>
+    <UnreadScreen />
+  </WatchFrame>
+);
+
+test('a watch that is not paired shows its code in three spoken groups', async () => {
+  const client = await signedOutClient({
+    offerWatch: () => ({ status: 200, body: { token: 'a'.repeat(43) } }),
+  });
+  renderScreen(home, { client });
+  expect(await screen.findAllByLabelText(/^\w( \w){4}$/)).toHaveLength(3);
+});
+
+test('with no server, it says so and shows no code', async () => {
+  renderScreen(home, { client: await signedOutClient() });
+  expect(await screen.findByText(/server/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Watch code')).toBeNull();
+});
+
+test('the list names who wrote, and not what', async () => {
+  const { client, ben, cleo, chatWith, receive } = await fakeSchool();
+  const [chat] = [await chatWith(ben), await chatWith(cleo)];
+  await receive(chat, ben, { text: 'Can you cover 4B?' });
+  renderScreen(home, { client });
+  fireEvent.press(screen.getByRole('button', { name: 'Ben Okafor, 1 unread' }));
+  expect(router.push).toHaveBeenCalledWith(`/watch/${chat}`);
+  expect(screen.queryByText(/4B|Cleo/)).toBeNull();
+});
+
+test('offline, a message is read, and replies wait in order', async () => {
+  const { client, messenger, ben, chatWith, receive } = await fakeSchool();
+  const chat = await chatWith(ben);
+  await receive(chat, ben, { text: 'Can you cover 4B?' });
+  renderScreen(<MessagesScreen conversationId={chat} />, { client, appearance: { textScale: 2 } });
+  expect(await screen.findByText('Can you cover 4B?')).toBeOnTheScreen();
+  await waitFor(() => expect(messenger.state.getState().progress[chat].unread).toBe(0));
+
+  fireEvent.press(screen.getByRole('button', { name: 'On my way' }));
+  await screen.findByText('Waiting to send');
+  fireEvent.changeText(screen.getByLabelText('Dictate or type'), 'Which room? ');
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await waitFor(() => expect(screen.getAllByText('Waiting to send')).toHaveLength(2));
+  const queued = Object.values(messenger.state.getState().outbox);
+  expect(queued).toMatchObject([{ body: { text: 'On my way' } }, { body: { text: 'Which room?' } }]);
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+});
