@@ -37,7 +37,7 @@ async function hand(page: Page, way: 'paste' | 'drop', { name, mimeType, buffer 
     },
     [way, name, mimeType, [...buffer]] as const,
   );
-  await expect(page.getByText('1 ready to send')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Photo, IMG_1/ })).toBeVisible();
 }
 
 async function savedPhoto(page: Page, caption: string) {
@@ -64,7 +64,9 @@ test('a photo with GPS tags arrives upright and without metadata, by picker, pas
     await field(ada.page, 'Message').fill(`By ${way}`);
     await bring();
     await expect(field(ada.page, 'Caption')).toHaveValue(`By ${way}`);
-    await sendReviewed(ada.page);
+    await expect(field(ada.page, 'Caption')).toBeFocused();
+    await ada.page.keyboard.press('Enter');
+    await expect(review(ada.page)).toBeHidden();
     await expect(field(ada.page, 'Message')).toHaveValue('');
   }
 

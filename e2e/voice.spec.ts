@@ -75,7 +75,8 @@ test('a voice message is recorded, previewed, sent and played', async ({ school,
 
   await test.step('the colleague hears it, and the server does not', async () => {
     await row(ben.page, 'Play voice message').click();
-    await expect(row(ben.page, 'Pause voice message')).toContainText(/0:0[1-9] \//);
+    await expect(row(ben.page, 'Pause voice message')).toBeVisible();
+    await expect(ben.page.getByRole('article')).toContainText(/0:0[1-9] \//);
     const heard = await atBen.evaluate(async ({ sounds }) => {
       const bytes = await (await sounds[0]).arrayBuffer();
       const head = [...new Uint8Array(bytes, 0, 44)];

@@ -29,9 +29,11 @@ type SheetProps = Omit<ModalProps, 'label'> & {
   flush?: boolean;
   /** False when the children scroll by themselves. The sheet then takes all the height it may. */
   scroll?: boolean;
+  /** Stays below the children while they scroll. */
+  footer?: ReactNode;
 };
 
-function Panel({ title, onClose, flush, scroll = true, children }: SheetProps): ReactNode {
+function Panel({ title, onClose, flush, scroll = true, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { common } = useTexts();
   const { wide } = useLayout();
@@ -91,6 +93,7 @@ function Panel({ title, onClose, flush, scroll = true, children }: SheetProps): 
         ) : (
           <View style={[styles.fill, padding]}>{children}</View>
         )}
+        {footer ? <View style={[styles.padded, styles.footer]}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -136,6 +139,7 @@ const useStyles = themedStyles(({ colors, largeText, textScale }) => ({
     paddingEnd: SPACE.sm,
     paddingVertical: SPACE.xs,
   },
+  footer: { paddingBottom: largeText ? SPACE.xs : SPACE.lg },
   content: { paddingBottom: SPACE.lg },
   padded: { paddingHorizontal: largeText ? SPACE.sm : SPACE.lg, paddingTop: SPACE.xs, gap: SPACE.md },
 }));

@@ -15,7 +15,8 @@ export const button = (page: Page, name: string | RegExp) => page.getByRole('but
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 /** A row's name starts with its title. */
-export const row = (page: Page | Locator, title: string) => page.getByRole('button', { name: new RegExp(`^${title}`) });
+export const row = (page: Page | Locator, title: string) =>
+  page.getByRole('button', { name: new RegExp(`^${title}`) });
 
 export const EMPTY_HOME =
   'No conversations yet. Start a direct message or ask your administrator to add you to a team.';

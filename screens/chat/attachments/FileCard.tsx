@@ -32,17 +32,15 @@ export function FileCard({ attachment, byline, style, onLongPress }: FileCardPro
   const saving = useSaving((running) => !!running[fileKey]);
   const share = useStore(attachments.progress, (progress) => (saving ? (progress[fileKey] ?? 1) : 0));
   const name = savedNameOf(attachment);
-  const facts = saving
-    ? [texts.downloading, texts.percent(Math.round(share * 100))]
-    : [extensionOf(name).slice(1).toUpperCase(), texts.size(size), byline];
+  const facts = (
+    saving
+      ? [texts.downloading, texts.percent(Math.round(share * 100))]
+      : [extensionOf(name).slice(1).toUpperCase(), texts.size(size), byline]
+  ).filter(Boolean);
 
   return (
     <Tap
-      label={
-        saving
-          ? texts.cancelDownload(name)
-          : [texts.save(name), texts.size(size), byline].filter(Boolean).join(', ')
-      }
+      label={[saving ? texts.cancelDownload(name) : texts.save(name), ...facts].join(', ')}
       onPress={() => saveOrCancel(attachments, attachment)}
       onLongPress={onLongPress}
       style={[styles.card, style]}
@@ -53,7 +51,7 @@ export function FileCard({ attachment, byline, style, onLongPress }: FileCardPro
           {name}
         </Text>
         <Text variant="caption" color="textSoft">
-          {facts.filter(Boolean).join(' · ')}
+          {facts.join(' · ')}
         </Text>
         {saving && <ProgressBar share={share} />}
       </View>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useMessenger } from '@/contexts/messenger';
-import { themedStyles } from '@/contexts/theme';
 import type { MessageRow } from '@/services/chats/views';
 import { ofKind } from './attachmentParts';
 import { FileCard } from './FileCard';
@@ -12,17 +11,14 @@ import { viewPhotoOf } from './viewer/viewing';
 import { playAttachment } from './voice/playback';
 import { VoiceCard } from './voice/VoiceCard';
 
-const WIDTH = 280;
-
 type MessageAttachmentsProps = { row: MessageRow; onCancel(): void; onLongPress?(): void };
 
 /** A message's photos, files and voice, inside its bubble. */
 export function MessageAttachments({ row, onCancel, onLongPress }: MessageAttachmentsProps): ReactNode {
-  const styles = useStyles();
   const messenger = useMessenger();
   const photos = ofKind(row, 'photo');
   return (
-    <View style={styles.column}>
+    <View style={{ gap: SPACE.xs }}>
       {photos.length > 0 && (
         <PhotoGrid photos={photos} onOpen={(photo) => viewPhotoOf(row, photo)} onLongPress={onLongPress} />
       )}
@@ -42,7 +38,3 @@ export function MessageAttachments({ row, onCancel, onLongPress }: MessageAttach
     </View>
   );
 }
-
-const useStyles = themedStyles(({ textScale }) => ({
-  column: { width: WIDTH * Math.max(1, textScale), maxWidth: '100%', gap: SPACE.xs },
-}));

@@ -9,7 +9,7 @@ export const useCardStyles = themedStyles(({ colors, largeText }) => ({
     gap: largeText ? SPACE.xs : SPACE.md,
     padding: largeText ? SPACE.xs : SPACE.sm,
     borderRadius: RADIUS.small,
-    backgroundColor: colors.page,
+    backgroundColor: colors.inset,
   },
   words: { flex: 1, gap: SPACE.xs },
 }));

@@ -15,6 +15,8 @@ import { goToQuoted, removal } from './actions';
 import { bothTimes, mentionNote, quoteWords } from './describe';
 import { MessageText } from './MessageText';
 
+const ATTACHED_WIDTH = 300;
+
 type BubbleProps = { chat: OpenChat; row: MessageRow; onMenu?(): void };
 
 function Quote({ chat, row: { quote, own }, onMenu }: BubbleProps): ReactNode {
@@ -52,19 +54,27 @@ export function Bubble({ chat, row, onMenu }: BubbleProps): ReactNode {
   const notes = [mentionNote(chat, row, texts), row.edited && texts.chat.edited, bothTimes(row, texts)]
     .filter(Boolean)
     .join(' · ');
+  const attached = row.attachments.length > 0;
   // A failure is shown under the bubble, where red can be seen.
   const mark = delivery && delivery.state !== 'failed' && (
     <DeliveryMark delivery={delivery} onFill={onFill} />
   );
 
   return (
-    <View style={[styles.bubble, onFill && styles.own, status !== 'readable' && styles.empty]}>
+    <View
+      style={[
+        styles.bubble,
+        onFill && styles.own,
+        status !== 'readable' && styles.empty,
+        attached && styles.attached,
+      ]}
+    >
       <Quote chat={chat} row={row} onMenu={onMenu} />
       {row.poll && <PollCard chat={chat} messageId={row.key} poll={row.poll} onMenu={onMenu} />}
-      {row.attachments.length > 0 && (
+      {attached && (
         <MessageAttachments row={row} onCancel={removal(chat, row, texts).run} onLongPress={onMenu} />
       )}
-      <View style={styles.words}>
+      <View style={[styles.words, attached && (row.text || notes || mark ? styles.caption : styles.none)]}>
         {row.text ? (
           <MessageText text={row.text} mentioned={mentionedPeople(chat, row)} onFill={onFill} />
         ) : null}
@@ -105,6 +115,14 @@ const useStyles = themedStyles(({ colors, largeText, textScale }) => ({
   },
   own: { borderColor: colors.fillEnd, backgroundColor: colors.fillEnd },
   empty: { borderColor: colors.divider, backgroundColor: colors.page },
+  attached: {
+    width: ATTACHED_WIDTH * Math.max(1, textScale),
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.xs,
+  },
+  caption: { paddingHorizontal: largeText ? SPACE.xs : SPACE.sm },
+  none: { display: 'none' },
   words: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -18,16 +18,21 @@ type ReviewSheetProps = {
   draft: Draft;
   onClose(sent: boolean): void;
 };
-type CaptionedProps = { selection: Selection; first: string; onCaption(caption: string): void };
+type CaptionedProps = {
+  selection: Selection;
+  first: string;
+  onCaption(caption: string): void;
+  onEnter(): void;
+};
 
 /** A field in a sheet keeps its state inside the sheet. */
-function Captioned({ selection, first, onCaption }: CaptionedProps): ReactNode {
+function Captioned({ selection, first, onCaption, onEnter }: CaptionedProps): ReactNode {
   const [caption, setCaption] = useState(first);
   function change(text: string): void {
     setCaption(text);
     onCaption(text);
   }
-  return <SelectionReview selection={selection} caption={caption} onCaption={change} />;
+  return <SelectionReview selection={selection} caption={caption} onCaption={change} onEnter={onEnter} />;
 }
 
 /** The last step before photos and files go. It names who gets them. */
@@ -50,11 +55,20 @@ export function ReviewSheet({ conversationId, selection, draft, onClose }: Revie
     if (await mayDiscard(selection, caption.current !== draft.text)) onClose(false);
   }
 
+  const footer = (
+    <>
+      {error && <Banner strip spoken tone="danger" message={error} />}
+      <Button label={texts.send} icon={SendHorizontal} maxScale={1.5} busy={busy} onPress={() => run(send)} />
+    </>
+  );
   return (
-    <Sheet open title={texts.sendTo(chat?.title ?? '')} onClose={close}>
-      <Captioned selection={selection} first={draft.text} onCaption={(text) => (caption.current = text)} />
-      {error && <Banner spoken tone="danger" message={error} />}
-      <Button label={texts.send} icon={SendHorizontal} busy={busy} onPress={() => run(send)} />
+    <Sheet open title={texts.sendTo(chat?.title ?? '')} onClose={close} footer={footer}>
+      <Captioned
+        selection={selection}
+        first={draft.text}
+        onEnter={() => run(send)}
+        onCaption={(text) => (caption.current = text)}
+      />
       <View style={styles.more}>
         <Button
           label={texts.addPhotos}

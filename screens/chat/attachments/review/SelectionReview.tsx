@@ -4,20 +4,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 import { Banner, IconButton, Row, Section, Text } from '@/components/design-system';
-import { TextField } from '@/components/form';
-import { LIMITS } from '@/constants/limits';
 import { useTexts } from '@/contexts/appearance';
 import { announce, moveFocus } from '@/lib/accessibility';
-import { lengthOf } from '@/services/chats/composition';
 import { countOf, type Selection } from '@/services/files/selection';
+import { CaptionField, type CaptionFieldProps } from './CaptionField';
 import { PhotoReview } from './PhotoReview';
 import { describeLeftOut } from './sendSelection';
 
-type SelectionReviewProps = { selection: Selection; caption: string; onCaption(caption: string): void };
+type SelectionReviewProps = Omit<CaptionFieldProps, 'label'> & { selection: Selection };
 
 /** What is about to be sent, and what was left out. */
-export function SelectionReview({ selection, caption, onCaption }: SelectionReviewProps): ReactNode {
-  const { attachments: texts, failures } = useTexts();
+export function SelectionReview({ selection, ...field }: SelectionReviewProps): ReactNode {
+  const texts = useTexts().attachments;
   const chosen = useStore(selection.state);
   const { photos, documents, leftOut, waiting } = chosen;
   const status = useRef<ComponentRef<typeof Text>>(null);
@@ -73,14 +71,7 @@ export function SelectionReview({ selection, caption, onCaption }: SelectionRevi
           ))}
         </Section>
       )}
-      <TextField
-        label={holdsFiles ? texts.caption : texts.message}
-        multiline
-        style={{ minHeight: undefined }}
-        error={lengthOf(caption) > LIMITS.textLength ? failures.tooLong(LIMITS.textLength) : null}
-        value={caption}
-        onChangeText={onCaption}
-      />
+      <CaptionField label={holdsFiles ? texts.caption : texts.message} {...field} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, type Ref, useEffect } from 'react';
 import { View } from 'react-native';
-import { RoundIcon, Tap, Text } from '@/components/design-system';
+import { IconButton, Text } from '@/components/design-system';
 import { useTexts } from '@/contexts/appearance';
 import { ProgressBar } from '../ProgressBar';
 import { useCardStyles } from '../useCardStyles';
@@ -20,18 +20,19 @@ export function VoiceCard({ id, seconds, ...tap }: VoiceCardProps): ReactNode {
   const active = playback?.playing || playback?.loading;
   const position = playback ? `${voice.clock(playback.seconds)} / ` : '';
   return (
-    <Tap
-      {...tap}
-      label={`${active ? voice.pause : voice.play}, ${voice.length(seconds)}`}
-      style={styles.card}
-    >
-      <RoundIcon shape={active ? Pause : Play} />
+    <View style={styles.card}>
+      <IconButton
+        {...tap}
+        kind="filled"
+        icon={active ? Pause : Play}
+        label={`${active ? voice.pause : voice.play}, ${voice.length(seconds)}`}
+      />
       <View style={styles.words}>
         <ProgressBar share={playback && seconds > 0 ? playback.seconds / seconds : 0} />
         <Text variant="caption" color="textSoft">
           {playback?.loading ? common.loading : position + voice.clock(seconds)}
         </Text>
       </View>
-    </Tap>
+    </View>
   );
 }
