@@ -71,7 +71,7 @@ test('check 10: AI help needs the school, the person and the device, and then su
     await expect(field(page, 'Message')).toBeFocused();
     await expect(message(page, 'Yes, Tuesday works')).toHaveCount(0);
     await button(page, 'Send').click();
-    await expect(message(page, 'Yes, Tuesday works')).toBeVisible();
+    await expect.poll(() => ada.shown(chat)).toContain('Yes, Tuesday works');
     await expect(group).toBeHidden();
   });
 

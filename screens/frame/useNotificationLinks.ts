@@ -30,6 +30,7 @@ export function useNotificationLinks(path: string): void {
     if (!tapped) return;
     useAttention.setState({ tapped: null });
     const schoolId = messenger.state.getState().conversations[tapped]?.schoolId;
+    // The school comes first, since no chat opens while Home shows one that the person was removed from.
     if (schoolId && tapped !== open) attempt(messenger.prefer({ schoolId }).then(() => openChat(tapped)));
   }, [tapped, open, messenger]);
 }
