@@ -1,5 +1,5 @@
 const UNTRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@nkzw|@gorhom|@shopify|image-dimensions|standard-navigation';
+  '(jest-)?react-native|@react-native|expo|@expo|@nkzw|@gorhom|@shopify|image-dimensions|standard-navigation|direction';
 
 const project = (platform) => ({
   displayName: platform,

@@ -50,6 +50,16 @@ test('check 6: a long press and a thumbs up show a count of 1 to both', async ({
     await button(ben.page, '👍 2: You, Ada Lovelace').tap();
     await expect(button(ada.page, '👍 1: You')).toBeVisible();
   });
+
+  await test.step('a swipe to the side starts a reply', async () => {
+    const from = (await message(ben.page, 'Trip is on').getByText('Trip is on').boundingBox())!;
+    for (const moved of [0, 25, 50, 75, 100, 125, 150]) {
+      const touchPoints = [{ x: from.x + moved, y: from.y + 5 }];
+      await finger.send('Input.dispatchTouchEvent', { type: moved ? 'touchMove' : 'touchStart', touchPoints });
+    }
+    await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(button(ben.page, 'Cancel reply')).toBeVisible();
+  });
 });
 
 test('check 7: offline a message shows a clock, and ticks after reconnecting', async ({ school }) => {

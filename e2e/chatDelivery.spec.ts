@@ -1,5 +1,5 @@
 import { announcements } from './support/accessibility';
-import { choose, deleteMessage, goHome, log, mark, message, messages, setTabHidden, twoColleagues, typist } from './support/chat';
+import { choose, deleteMessage, goHome, log, mark, message, messages, setTabHidden, twoColleagues } from './support/chat';
 import { button, expect, field, row, send, test } from './support/fixtures';
 
 const MINUTE = 60_000;
@@ -146,7 +146,8 @@ test('unread counts clear after a deletion, and after the writer has left', asyn
 
 test('a channel says who has read, who has joined, and what a newcomer sees', async ({ school }) => {
   const [ada, cleo] = await school.colleagues('Ada Lovelace', 'Cleo Marsh');
-  const ben = await typist(school, await school.member('Ben Okafor'));
+  const owner = await school.member('Ben Okafor');
+  const ben = await school.phone(owner);
   const { api } = ben.messenger;
   const { id: teamId } = await api.call('createTeam', { schoolId: school.id, name: 'Year 4' });
   await api.call('addTeamMembers', { teamId, userIds: [ada.userId] });
@@ -169,11 +170,9 @@ test('a channel says who has read, who has joined, and what a newcomer sees', as
   await expect(message(ada.page, 'Welcome')).toContainText('Read by all');
 
   await test.step('a colleague’s new device is announced, and its messages are labelled', async () => {
-    const tablet = await typist(school, ben);
+    const tablet = await school.phone(owner);
     await tablet.say(channel, 'From my tablet');
     await expect(log(ada.page)).toContainText('Ben Okafor signed in on a new device.');
     await expect(message(ada.page, 'From my tablet')).toContainText('new device');
-    await tablet.client.stop();
   });
-  await ben.client.stop();
 });

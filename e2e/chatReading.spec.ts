@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import { announcements, expectAccessible, expectNothingLost, showLargestText, tabTo } from './support/accessibility';
-import { choose, log, mark, menu, message, messages, notes, sayAll, spoken, typist } from './support/chat';
+import { choose, log, mark, menu, message, messages, notes, sayAll, spoken } from './support/chat';
 import { button, expect, field, row, test } from './support/fixtures';
 import type { School } from './support/school';
 
 /** Ada is on Home in a browser. Ben writes to her without one. */
 async function adaAndBen(school: School) {
   const ada = await school.colleague('Ada Lovelace');
-  const ben = await typist(school, await school.member('Ben Okafor'));
+  const ben = await school.phone(await school.member('Ben Okafor'));
   return { page: ada.page, ben, chat: await ben.chats.directWith(school.id, ada.userId) };
 }
 
@@ -94,7 +94,6 @@ test('a long chat opens at the first unread message, and never jumps', async ({ 
     await button(page, /Note 177/).click();
     await expect(message(page, 'Note 177')).toBeInViewport();
   });
-  await ben.client.stop();
 });
 
 test('a screen reader and a keyboard reach all of a chat, also at the largest text', async ({ school }) => {
@@ -146,6 +145,7 @@ test('a screen reader and a keyboard reach all of a chat, also at the largest te
   });
 
   await test.step('three idle minutes are silent; then one message is one announcement', async () => {
+page.on('requestfailed', r=>console.log('FAILED',r.url(),r.failure())); page.on('response', r=>console.log('RESP',r.url(),r.status())); //DEBUG
     await page.clock.runFor(15_000);
     await page.evaluate(() => {
       const live = '[aria-live]:not([aria-live=off]), [role=status], [role=alert], [role=log]:not([aria-live=off])';
@@ -171,7 +171,8 @@ test('a screen reader and a keyboard reach all of a chat, also at the largest te
     await expect(button(page, 'grinning face')).toBeVisible();
     await expectAccessible(page);
     await keyboard.press('Escape');
-    await keyboard.press('Escape');
+    await expect(button(page, 'More emoji')).toBeFocused();
+    await button(page, 'Close').click();
     await button(page, 'Chat details').click();
     await expect(page.getByRole('switch', { name: 'Mute' })).toBeVisible();
     await expectAccessible(page);
@@ -195,5 +196,4 @@ test('a screen reader and a keyboard reach all of a chat, also at the largest te
     await button(page, 'Send').click();
     await expect.poll(() => ben.shown(chat)).toContain('Understood, I will take the register outside');
   });
-  await ben.client.stop();
 });

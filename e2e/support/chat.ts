@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { TestDevice } from '@/services/testing/testDevice';
+import type { TestDevice } from '@/services/testing/testDevice';
 import { button, openChat, type School } from './school';
 
 export const log = (page: Page) => page.getByRole('log');
@@ -39,15 +39,6 @@ export async function twoColleagues(school: School) {
   const [ada, ben] = await school.colleagues('Ada Lovelace', 'Ben Okafor');
   await openChat(ada, ben);
   return { ada, ben };
-}
-
-/** The real client without a browser, for a colleague who writes a lot. Stop its `client` at the end. */
-export async function typist(school: School, member: { email: string }) {
-  const device = await new TestDevice(school.server.url, member.email).launch();
-  await device.client.requestLink(member.email, 'en');
-  await device.client.signIn({ token: (await school.server.signInMail(member.email)).token });
-  await device.sync();
-  return device;
 }
 
 export async function sayAll(device: TestDevice, chat: string, texts: string[]) {

@@ -9,11 +9,11 @@ import { openChat } from '@/components/openChat';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { themedStyles, useTheme } from '@/contexts/theme';
+import { useToday } from '@/contexts/useToday';
 import type { ChatSummary } from '@/services/chats/summaries';
 import { sameJson } from '@/utils/sameJson';
 import { ChatOptions } from './ChatOptions';
 import { useExcerpt, useNamesakeNote } from './useExcerpt';
-import { useToday } from './useToday';
 
 type ChatListRowProps = { chat: ChatSummary; isOpen: boolean };
 

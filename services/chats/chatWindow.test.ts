@@ -77,3 +77,20 @@ test('a sent message is one row all the way from the outbox to the log, and othe
   expect([...seen].at(-1)).toBe('0,1');
   expect(state().rows[0]).toBe(unchanged);
 });
+
+test('a chat that stays open follows its end with bounded rows, and stops at what its reader missed', async () => {
+  const { ann, bob, chat } = await school.pair();
+  await ann.say(chat, '0');
+  await bob.sync();
+  const { window, numbers, state } = await opened(ann, chat);
+  window.noteReader({ atEnd: true, watching: true });
+  for (let number = 1; number < 300; number++) await ann.chats.send(chat, { text: String(number) });
+  await ann.sent();
+  expect(state()).toMatchObject({ hasOlder: true, hasNewer: false, firstUnread: null });
+  expect([numbers().length, numbers().at(-1)]).toEqual([240, 299]);
+
+  window.noteReader({ atEnd: true, watching: false });
+  for (const text of ['300', '301']) await bob.say(chat, text);
+  await expect.poll(() => numbers().at(-1)).toBe(301);
+  expect(state()).toMatchObject({ firstUnread: 300, place: { reason: 'missed', index: 300 } });
+});

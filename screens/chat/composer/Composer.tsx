@@ -107,12 +107,12 @@ function Writing({ chat, field }: ComposerProps): ReactNode {
 /** Typing redraws only this. */
 export const Composer = memo(function Composer({ chat, field }: ComposerProps): ReactNode {
   const styles = useStyles();
-  const { hindrance } = useTexts().chat;
+  const { hindrance, noDeviceShort } = useTexts().chat;
+  const { largeText } = useTheme();
+  const reason = chat.hindrance === 'noDevice' && largeText ? noDeviceShort : chat.hindrance && hindrance[chat.hindrance](chat.title);
   return (
     <View style={styles.composer}>
-      {chat.hindrance && (
-        <Banner strip spoken tone="warning" message={hindrance[chat.hindrance](chat.title)} />
-      )}
+      {reason ? <Banner strip spoken tone="warning" message={reason} /> : null}
       {chat.writable && <Writing chat={chat} field={field} />}
     </View>
   );

@@ -12,7 +12,7 @@ import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { IconButton, type IconShape, SectionLabel, Text } from '@/components/design-system';
 import { SearchField } from '@/components/form';
-import { SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useLanguage, useTexts } from '@/contexts/appearance';
 import { themedStyles } from '@/contexts/theme';
 import { type EmojiGroup, emojiIn, findEmoji, inTone } from './catalogue';
@@ -30,6 +30,9 @@ const ICONS: Record<EmojiGroup, IconShape> = {
   symbols: Heart,
   flags: Flag,
 };
+
+/** The nine groups fit on one line of a phone. */
+const TAB_WIDTH = 36;
 
 const useTone = create<number>(() => 0);
 
@@ -86,6 +89,7 @@ export function EmojiPicker({ onPick }: PickerProps): ReactNode {
                   aria-selected={name === group}
                   reachedByArrows={name !== group}
                   onPress={() => setGroup(name)}
+                  style={styles.tab}
                 />
               ))}
             </View>
@@ -108,7 +112,7 @@ export function EmojiPicker({ onPick }: PickerProps): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, grown }) => ({
   content: { gap: SPACE.sm, paddingBottom: SPACE.lg },
   tabs: {
     flexDirection: 'row',
@@ -117,6 +121,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
+  tab: { flexGrow: 1, flexBasis: grown(TAB_WIDTH), minWidth: 0, borderRadius: RADIUS.control },
   tones: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
 }));

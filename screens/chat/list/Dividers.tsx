@@ -1,35 +1,19 @@
-import dayjs from 'dayjs';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/design-system';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { themedStyles } from '@/contexts/theme';
-import { useForeground } from '@/contexts/useForeground';
-
-/** Changes at midnight, and when the app comes back, since timers sleep with it. */
-function useNow(): number {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const update = (): void => setNow(Date.now());
-    const timer = setTimeout(update, dayjs(now).endOf('day').diff(Date.now()) + 1);
-    const stop = useForeground.subscribe(update);
-    return () => {
-      clearTimeout(timer);
-      stop();
-    };
-  }, [now]);
-  return now;
-}
+import { useToday } from '@/contexts/useToday';
 
 export function DayLine({ at }: { at: number }): ReactNode {
   const styles = useStyles();
   const { dates } = useTexts();
-  const now = useNow();
+  const today = useToday();
   return (
     <View style={styles.day}>
       <Text variant="caption" strong centered color="textSoft" heading={2}>
-        {dates.day(at, now)}
+        {dates.day(at, today)}
       </Text>
     </View>
   );

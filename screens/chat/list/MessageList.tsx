@@ -21,7 +21,7 @@ export function MessageList({
 }: MessageListProps): ReactNode {
   const list = useRef<FlashListRef<Line>>(null);
   const [start] = useState(() => placed && lines.indexOf(placed));
-  const scroll = useRef({ place, loaded: false, journeys: 0, offset: 0, following: !placed });
+  const scroll = useRef({ place, loaded: false, journeys: 0, offset: 0, height: 0, following: !placed });
 
   function report(): void {
     const { loaded, journeys, following } = scroll.current;
@@ -47,11 +47,12 @@ export function MessageList({
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const { following, offset } = scroll.current;
+    const { following, offset, height } = scroll.current;
     const atEnd = contentSize.height - contentOffset.y - layoutMeasurement.height <= END_SLACK;
-    // Only a move upwards leaves the end. New content below does not.
-    scroll.current.following = endsAtNewest && (atEnd || (following && contentOffset.y >= offset));
-    scroll.current.offset = contentOffset.y;
+    // Rows that come or go move the offset too, but only the reader's own move leaves the end.
+    const movedUp = contentOffset.y < offset && contentSize.height === height;
+    scroll.current.following = endsAtNewest && (atEnd || (following && !movedUp));
+    Object.assign(scroll.current, { offset: contentOffset.y, height: contentSize.height });
     report();
   }
 
@@ -93,6 +94,7 @@ export function MessageList({
         contentContainerStyle={styles.content}
         onLoad={onLoad}
         onScroll={onScroll}
+        onScrollBeginDrag={() => (scroll.current.following = false)}
         onContentSizeChange={onResize}
         onCommitLayoutEffect={report}
       />

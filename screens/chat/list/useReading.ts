@@ -19,7 +19,8 @@ export function useReading(window: ChatWindow, rows: ChatRow[]): Reading {
   const watching = foreground && focused && !covered;
   const [atEnd, setAtEnd] = useState(true);
   const latest = useRef<Sight>(null);
-  const loading = useRef(false);
+  /** Each end is asked for once per set of rows, however many scroll events there are. */
+  const asked = useRef<{ loadOlder?: ChatRow[]; loadNewer?: ChatRow[] }>({});
 
   const onSight = useCallback(
     (sight: Sight): void => {
@@ -31,11 +32,11 @@ export function useReading(window: ChatWindow, rows: ChatRow[]): Reading {
       if (watching && typeof seen === 'number') window.markSeen(seen);
 
       const now = window.store.getState();
-      if (loading.current || now.rows !== rows) return;
-      const older = now.hasOlder && first < LOOK_AHEAD;
-      if (!older && !(now.hasNewer && last >= lines.length - LOOK_AHEAD)) return;
-      loading.current = true;
-      attempt((older ? window.loadOlder() : window.loadNewer()).finally(() => (loading.current = false)));
+      const nearEnd = now.hasNewer && last >= lines.length - LOOK_AHEAD;
+      const load = now.hasOlder && first < LOOK_AHEAD ? 'loadOlder' : nearEnd && 'loadNewer';
+      if (!load || now.rows !== rows || asked.current[load] === rows) return;
+      asked.current[load] = rows;
+      attempt(window[load]());
     },
     [window, rows, watching],
   );

@@ -12,11 +12,12 @@ import type { MessageRow } from '@/services/chats/views';
 import { column } from '../list/column';
 import { DayLine, UnreadLine } from '../list/Dividers';
 import type { OpenChat } from '../useOpenChat';
-import { menuActions, sendingAction } from './actions';
+import { canAnswer, menuActions, sendingAction, startReply } from './actions';
 import { Bubble } from './Bubble';
 import { describeMessage } from './describe';
 import { Reactions, Status } from './Footing';
 import { MessageFrame } from './MessageFrame';
+import { SwipeToReply } from './SwipeToReply';
 import { usePlace } from './usePlace';
 
 const AVATAR = 36;
@@ -62,6 +63,7 @@ export const Message = memo(function Message(props: MessageProps): ReactNode {
     <View style={styles.line}>
       {startsDay && <DayLine at={row.sentAt} />}
       {startsUnread && <UnreadLine />}
+      <SwipeToReply enabled={canAnswer(chat, row)} onReply={() => startReply(chat, row)}>
       <MessageFrame
         ref={frame}
         label={spoken}
@@ -94,6 +96,7 @@ export const Message = memo(function Message(props: MessageProps): ReactNode {
           </View>
         </View>
       </MessageFrame>
+</SwipeToReply>
     </View>
   );
 });

@@ -12,8 +12,8 @@ import type { MessageFrameProps } from './frameProps';
 
 const LONG_PRESS_MS = 500;
 const SLOP = 8;
-/** A finger's long press opens the menu, and must not also select the text. */
-const UNSELECTABLE = matchMedia('(pointer: coarse)').matches && ({ userSelect: 'none' } as ViewStyle);
+/** A finger's long press must not also select the text, and its sideways swipe is ours. */
+const FOR_FINGERS = matchMedia('(pointer: coarse)').matches && ({ userSelect: 'none', touchAction: 'pan-y pinch-zoom' } as ViewStyle);
 
 type Press = { x: number; y: number; timer: ReturnType<typeof setTimeout>; held: boolean };
 
@@ -77,7 +77,7 @@ export function MessageFrame({ label, onMenu, onTap, style, ref, children }: Mes
       role="article"
       aria-label={label}
       tabIndex={0}
-      style={[style, UNSELECTABLE]}
+      style={[style, FOR_FINGERS]}
       {...(events as object)}
     >
       {children}

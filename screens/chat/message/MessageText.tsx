@@ -1,11 +1,24 @@
 import { direction } from 'direction';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { isExtendedPictographic } from 'unicode-segmenter/emoji';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { Text } from '@/components/design-system';
 import type { Named } from '@/services/chats/mentions';
 import { splitLinks } from '@/utils/splitLinks';
 import { WithMentions } from '../mentions/WithMentions';
 import { linkProps } from './linkProps';
+
+const FEW_EMOJI = 3;
+
+/** Such a message is shown large. */
+function isFewEmoji(text: string): boolean {
+  let count = 0;
+  for (const character of splitGraphemes(text)) {
+    if (++count > FEW_EMOJI || !isExtendedPictographic(character.codePointAt(0) ?? 0)) return false;
+  }
+  return true;
+}
 
 type MessageTextProps = { text: string; mentioned: Named[]; onFill: boolean };
 
@@ -14,6 +27,7 @@ export function MessageText({ text, mentioned, onFill }: MessageTextProps): Reac
   const rightToLeft = direction(/\p{L}/u.exec(text)?.[0] ?? '') === 'rtl';
   return (
     <Text
+      variant={isFewEmoji(text) ? 'title' : 'body'}
       color={onFill ? 'onFill' : 'text'}
       style={[styles.text, rightToLeft ? styles.rightToLeft : styles.leftToRight]}
     >

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { useEffect, useState } from 'react';
-import { useForeground } from '@/contexts/useForeground';
+import { useForeground } from './useForeground';
 
 const startOfToday = (): number => dayjs().startOf('day').valueOf();
 

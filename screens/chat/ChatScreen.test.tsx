@@ -1,0 +1,185 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { fakeSchool } from '@/components/testing/fakeSchool';
+import { renderScreen } from '@/components/testing/renderScreen';
+import { useForeground } from '@/contexts/useForeground';
+import { Timeline } from '@/services/log/timeline';
+import { ChatScreen } from './ChatScreen';
+import { DetailsScreen } from './DetailsScreen';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+// Nothing is laid out here, so the real list is told of a screen with room for nine rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(900),
+    measureFirstChildLayout: sized(900),
+    measureItemLayout: sized(100),
+  };
+});
+
+const AT_10_05 = new Date().setHours(10, 5);
+
+async function chatWithBen() {
+  useForeground.setState(true, true);
+  const school = await fakeSchool();
+  const chat = await school.chatWith(school.ben);
+  async function show(appearance = {}) {
+    renderScreen(<ChatScreen conversationId={chat} />, { client: school.client, appearance });
+    await screen.findByLabelText(/^(Messages|Nachrichten)$/);
+  }
+  const fromBen = (body) => school.receive(chat, school.ben, body, AT_10_05);
+  return {
+    ...school,
+    chat,
+    show,
+    fromBen,
+    outbox: () => Object.values(school.messenger.state.getState().outbox),
+  };
+}
+
+const stop = (name) => screen.findByRole('article', { name });
+const actionsOf = (bubble) => bubble.props.accessibilityActions.flatMap(({ label }) => label ?? []);
+
+/** Both systems read a list's cells from the top down, wherever recycling has left them in the tree. */
+function inReadingOrder(bubbles) {
+  const topOf = (node) => StyleSheet.flatten(node.props.style)?.top ?? topOf(node.parent);
+  const isFlipped = (node) => node && (/scale|rotate/.test(JSON.stringify(node.props.style) ?? '') || isFlipped(node.parent));
+  expect(bubbles.some(isFlipped)).toBe(false);
+  return bubbles.toSorted((one, other) => topOf(one) - topOf(other));
+}
+
+function perform(bubble, label) {
+  const { name } = bubble.props.accessibilityActions.find((action) => action.label === label);
+  fireEvent(bubble, 'accessibilityAction', { nativeEvent: { actionName: name } });
+}
+
+test('messages 1, 2, 3 are read in that order, with the focus on the first unread, and count as read', async () => {
+  const { chat, fromBen, show, messenger, receive, ada } = await chatWithBen();
+  await receive(chat, ada, { text: '1' }, AT_10_05);
+  for (const text of ['2', '3']) await fromBen({ text });
+  const focus = jest.spyOn(AccessibilityInfo, 'sendAccessibilityEvent');
+  await show();
+
+  await stop(/: 3/);
+  expect(inReadingOrder(screen.getAllByRole('article')).map(({ props }) => props.accessibilityLabel)).toEqual([
+    'You: 1. 10:05. Sent',
+    'Ben Okafor: 2. 10:05',
+    'Ben Okafor: 3. 10:05',
+  ]);
+  await waitFor(() => expect((focus.mock.lastCall?.[0] as any)?.props.accessibilityLabel).toMatch(/: 2/));
+  await waitFor(() => expect(messenger.state.getState().progress[chat].unread).toBe(0));
+});
+
+test('a reply with a link and a photo is one stop, with an action for each part', async () => {
+  const { chat, fromBen, show, receive, ada } = await chatWithBen();
+  const file = { fileKey: 'k'.repeat(43), hash: 'h'.repeat(43), size: 1, objectKey: 'o' };
+  const photo = {
+    kind: 'photo',
+    name: 'hall.jpg',
+    mimeType: 'image/jpeg',
+    width: 4,
+    height: 3,
+    description: 'The hall',
+    file,
+  };
+  const replyTo = await fromBen({ text: 'Where?' });
+  await receive(chat, ada, { text: 'See example.org', replyTo, attachments: [photo] }, AT_10_05);
+  await show();
+
+  const bubble = await stop(
+    /^You: See example.org\. .*The hall.* In reply to Ben Okafor: Where\? 10:05\. Sent$/,
+  );
+  expect(screen.queryByRole('link')).toBeNull();
+  expect(actionsOf(bubble)).toEqual([
+    'Message actions',
+    'Open example.org',
+    expect.stringMatching(/photo/i),
+    'Go to the quoted message',
+    'Reply',
+    'Copy',
+    'Edit',
+    'Delete',
+  ]);
+  perform(bubble, 'Open example.org');
+  expect(openURL).toHaveBeenCalledWith('https://example.org');
+  await act(async () => perform(bubble, 'Copy'));
+  expect(setStringAsync).toHaveBeenCalledWith('See example.org');
+});
+
+test('a long press and the screen reader open one menu, for reacting and replying', async () => {
+  const { fromBen, show, outbox } = await chatWithBen();
+  const id = await fromBen({ text: 'Trip is on' });
+  await show();
+
+  fireEvent(await stop(/Trip is on/), 'longPress');
+  fireEvent.press(await screen.findByRole('button', { name: 'Thumbs up' }));
+  perform(await stop(/Change waiting to send\. 👍 1: You$/), 'Message actions');
+  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  fireEvent.press(await screen.findByRole('button', { name: 'Reply' }));
+  await screen.findByText('Reply to Ben Okafor');
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Good');
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+  await stop(/^You: Good\. In reply to Ben Okafor: Trip is on\. .* Waiting to send$/);
+  expect(outbox()).toMatchObject([
+    { kind: 'reaction', target: id, body: { emoji: '👍' } },
+    { kind: 'message', body: { text: 'Good', replyTo: id } },
+  ]);
+  expect(screen.getByText(/offline/i)).toBeOnTheScreen();
+});
+
+test('an arrival is announced once, and notices say what to do', async () => {
+  const { chat, fromBen, show, database, messenger, ben } = await chatWithBen();
+  await database.transact(async (change) => {
+    const timeline = new Timeline(messenger.chats['context'], change, chat);
+    const entry = {
+      type: 'message',
+      position: 0,
+      sentAt: AT_10_05,
+      senderId: ben.id,
+      senderDeviceId: '',
+    } as const;
+    await timeline.append({ ...entry, id: 'old', status: 'locked' });
+    await timeline.append({ type: 'notice', notice: 'recoveryCode', userIds: [ben.id], at: 0 });
+    await timeline.append({ type: 'notice', notice: 'unverified', userIds: [], at: 0 });
+    await timeline.append({ ...entry, id: 'bad', status: 'unreadable' });
+    timeline.save();
+  });
+  await show();
+  await stop(/This message could not be opened/);
+  expect(
+    screen.getByText(/^Ben Okafor made a recovery code\. Something arrived whose sender/),
+  ).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Approve this device' }));
+  expect(router.push).toHaveBeenCalledWith('/settings/devices');
+
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
+  await act(() => fromBen({ text: 'Fire drill' }));
+  await waitFor(() =>
+    expect(announce.mock.calls.map(([words]) => words)).toEqual(['Ben Okafor: Fire drill']),
+  );
+});
+
+test('in German at the largest text, the limit is said before sending', async () => {
+  const { show } = await chatWithBen();
+  await show({ language: 'de', textScale: 3.5 });
+  fireEvent.changeText(screen.getByLabelText('Nachricht'), 'x'.repeat(10_002));
+  expect(screen.getByText('2 zu viel. Die Grenze liegt bei 10.000 Zeichen.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Senden' })).toBeDisabled();
+});
+
+test('the details mute a chat, and lead to its safety code', async () => {
+  const { chat, client, messenger } = await chatWithBen();
+  renderScreen(<DetailsScreen conversationId={chat} />, { client });
+  fireEvent.press(screen.getByRole('switch', { name: /^Mute/ }));
+  await screen.findByRole('switch', { name: /^Mute/, checked: true });
+  expect(messenger.state.getState().marks[chat].muted).toBe(true);
+  fireEvent.press(screen.getByRole('button', { name: /^Safety code/ }));
+  expect(router.push).toHaveBeenCalledWith(`/chat/${chat}/code`);
+});
