@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Request } from '@playwright/test';
 import { announcements, expectAccessible, expectNothingLost, showLargestText, tabTo } from './support/accessibility';
 import { choose, log, mark, menu, message, messages, notes, sayAll, spoken } from './support/chat';
 import { button, expect, field, row, test } from './support/fixtures';
@@ -28,6 +28,18 @@ function shiftOnLoading(page: Page, end: 'top' | 'bottom') {
     }
     return shift;
   }, end);
+}
+
+/** Lets seconds pass on the page's clock, but not while a request is out, which would time it out. */
+async function idle(page: Page, seconds: number) {
+  const open = new Set<Request>();
+  page.on('request', (request) => open.add(request));
+  page.on('requestfinished', (request) => open.delete(request));
+  page.on('requestfailed', (request) => open.delete(request));
+  for (let passed = 0; passed < seconds; passed += 5) {
+    await page.clock.runFor(5000);
+    await expect.poll(() => open.size, { intervals: [20] }).toBe(0);
+  }
 }
 
 test('a long chat opens at the first unread message, and never jumps', async ({ school }) => {
@@ -145,8 +157,7 @@ test('a screen reader and a keyboard reach all of a chat, also at the largest te
   });
 
   await test.step('three idle minutes are silent; then one message is one announcement', async () => {
-page.on('requestfailed', r=>console.log('FAILED',r.url(),r.failure())); page.on('response', r=>console.log('RESP',r.url(),r.status())); //DEBUG
-    await page.clock.runFor(15_000);
+    await idle(page, 15);
     await page.evaluate(() => {
       const live = '[aria-live]:not([aria-live=off]), [role=status], [role=alert], [role=log]:not([aria-live=off])';
       const heard: string[] = [];
@@ -158,8 +169,7 @@ page.on('requestfailed', r=>console.log('FAILED',r.url(),r.failure())); page.on(
       }).observe(document.body, { subtree: true, childList: true, characterData: true });
       Object.assign(window, { heard });
     });
-    // In steps, so that no request is in flight for longer than its time limit.
-    for (let idle = 0; idle < 180; idle += 10) await page.clock.runFor(10_000);
+    await idle(page, 180);
     await ben.say(chat, 'Fire drill at ten');
     await expect(announcements(page)).toHaveText(['Ben Okafor: Fire drill at ten']);
     expect(await page.evaluate('heard')).toEqual(['Ben Okafor: Fire drill at ten']);
