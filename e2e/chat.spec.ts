@@ -2,7 +2,18 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { call } from '@/backend/testing/wire';
 import { announcements } from './support/accessibility';
-import { choose, deleteMessage, goHome, log, mark, menu, message, messages, setTabHidden, twoColleagues } from './support/chat';
+import {
+  choose,
+  deleteMessage,
+  goHome,
+  log,
+  mark,
+  menu,
+  message,
+  messages,
+  setTabHidden,
+  twoColleagues,
+} from './support/chat';
 import { button, expect, field, openChat, row, send, test } from './support/fixtures';
 
 const filesHolding = (folder: string, text: string) =>
@@ -10,7 +21,10 @@ const filesHolding = (folder: string, text: string) =>
     .filter((entry) => entry.isFile() && readFileSync(join(entry.parentPath, entry.name)).includes(text))
     .map(({ name }) => name);
 
-test('check 4: A sends a text, B sees it, and the database and the log hold only ciphertext', async ({ school, server }) => {
+test('check 4: A sends a text, B sees it, and the database and the log hold only ciphertext', async ({
+  school,
+  server,
+}) => {
   const { ada, ben } = await twoColleagues(school);
   const text = 'Mia needs her inhaler before swimming';
   const [request] = await Promise.all([ada.page.waitForRequest('**/messages'), send(ada, text)]);
@@ -34,7 +48,10 @@ test('check 6: a long press and a thumbs up show a count of 1 to both', async ({
 
   const { x, y } = (await message(ben.page, 'Trip is on').getByText('Trip is on').boundingBox())!;
   const finger = await ben.page.context().newCDPSession(ben.page);
-  await finger.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 5, y: y + 5 }] });
+  await finger.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 5, y: y + 5 }],
+  });
   await expect(menu(ben.page)).toBeVisible();
   await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await button(ben.page, 'Thumbs up').tap();
@@ -55,7 +72,10 @@ test('check 6: a long press and a thumbs up show a count of 1 to both', async ({
     const from = (await message(ben.page, 'Trip is on').getByText('Trip is on').boundingBox())!;
     for (const moved of [0, 25, 50, 75, 100, 125, 150]) {
       const touchPoints = [{ x: from.x + moved, y: from.y + 5 }];
-      await finger.send('Input.dispatchTouchEvent', { type: moved ? 'touchMove' : 'touchStart', touchPoints });
+      await finger.send('Input.dispatchTouchEvent', {
+        type: moved ? 'touchMove' : 'touchStart',
+        touchPoints,
+      });
     }
     await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect(button(ben.page, 'Cancel reply')).toBeVisible();
@@ -70,7 +90,10 @@ test('check 7: offline a message shows a clock, and ticks after reconnecting', a
   await send(ada, 'Wrong chat');
   await expect(mark(message(ada.page, 'From the bus'), 'Waiting to send')).toBeVisible();
   await choose(ada.page, 'Wrong chat', 'Cancel sending');
-  await ada.page.getByRole('dialog', { name: 'Cancel this message?' }).getByRole('button', { name: 'Cancel sending' }).click();
+  await ada.page
+    .getByRole('dialog', { name: 'Cancel this message?' })
+    .getByRole('button', { name: 'Cancel sending' })
+    .click();
   await expect(message(ada.page, 'From the bus')).toBeFocused();
 
   await ada.page.context().setOffline(false);
@@ -81,7 +104,9 @@ test('check 7: offline a message shows a clock, and ticks after reconnecting', a
   await expect(messages(ben.page)).toHaveText([/From the bus/, /Back at school/]);
 });
 
-test('check 12: the sender sees "Read" once the receiver opens the chat, and not while its tab is hidden', async ({ school }) => {
+test('check 12: the sender sees "Read" once the receiver opens the chat, and not while its tab is hidden', async ({
+  school,
+}) => {
   const { ada, ben } = await twoColleagues(school);
   await send(ada, 'Room 4 today');
   await expect(mark(message(ada.page, 'Room 4 today'), 'Delivered')).toBeVisible();
@@ -99,7 +124,10 @@ test('check 12: the sender sees "Read" once the receiver opens the chat, and not
   await expect(mark(message(ada.page, 'Sorry'), 'Read')).toBeVisible();
 });
 
-test('reply, copy, edit and delete reach both sides, and a deleted text is gone everywhere', async ({ school, server }) => {
+test('reply, copy, edit and delete reach both sides, and a deleted text is gone everywhere', async ({
+  school,
+  server,
+}) => {
   const { ada, ben } = await twoColleagues(school);
   const [request] = await Promise.all([ada.page.waitForRequest('**/messages'), send(ada, 'Gate code 4711')]);
   await row(ben.page, ada.name).click();
@@ -128,7 +156,9 @@ test('reply, copy, edit and delete reach both sides, and a deleted text is gone 
   const token = request.headers().authorization.replace('Bearer ', '');
   const conversationId = JSON.parse(request.postDataJSON().header).conversation;
   const sealedKinds = async () =>
-    (await call(server.url, token, 'readLog', { conversationId })).entries.filter(({ ciphertext }) => ciphertext).map(({ header }) => JSON.parse(header).kind);
+    (await call(server.url, token, 'readLog', { conversationId })).entries
+      .filter(({ ciphertext }) => ciphertext)
+      .map(({ header }) => JSON.parse(header).kind);
   expect(await sealedKinds()).toEqual(['message', 'message', 'edit']);
 
   await deleteMessage(ada.page, 'Gate code 4712');
@@ -181,14 +211,16 @@ test('writing: keys, input methods, the limit, drafts, links and right-to-left t
 
   await test.step('a Hebrew message that ends in 4B! is laid out right to left', async () => {
     await send(ada, 'שלום כיתה 4B!');
-    const [first, last] = await log(ben.page).getByText('4B!').evaluate(({ firstChild }) =>
-      [0, firstChild!.textContent!.length - 1].map((at) => {
-        const range = new Range();
-        range.setStart(firstChild!, at);
-        range.setEnd(firstChild!, at + 1);
-        return range.getBoundingClientRect().left;
-      }),
-    );
+    const [first, last] = await log(ben.page)
+      .getByText('4B!')
+      .evaluate(({ firstChild }) =>
+        [0, firstChild!.textContent!.length - 1].map((at) => {
+          const range = new Range();
+          range.setStart(firstChild!, at);
+          range.setEnd(firstChild!, at + 1);
+          return range.getBoundingClientRect().left;
+        }),
+      );
     expect(last).toBeLessThan(first - 60);
   });
 
@@ -204,7 +236,9 @@ test('writing: keys, input methods, the limit, drafts, links and right-to-left t
   await test.step('a text over 10,000 characters is refused before sending, and kept', async () => {
     const longest = `${'word '.repeat(1999)}end😀!`;
     await composer.fill(`${longest}!`);
-    await expect(page.getByRole('main').getByText('Too long by 1. The limit is 10,000 characters.')).toBeVisible();
+    await expect(
+      page.getByRole('main').getByText('Too long by 1. The limit is 10,000 characters.'),
+    ).toBeVisible();
     await expect(button(page, 'Send')).toBeDisabled();
     await composer.press('Enter');
     await composer.press('Backspace');
@@ -221,7 +255,9 @@ test('writing: keys, input methods, the limit, drafts, links and right-to-left t
     await page.setViewportSize({ width: 1100, height: 800 });
     await expect(row(page, ben.name)).toContainText('About the trip');
     await page.reload();
-    await expect(composer).toHaveValue('About the trip');
+    await expect(composer).toBeFocused();
+    await page.keyboard.type('!');
+    await expect(composer).toHaveValue('About the trip!');
     await expect(button(page, 'Cancel reply')).toBeVisible();
     await openChat(ada, cleo);
     await expect(page.getByRole('heading', { name: cleo.name })).toBeVisible();

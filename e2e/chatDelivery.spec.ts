@@ -1,5 +1,15 @@
 import { announcements } from './support/accessibility';
-import { choose, deleteMessage, goHome, log, mark, message, messages, setTabHidden, twoColleagues } from './support/chat';
+import {
+  choose,
+  deleteMessage,
+  goHome,
+  log,
+  mark,
+  message,
+  messages,
+  setTabHidden,
+  twoColleagues,
+} from './support/chat';
 import { button, expect, field, row, send, test } from './support/fixtures';
 
 const MINUTE = 60_000;
@@ -48,7 +58,11 @@ test('a weak signal doubles nothing and loses nothing', async ({ school }) => {
 
   await test.step('a refused edit says so, and the retry button sends it', async () => {
     await row(page, ben.name).click();
-    await page.route('**/messages', (route) => route.fulfill({ status: 400, json: { code: 'invalid', message: 'No' } }), { times: 1 });
+    await page.route(
+      '**/messages',
+      (route) => route.fulfill({ status: 400, json: { code: 'invalid', message: 'No' } }),
+      { times: 1 },
+    );
     await choose(page, 'Urgent', 'Edit');
     await field(page, 'Message').fill('Less urgent');
     await button(page, 'Save').click();
@@ -76,7 +90,9 @@ test('clocks: the order is the server’s, and times are the reader’s', async 
     await expect(mark(messages(ada.page).last(), 'Sent')).toBeVisible();
     await ben.page.route('**/conversations/read', async (route) => {
       const body = await (await route.fetch()).text();
-      await route.fulfill({ json: JSON.parse(body, (key, value) => (key === 'sentAt' ? Date.parse(sentAt) : value)) });
+      await route.fulfill({
+        json: JSON.parse(body, (key, value) => (key === 'sentAt' ? Date.parse(sentAt) : value)),
+      });
     });
     await ben.page.goto(address);
   }
@@ -85,7 +101,9 @@ test('clocks: the order is the server’s, and times are the reader’s', async 
     await ben.page.clock.setSystemTime('2099-01-15T07:00:00Z');
     await receivedAsSentAt('2099-01-14T23:30:00Z', () => send(ada, 'Late one'));
     await expect(message(ben.page, 'Late one')).toContainText('00:30');
-    await expect(log(ben.page).getByRole('heading', { name: 'Today' }).locator('xpath=following::article[1]')).toContainText('Late one');
+    await expect(
+      log(ben.page).getByRole('heading', { name: 'Today' }).locator('xpath=following::article[1]'),
+    ).toContainText('Late one');
   });
 
   await test.step('written offline at 10:05 and sent at 11:40: B sees both times', async () => {
@@ -166,7 +184,9 @@ test('a channel says who has read, who has joined, and what a newcomer sees', as
   await expect(message(ada.page, 'Welcome')).toContainText('Read by 1');
   await ben.sync();
   const { position } = ben.state.progress[channel];
-  await api.call('putReceipts', { receipts: [{ conversationId: channel, delivered: position, read: position }] });
+  await api.call('putReceipts', {
+    receipts: [{ conversationId: channel, delivered: position, read: position }],
+  });
   await expect(message(ada.page, 'Welcome')).toContainText('Read by all');
 
   await test.step('a colleague’s new device is announced, and its messages are labelled', async () => {

@@ -1,5 +1,11 @@
 import type { Page, Request } from '@playwright/test';
-import { announcements, expectAccessible, expectNothingLost, showLargestText, tabTo } from './support/accessibility';
+import {
+  announcements,
+  expectAccessible,
+  expectNothingLost,
+  showLargestText,
+  tabTo,
+} from './support/accessibility';
 import { choose, log, mark, menu, message, messages, notes, sayAll, spoken } from './support/chat';
 import { button, expect, field, row, test } from './support/fixtures';
 import type { School } from './support/school';
@@ -11,7 +17,8 @@ async function adaAndBen(school: School) {
   return { page: ada.page, ben, chat: await ben.chats.directWith(school.id, ada.userId) };
 }
 
-const numbers = async (page: Page) => (await spoken(page)).map((words) => Number(/Note (\d+)/.exec(words)![1]));
+const numbers = async (page: Page) =>
+  (await spoken(page)).map((words) => Number(/Note (\d+)/.exec(words)![1]));
 
 /** Scrolls to an end of the loaded rows, waits for more, and returns how far the message there was moved. */
 function shiftOnLoading(page: Page, end: 'top' | 'bottom') {
@@ -56,7 +63,9 @@ test('a long chat opens at the first unread message, and never jumps', async ({ 
     await expect(row(page, 'Ben Okafor')).toHaveAccessibleName(/2 unread/);
     await row(page, 'Ben Okafor').click();
     await expect(message(page, 'Note 41')).toBeFocused();
-    await expect(log(page).getByRole('heading', { name: 'Unread messages' }).locator('xpath=following::article[1]')).toContainText('Note 41');
+    await expect(
+      log(page).getByRole('heading', { name: 'Unread messages' }).locator('xpath=following::article[1]'),
+    ).toContainText('Note 41');
     await button(page, 'Back').click();
   });
 
@@ -87,7 +96,8 @@ test('a long chat opens at the first unread message, and never jumps', async ({ 
     expect(oldest).toEqual(oldest.map((_, offset) => offset + 1));
     expect(oldest.length).toBeLessThan(300);
     await expect(button(page, /^3 new/)).toBeVisible();
-    while ((await numbers(page)).at(-1)! < LAST + 3) expect(await shiftOnLoading(page, 'bottom')).toBeLessThan(1.5);
+    while ((await numbers(page)).at(-1)! < LAST + 3)
+      expect(await shiftOnLoading(page, 'bottom')).toBeLessThan(1.5);
     expect((await numbers(page))[0]).toBeGreaterThan(1);
   });
 
@@ -153,18 +163,23 @@ test('a screen reader and a keyboard reach all of a chat, also at the largest te
     await expect(field(page, 'Message')).toHaveValue('Se example.org');
     await field(page, 'Message').fill('See example.org/timetable');
     await keyboard.press('Enter');
-    await expect(messages(page).last()).toHaveAccessibleName(/^You: See example.org\/timetable\. In reply to Ben Okafor: Note 2\. Edited\. \d\d:\d\d\. Delivered$/);
+    await expect(messages(page).last()).toHaveAccessibleName(
+      /^You: See example.org\/timetable\. In reply to Ben Okafor: Note 2\. Edited\. \d\d:\d\d\. Delivered$/,
+    );
   });
 
   await test.step('three idle minutes are silent; then one message is one announcement', async () => {
     await idle(page, 15);
     await page.evaluate(() => {
-      const live = '[aria-live]:not([aria-live=off]), [role=status], [role=alert], [role=log]:not([aria-live=off])';
+      const live =
+        '[aria-live]:not([aria-live=off]), [role=status], [role=alert], [role=log]:not([aria-live=off])';
       const heard: string[] = [];
       new MutationObserver((changes) => {
         for (const { target, addedNodes, type } of changes) {
           if (!(target instanceof Element ? target : target.parentElement)?.closest(live)) continue;
-          heard.push(...(type === 'characterData' ? [target] : [...addedNodes]).map((node) => node.textContent!));
+          heard.push(
+            ...(type === 'characterData' ? [target] : [...addedNodes]).map((node) => node.textContent!),
+          );
         }
       }).observe(document.body, { subtree: true, childList: true, characterData: true });
       Object.assign(window, { heard });

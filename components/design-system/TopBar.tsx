@@ -34,9 +34,19 @@ export type TopBarProps = {
   actions?: ReactNode;
   /** A tab's big title on the page, in place of the bar. */
   large?: boolean;
+  /** Keeps a long title and subtitle from crowding out the screen. They must be readable in full elsewhere. */
+  shortened?: boolean;
 };
 
-export function TopBar({ title, subtitle, onBack, leading, actions, large }: TopBarProps): ReactNode {
+export function TopBar({
+  title,
+  subtitle,
+  onBack,
+  leading,
+  actions,
+  large,
+  shortened,
+}: TopBarProps): ReactNode {
   const styles = useStyles();
   const { common } = useTexts();
   const { largeText } = useTheme();
@@ -46,11 +56,20 @@ export function TopBar({ title, subtitle, onBack, leading, actions, large }: Top
       {onBack && <IconButton label={common.back} icon={ArrowLeft} color="text" onPress={onBack} />}
       {!largeText && leading}
       <View style={[styles.words, !large && !onBack && styles.indented, large && styles.largeWords]}>
-        <ScreenTitle variant={large ? 'title' : 'subheading'} maxScale={maxScale}>
+        <ScreenTitle
+          variant={large ? 'title' : 'subheading'}
+          maxScale={maxScale}
+          lines={shortened ? 2 : undefined}
+        >
           {title}
         </ScreenTitle>
         {subtitle ? (
-          <Text variant={large ? 'detail' : 'caption'} color="textSoft" maxScale={maxScale}>
+          <Text
+            variant={large ? 'detail' : 'caption'}
+            color="textSoft"
+            maxScale={maxScale}
+            lines={shortened ? 1 : undefined}
+          >
             {subtitle}
           </Text>
         ) : null}

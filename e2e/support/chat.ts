@@ -21,17 +21,23 @@ export async function choose(page: Page, text: string, action: string) {
 
 export async function deleteMessage(page: Page, text: string) {
   await choose(page, text, 'Delete');
-  await page.getByRole('dialog', { name: 'Delete this message?' }).getByRole('button', { name: 'Delete' }).click();
+  await page
+    .getByRole('dialog', { name: 'Delete this message?' })
+    .getByRole('button', { name: 'Delete' })
+    .click();
 }
 
 export const goHome = (page: Page) => button(page, 'Back').click();
 
 /** Headless Chromium never hides a tab by itself. */
 export function setTabHidden(page: Page, hidden: boolean) {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, hidden ? 'hidden' : 'visible');
+  return page.evaluate(
+    (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    hidden ? 'hidden' : 'visible',
+  );
 }
 
 /** Ada has her chat with Ben open, and Ben is on Home. */

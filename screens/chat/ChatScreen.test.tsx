@@ -49,7 +49,8 @@ const actionsOf = (bubble) => bubble.props.accessibilityActions.flatMap(({ label
 /** Both systems read a list's cells from the top down, wherever recycling has left them in the tree. */
 function inReadingOrder(bubbles) {
   const topOf = (node) => StyleSheet.flatten(node.props.style)?.top ?? topOf(node.parent);
-  const isFlipped = (node) => node && (/scale|rotate/.test(JSON.stringify(node.props.style) ?? '') || isFlipped(node.parent));
+  const isFlipped = (node) =>
+    node && (/scale|rotate/.test(JSON.stringify(node.props.style) ?? '') || isFlipped(node.parent));
   expect(bubbles.some(isFlipped)).toBe(false);
   return bubbles.toSorted((one, other) => topOf(one) - topOf(other));
 }
@@ -67,11 +68,9 @@ test('messages 1, 2, 3 are read in that order, with the focus on the first unrea
   await show();
 
   await stop(/: 3/);
-  expect(inReadingOrder(screen.getAllByRole('article')).map(({ props }) => props.accessibilityLabel)).toEqual([
-    'You: 1. 10:05. Sent',
-    'Ben Okafor: 2. 10:05',
-    'Ben Okafor: 3. 10:05',
-  ]);
+  expect(inReadingOrder(screen.getAllByRole('article')).map(({ props }) => props.accessibilityLabel)).toEqual(
+    ['You: 1. 10:05. Sent', 'Ben Okafor: 2. 10:05', 'Ben Okafor: 3. 10:05'],
+  );
   await waitFor(() => expect((focus.mock.lastCall?.[0] as any)?.props.accessibilityLabel).toMatch(/: 2/));
   await waitFor(() => expect(messenger.state.getState().progress[chat].unread).toBe(0));
 });
@@ -119,7 +118,9 @@ test('a long press and the screen reader open one menu, for reacting and replyin
 
   fireEvent(await stop(/Trip is on/), 'longPress');
   fireEvent.press(await screen.findByRole('button', { name: 'Thumbs up' }));
-  perform(await stop(/Change waiting to send\. 👍 1: You$/), 'Message actions');
+  fireEvent(await stop(/Change waiting to send\. 👍 1: You$/), 'accessibilityTap');
+  fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+  perform(await stop(/Trip is on/), 'Message actions');
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
   fireEvent.press(await screen.findByRole('button', { name: 'Reply' }));
   await screen.findByText('Reply to Ben Okafor');

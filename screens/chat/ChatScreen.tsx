@@ -22,6 +22,7 @@ function ChatBar({ summary: { id, title, topic, colleague } }: { summary: ChatSu
   const subtitle = colleague ? common.jobRoles[colleague.jobRole] : topic;
   return (
     <TopBar
+      shortened
       title={title}
       subtitle={largeText ? undefined : (subtitle ?? undefined)}
       onBack={wide ? undefined : goBack}

@@ -25,7 +25,7 @@ import { Subject } from './Subject';
 
 const MOST_LINES = 8;
 /** Leaves room for the messages and for a keyboard. */
-const MOST_OF_SCREEN = 0.2;
+const MOST_OF_SCREEN = 0.25;
 /** Wide enough for the placeholder. */
 const FIELD_EMS = 6.4;
 const FIELD_PADDING = 10;
@@ -109,7 +109,10 @@ export const Composer = memo(function Composer({ chat, field }: ComposerProps): 
   const styles = useStyles();
   const { hindrance, noDeviceShort } = useTexts().chat;
   const { largeText } = useTheme();
-  const reason = chat.hindrance === 'noDevice' && largeText ? noDeviceShort : chat.hindrance && hindrance[chat.hindrance](chat.title);
+  const reason =
+    chat.hindrance === 'noDevice' && largeText
+      ? noDeviceShort
+      : chat.hindrance && hindrance[chat.hindrance](chat.title);
   return (
     <View style={styles.composer}>
       {reason ? <Banner strip spoken tone="warning" message={reason} /> : null}

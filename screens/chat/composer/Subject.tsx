@@ -12,9 +12,10 @@ import type { Preview } from '@/services/chats/views';
 import type { OpenChat } from '../useOpenChat';
 import { useRow } from '../useRow';
 
-function usePreview(chat: OpenChat, messageId: string): Preview | null {
+/** Undefined while it is being read, and null if this device does not hold the message. */
+function usePreview(chat: OpenChat, messageId: string): Preview | null | undefined {
   const row = useRow(chat, messageId);
-  const [stored, setStored] = useState<Preview | null>(null);
+  const [stored, setStored] = useState<Preview | null>();
   useEffect(() => {
     if (!row) attempt(chat.messenger.chats.preview(chat.id, messageId).then(setStored));
   }, [chat, messageId, row]);
@@ -52,7 +53,7 @@ export function Subject({ chat, messageId, editing }: SubjectProps): ReactNode {
           {title ?? texts.chat.actions.reply}
         </Text>
         <Text variant={largeText ? 'caption' : 'detail'} color="textSoft" lines={1} maxScale={1.5}>
-          {preview ? texts.previews.line(preview) : texts.chat.quoteMissing}
+          {preview === null ? texts.chat.quoteMissing : preview && texts.previews.line(preview)}
         </Text>
       </View>
       <IconButton label={editing ? composer.cancelEdit : composer.cancelReply} icon={X} onPress={cancel} />

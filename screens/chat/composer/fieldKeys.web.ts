@@ -19,11 +19,20 @@ export function fieldKeys({ onSend, onEscape, onUpWhenEmpty }: FieldCommands): o
   return { onKeyPress, rows: 1, enterKeyHint: 'send' };
 }
 
+const areaOf = (field: RefObject<unknown>): HTMLTextAreaElement | null =>
+  field.current as HTMLTextAreaElement | null;
+
 export function useGrowing(field: RefObject<TextInput | null>, text: string): void {
   const { width } = useLayout();
   const { textScale } = useTheme();
+  // A browser would put the caret before a draft.
   useLayoutEffect(() => {
-    const area = field.current as unknown as HTMLTextAreaElement | null;
+    const area = areaOf(field);
+    area?.setSelectionRange(area.value.length, area.value.length);
+  }, [field]);
+
+  useLayoutEffect(() => {
+    const area = areaOf(field);
     const holder = area?.parentElement;
     if (!area || !holder) return;
     // The holder keeps its height meanwhile, or the list above would lose its place.

@@ -64,39 +64,39 @@ export const Message = memo(function Message(props: MessageProps): ReactNode {
       {startsDay && <DayLine at={row.sentAt} />}
       {startsUnread && <UnreadLine />}
       <SwipeToReply enabled={canAnswer(chat, row)} onReply={() => startReply(chat, row)}>
-      <MessageFrame
-        ref={frame}
-        label={spoken}
-        actions={[...actions, ...menuActions(chat, row, texts)]}
-        onMenu={onMenu}
-        onTap={row.delivery?.state === 'queued' ? sendingAction(chat, row, texts)?.run : undefined}
-        style={[styles.frame, startsGroup && styles.groupStart, lit && styles.lit]}
-      >
-        <View style={styles.withAvatar}>
-          {!row.own && !largeText && (
-            <View style={styles.avatar}>
-              {startsGroup && <Avatar name={chat.nameOf(row.senderId)} size={AVATAR} />}
+        <MessageFrame
+          ref={frame}
+          label={spoken}
+          actions={[...actions, ...menuActions(chat, row, texts)]}
+          onMenu={onMenu}
+          onTap={row.delivery?.state === 'queued' ? sendingAction(chat, row, texts)?.run : undefined}
+          style={[styles.frame, startsGroup && styles.groupStart, lit && styles.lit]}
+        >
+          <View style={styles.withAvatar}>
+            {!row.own && !largeText && (
+              <View style={styles.avatar}>
+                {startsGroup && <Avatar name={chat.nameOf(row.senderId)} size={AVATAR} />}
+              </View>
+            )}
+            <View style={[styles.body, row.own && styles.ownBody]}>
+              {startsGroup && <Byline chat={chat} row={row} />}
+              <View style={[styles.withButton, row.own && styles.ownWithButton]}>
+                <Bubble chat={chat} row={row} onMenu={onMenu} />
+                {onMenu && (
+                  <IconButton
+                    label={texts.chat.actions.menu}
+                    icon={Ellipsis}
+                    color="outline"
+                    onPress={onMenu}
+                  />
+                )}
+              </View>
+              {row.reactions.length > 0 && <Reactions chat={chat} row={row} onMenu={onMenu} />}
+              {row.delivery && <Status chat={chat} row={row} tellsDelivery={tellsDelivery} />}
             </View>
-          )}
-          <View style={[styles.body, row.own && styles.ownBody]}>
-            {startsGroup && <Byline chat={chat} row={row} />}
-            <View style={[styles.withButton, row.own && styles.ownWithButton]}>
-              <Bubble chat={chat} row={row} onMenu={onMenu} />
-              {onMenu && (
-                <IconButton
-                  label={texts.chat.actions.menu}
-                  icon={Ellipsis}
-                  color="outline"
-                  onPress={onMenu}
-                />
-              )}
-            </View>
-            {row.reactions.length > 0 && <Reactions chat={chat} row={row} onMenu={onMenu} />}
-            {row.delivery && <Status chat={chat} row={row} tellsDelivery={tellsDelivery} />}
           </View>
-        </View>
-      </MessageFrame>
-</SwipeToReply>
+        </MessageFrame>
+      </SwipeToReply>
     </View>
   );
 });

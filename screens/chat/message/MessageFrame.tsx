@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Tap } from '@/components/design-system';
 import { useTexts } from '@/contexts/appearance';
+import { notePress } from '@/lib/accessibility';
 import type { MessageFrameProps } from './frameProps';
 
 /** One stop for the screen reader, with an action for each part. Activating it opens the menu. */
@@ -16,13 +17,14 @@ export function MessageFrame({
 }: MessageFrameProps): ReactNode {
   const { menu } = useTexts().chat.actions;
   const named = actions.map((action, index) => ({ ...action, name: `action-${index}` }));
-  const all = onMenu
-    ? [
-        { name: 'activate', label: undefined, run: onMenu },
-        { name: 'menu', label: menu, run: onMenu },
-        ...named,
-      ]
-    : named;
+  // Android runs `activate` on a double tap. iOS lists it with the others, and reports the double tap apart.
+  const all = onMenu ? [{ name: 'activate', label: menu, run: onMenu }, ...named] : named;
+
+  function activate(): void {
+    notePress(ref.current);
+    onMenu?.();
+  }
+
   return (
     <Tap
       ref={ref}
@@ -30,6 +32,7 @@ export function MessageFrame({
       label={label}
       onPress={onTap}
       onLongPress={onMenu}
+      onAccessibilityTap={activate}
       accessibilityActions={all.map((action) => ({ name: action.name, label: action.label }))}
       onAccessibilityAction={({ nativeEvent }) =>
         all.find(({ name }) => name === nativeEvent.actionName)?.run()

@@ -13,7 +13,9 @@ import type { MessageFrameProps } from './frameProps';
 const LONG_PRESS_MS = 500;
 const SLOP = 8;
 /** A finger's long press must not also select the text, and its sideways swipe is ours. */
-const FOR_FINGERS = matchMedia('(pointer: coarse)').matches && ({ userSelect: 'none', touchAction: 'pan-y pinch-zoom' } as ViewStyle);
+const FOR_FINGERS =
+  matchMedia('(pointer: coarse)').matches &&
+  ({ userSelect: 'none', touchAction: 'pan-y pinch-zoom' } as ViewStyle);
 
 type Press = { x: number; y: number; timer: ReturnType<typeof setTimeout>; held: boolean };
 
