@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { coloursIn, jpegOf, pixelsOf, samplePhoto } from '@/lib/imaging/testing/pictures';
 import { roundOutwards, scaleRect, type Point, type Rect } from '@/services/images/geometry';
 import type { Pixels } from '@/services/images/ports';
-import { TestDevice } from '@/services/testing/testDevice';
+import type { TestDevice } from '@/services/testing/testDevice';
 import { button, type Colleague, expect, row, test as base } from './fixtures';
 
 export const WITH_CAMERA = { permissions: ['camera'] };
@@ -17,7 +17,9 @@ export class Recipient {
   async photos() {
     const { device } = this;
     await device.sync();
-    const messages = await Promise.all(Object.keys(device.state.conversations).map((id) => device.messages(id)));
+    const messages = await Promise.all(
+      Object.keys(device.state.conversations).map((id) => device.messages(id)),
+    );
     return messages.flat().flatMap(({ attachments }) => attachments);
   }
 
@@ -35,16 +37,10 @@ export class Recipient {
 }
 
 export const test = base.extend<{ ben: Recipient; ada: Colleague }>({
-  ben: async ({ school, server }, provide) => {
-    const { email } = await school.member('Ben Okafor');
-    const device = await new TestDevice(server.url, email).launch();
-    await device.client.requestLink(email, 'en');
-    await device.client.signIn({ token: (await server.signInMail(email)).token });
-    await device.sync();
-    await provide(new Recipient(device));
-    await device.client.stop();
-  },
-  ada: async ({ school, ben: _joinedFirst }, provide) => provide(await school.colleague('Ada Lovelace', {}, WITH_CAMERA)),
+  ben: async ({ school }, provide) =>
+    provide(new Recipient(await school.phone(await school.member('Ben Okafor')))),
+  ada: async ({ school, ben: _joinedFirst }, provide) =>
+    provide(await school.colleague('Ada Lovelace', {}, WITH_CAMERA)),
 });
 
 /** In a browser whose camera sees three faces. */
@@ -54,7 +50,10 @@ export const testWithFaces = test.extend({
       const folder = mkdtempSync(join(tmpdir(), 'school-camera-'));
       const film = join(folder, 'faces.mjpeg');
       writeFileSync(film, jpegOf(samplePhoto()));
-      await provide({ ...launchOptions, args: [...launchOptions.args!, `--use-file-for-fake-video-capture=${film}`] });
+      await provide({
+        ...launchOptions,
+        args: [...launchOptions.args!, `--use-file-for-fake-video-capture=${film}`],
+      });
       rmSync(folder, { recursive: true });
     },
     { scope: 'worker' },
@@ -64,12 +63,17 @@ export const testWithFaces = test.extend({
 export const shownPhoto = (page: Page) => page.getByRole('img', { name: 'The photo', exact: true });
 export const finalPhoto = (page: Page) => page.getByRole('img', { name: 'The photo as it will be sent' });
 export const boxes = (page: Page) => page.getByRole('list', { name: 'Boxes' }).getByRole('button');
-export const tiles = (page: Page, role: 'button' | 'checkbox' = 'button') => page.getByRole(role, { name: /^Photo \d+ of/ });
+export const tiles = (page: Page, role: 'button' | 'checkbox' = 'button') =>
+  page.getByRole(role, { name: /^Photo \d+ of/ });
 
 export async function chooseFiles(page: Page, open: () => Promise<unknown>, pictures: Uint8Array[]) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), open()]);
   await chooser.setFiles(
-    pictures.map((bytes, index) => ({ name: `${index + 1}.jpg`, mimeType: 'image/jpeg', buffer: Buffer.from(bytes) })),
+    pictures.map((bytes, index) => ({
+      name: `${index + 1}.jpg`,
+      mimeType: 'image/jpeg',
+      buffer: Buffer.from(bytes),
+    })),
   );
 }
 
@@ -91,7 +95,8 @@ export async function drag(page: Page, from: Point, to: Point, steps = 4) {
   await page.mouse.up();
 }
 
-export const drawBox = (page: Page, { x, y, width, height }: Rect) => drag(page, { x, y }, { x: x + width, y: y + height });
+export const drawBox = (page: Page, { x, y, width, height }: Rect) =>
+  drag(page, { x, y }, { x: x + width, y: y + height });
 
 /** From Home, into the editor with this picture. */
 export async function editImported(page: Page, picture: Uint8Array) {
@@ -118,34 +123,47 @@ export async function sendToBen(page: Page) {
 }
 
 /** The red, green and blue of each pixel in an area that is given in fractions. */
-export const pixelsUnder = (pixels: Pixels, box: Rect) => coloursIn(pixels, roundOutwards(scaleRect(box, pixels)));
+export const pixelsUnder = (pixels: Pixels, box: Rect) =>
+  coloursIn(pixels, roundOutwards(scaleRect(box, pixels)));
 
-/** The mean step in brightness from one pixel to the next. A blur leaves almost none. */
+/** How far brightness strays from a smooth slope, over a few pixels. A blur leaves almost none of that. */
 export function detailIn(pixels: Pixels, box: Rect) {
+  const REACH = 6;
   const { width } = roundOutwards(scaleRect(box, pixels));
   const green = pixelsUnder(pixels, box).map((channels) => channels[1]);
-  const steps = green.slice(1).flatMap((value, index) => ((index + 1) % width ? Math.abs(value - green[index]) : []));
-  return steps.reduce((sum, step) => sum + step, 0) / steps.length;
+  const bends = green.flatMap((value, index) =>
+    (index % width) + 2 * REACH < width
+      ? Math.abs((value + green[index + 2 * REACH]) / 2 - green[index + REACH])
+      : [],
+  );
+  return bends.reduce((sum, bend) => sum + bend, 0) / bends.length;
 }
 
 /** The first bytes of every file and value that the site stores, as text. */
 function storedStarts(page: Page) {
   return page.evaluate(async () => {
     const found: { store: string; start: string }[] = [];
-    const settled = <Value>(request: IDBRequest<Value>) => new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const settled = <Value>(request: IDBRequest<Value>) =>
+      new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
     const note = async (store: string, value: BlobPart) =>
-      found.push({ store, start: String.fromCharCode(...new Uint8Array(await new Blob([value]).slice(0, 4096).arrayBuffer())) });
+      found.push({
+        store,
+        start: String.fromCharCode(...new Uint8Array(await new Blob([value]).slice(0, 4096).arrayBuffer())),
+      });
 
     for (const { name } of await indexedDB.databases()) {
       const database = await settled(indexedDB.open(name!));
       for (const store of database.objectStoreNames) {
-        for (const value of await settled(database.transaction(store).objectStore(store).getAll())) await note(name!, value);
+        for (const value of await settled(database.transaction(store).objectStore(store).getAll()))
+          await note(name!, value);
       }
       database.close();
     }
-    for (const value of [...Object.values(localStorage), ...Object.values(sessionStorage)]) await note('web storage', value);
+    for (const value of [...Object.values(localStorage), ...Object.values(sessionStorage)])
+      await note('web storage', value);
     for (const name of await caches.keys()) {
-      for (const response of await (await caches.open(name)).matchAll()) await note('cache', await response.blob());
+      for (const response of await (await caches.open(name)).matchAll())
+        await note('cache', await response.blob());
     }
     for await (const name of (await navigator.storage.getDirectory()).keys()) await note('file system', name);
     return found;
@@ -162,4 +180,4 @@ export async function expectSealedPhotos(page: Page, count: number) {
 }
 
 /** Black and white squares of 8 px. */
-export const checkered = (x: number, y: number) => ((x >> 3) + (y >> 3)) % 2 ? 0xffffff : 0;
+export const checkered = (x: number, y: number) => (((x >> 3) + (y >> 3)) % 2 ? 0xffffff : 0);

@@ -90,8 +90,11 @@ function Workbench({
   function onKey({ key, command, shift }: KeyPress): boolean {
     const way =
       command && { z: shift ? ('redo' as const) : ('undo' as const), y: 'redo' as const }[key.toLowerCase()];
-    if (way) editing.step(way);
-    return Boolean(way);
+    if (!way) return false;
+    editing.step(way);
+    // The box that had the focus may be gone.
+    if (!editing.state.wanted) editing.focus(editing.selected?.id ?? 'addBox');
+    return true;
   }
 
   function scrollTo({ nativeEvent: { layout } }: LayoutChangeEvent): void {

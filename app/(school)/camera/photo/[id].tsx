@@ -1,1 +1,13 @@
-export { EditorScreen as default } from '@/screens/camera';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { EditorScreen } from '@/screens/camera';
+
+export default function PhotoRoute(): ReactNode {
+  return (
+    <>
+      {/* An iPhone would take a drag to the right for a swipe back. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <EditorScreen />
+    </>
+  );
+}
