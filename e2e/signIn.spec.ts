@@ -1,4 +1,4 @@
-import { expectAccessible, tabTo } from './support/accessibility';
+import { expectAccessible, expectNothingLost, showLargestText, tabTo } from './support/accessibility';
 import { button, expect, field, row, test } from './support/fixtures';
 import { askForLink, EMPTY_HOME, joinAs } from './support/school';
 
@@ -63,7 +63,7 @@ test('check 2: an address with no invitation is told so', async ({ server, page 
   await expect(page.getByRole('main').getByText('Your school has not invited this address.')).toBeVisible();
 });
 
-test('a link still works after a mail scanner has loaded it twice, and its address in any case and spacing', async ({
+test('a link still works after a mail scanner has loaded it twice, for an address in any case and spacing, with the largest text', async ({
   school,
   server,
   page,
@@ -71,7 +71,9 @@ test('a link still works after a mail scanner has loaded it twice, and its addre
 }) => {
   await school.head.call('invite', { schoolId: school.id, emails: ['Al@Example.org'] });
   await page.goto('/');
+  await showLargestText(page);
   await askForLink(page, ' al@example.org ');
+  await expectNothingLost(page);
   const { link } = await server.signInMail('al@example.org');
   const scanner = await openBrowser();
   await scanner.goto(link);
@@ -82,7 +84,10 @@ test('a link still works after a mail scanner has loaded it twice, and its addre
   await page.goto(link);
   await expect(page.getByText('Press Continue')).toBeVisible();
   await button(page, 'Continue').click();
+  await field(page, 'Display name').waitFor();
+  await expectNothingLost(page);
   await joinAs(page, 'Al Ward');
+  await expectNothingLost(page);
   await expect(page).toHaveURL('/');
   const { people } = await school.head.call('directory', { schoolId: school.id });
   expect(people.filter(({ email }) => /al@example/i.test(email))).toMatchObject([
