@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { TestDevice } from '@/services/testing/testDevice';
 import { button, openChat, type School } from './school';
 
