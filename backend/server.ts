@@ -52,7 +52,7 @@ const SHUTDOWN_GRACE = 5 * SECOND;
 function assemble(parts: ServerParts, publicUrl: string, newestChange: number): Services {
   const { settings, database, store, transport, log, now } = parts;
   const { db } = database;
-  const limits = new RateLimits(db, now, settings.RATE_LIMIT_FACTOR);
+  const limits = new RateLimits(db, now, settings);
   const realtime = new Realtime({ db, now, log, limits }, newestChange);
   return {
     ...{ db, now, log, store, limits, realtime },
@@ -96,7 +96,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
 
   const services = assemble(parts, publicUrl, newestChange);
   const { realtime, chores } = services;
-  const app = createApp(services, { publicUrl, webFolder, trustedProxies: settings.TRUSTED_PROXIES });
+  const app = createApp(services, { publicUrl, webFolder });
   mountAppLinks(app, settings);
   http.on('request', getRequestListener(app.fetch));
   realtime.start(http, database);

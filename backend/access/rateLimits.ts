@@ -1,8 +1,11 @@
+import type { IncomingMessage } from 'node:http';
 import { sql } from 'drizzle-orm';
 import { DAY, HOUR, MINUTE } from '@/constants/limits';
 import { only, type Queries } from '../database/database';
 import { rateCounters } from '../database/schema';
+import { addressOf } from '../http/request';
 import type { Clock } from '../services';
+import type { Settings } from '../settings';
 import { Refused } from '../support/refusal';
 import { hashOf } from '../support/secrets';
 
@@ -29,8 +32,15 @@ export class RateLimits {
   constructor(
     private readonly db: Queries,
     private readonly now: Clock,
-    private readonly factor: number,
+    private readonly settings: Pick<Settings, 'RATE_LIMIT_FACTOR' | 'TRUSTED_PROXIES'>,
   ) {}
+
+  /** Counts a request against the IP address that it came from, and gives that address. */
+  countVisit(incoming: IncomingMessage): string {
+    const ip = addressOf(incoming, this.settings.TRUSTED_PROXIES);
+    this.countRequest('ip', ip);
+    return ip;
+  }
 
   countRequest(by: keyof typeof REQUESTS_PER_MINUTE, who: string): void {
     const now = this.now();
@@ -40,7 +50,7 @@ export class RateLimits {
     }
     const used = (this.requests[by].get(who) ?? 0) + 1;
     this.requests[by].set(who, used);
-    if (used > REQUESTS_PER_MINUTE[by] * this.factor) {
+    if (used > REQUESTS_PER_MINUTE[by] * this.settings.RATE_LIMIT_FACTOR) {
       throw new Refused('rateLimited', { retryAfterMs: this.minuteEndsAt - now });
     }
   }
@@ -62,6 +72,7 @@ export class RateLimits {
       })
       .returning()
       .then(only);
-    if (used > count * this.factor) throw new Refused('rateLimited', { retryAfterMs: resetsAt - now });
+    if (used > count * this.settings.RATE_LIMIT_FACTOR)
+      throw new Refused('rateLimited', { retryAfterMs: resetsAt - now });
   }
 }

@@ -1,4 +1,5 @@
 import type { HttpBindings } from '@hono/node-server';
+import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import type { Context, Hono } from 'hono';
 import { MEGABYTE, SECOND } from '@/constants/limits';
 import { type Refusal, REFUSAL_STATUS } from '@/types/refusals';
@@ -11,7 +12,7 @@ import { Refused } from '../support/refusal';
 import { hashOf } from '../support/secrets';
 import { refusalFor } from './faults';
 import { API_HEADERS } from './headers';
-import { addressOf, readJsonObject, tokenOf } from './request';
+import { readJsonObject, tokenOf } from './request';
 
 export type Env = { Bindings: HttpBindings };
 type AnyHandler = (input: unknown, caller: Visitor, services: Services) => Promise<unknown>;
@@ -36,13 +37,13 @@ export function refusalAnswer(refusal: Refusal): Response {
 
 async function identify(
   name: RouteName,
-  visitor: Visitor,
+  { incoming, outgoing }: HttpBindings,
   { db, limits, sessions }: Services,
 ): Promise<Visitor> {
-  limits.countRequest('ip', visitor.ip);
+  const visitor = { incoming, outgoing, ip: limits.countVisit(incoming) };
   const { access } = ROUTES[name];
   if (access === 'public') return visitor;
-  const token = tokenOf(visitor.incoming);
+  const token = tokenOf(incoming);
   const bearer = { token, tokenHash: hashOf(token), ...visitor };
   limits.countRequest('session', bearer.tokenHash);
   if (CHECKS_ITS_SESSION.has(name)) return bearer;
@@ -61,15 +62,15 @@ async function readInput(name: RouteName, { req, env }: Context<Env>): Promise<u
 }
 
 /** Rate limits, the session, validation and refusals, once for every route. */
-export function mountApi(app: Hono<Env>, services: Services, trustedProxies: number): void {
+export function mountApi(app: Hono<Env>, services: Services): void {
   for (const name of Object.keys(ROUTES) as RouteName[]) {
     const handle = HANDLERS[name] as AnyHandler;
     app.on(ROUTES[name].method, ROUTES[name].path, async (context) => {
       try {
-        const { incoming } = context.env;
-        const caller = await identify(name, { incoming, ip: addressOf(incoming, trustedProxies) }, services);
+        const caller = await identify(name, context.env, services);
         const output = await handle(await readInput(name, context), caller, services);
-        return output instanceof Response ? output : jsonAnswer(output, name === 'requestLink' ? 202 : 200);
+        if (name === 'download') return RESPONSE_ALREADY_SENT;
+        return jsonAnswer(output, name === 'requestLink' ? 202 : 200);
       } catch (error) {
         return refusalAnswer(refusalFor(error, name, services.log));
       }

@@ -9,7 +9,7 @@ import { type Env, jsonAnswer, mountApi, refusalAnswer } from './api';
 import { refusalFor } from './faults';
 import { webAppHeaders } from './headers';
 
-type Options = { publicUrl: string; webFolder: string | null; trustedProxies: number };
+type Options = { publicUrl: string; webFolder: string | null };
 
 /** The bundler puts a hash of the content into these names. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
@@ -30,11 +30,11 @@ function mountWebApp(app: Hono<Env>, root: string, publicUrl: string): void {
   });
 }
 
-export function createApp(services: Services, { publicUrl, webFolder, trustedProxies }: Options): Hono<Env> {
+export function createApp(services: Services, { publicUrl, webFolder }: Options): Hono<Env> {
   const app = new Hono<Env>();
   // Apart from the API, so that no call to it passes through the web app's handler list.
   const webApp = new Hono<Env>();
-  mountApi(app, services, trustedProxies);
+  mountApi(app, services);
   app.get('/health', async () => {
     await services.db.execute(sql`select 1`);
     return jsonAnswer({ status: 'ok' });

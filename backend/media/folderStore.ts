@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { syncToDisk } from '../support/disk';
 import type { ObjectStore } from './objectStore';
 
@@ -25,9 +25,9 @@ export class FolderStore implements ObjectStore {
     }
   }
 
-  async get(key: string): Promise<ReadableStream<Uint8Array> | undefined> {
+  async get(key: string): Promise<Readable | undefined> {
     const file = await open(join(this.folder, key)).catch(unlessMissing);
-    return file && (Readable.toWeb(file.createReadStream()) as ReadableStream<Uint8Array>);
+    return file?.createReadStream();
   }
 
   async remove(key: string): Promise<void> {

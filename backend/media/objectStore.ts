@@ -1,8 +1,10 @@
+import type { Readable } from 'node:stream';
+
 /** Holds sealed files under their object keys. */
 export interface ObjectStore {
   /** Resolves once all `size` bytes are durable. If `body` throws, nothing is stored. */
   put(key: string, size: number, body: AsyncIterable<Uint8Array>): Promise<void>;
-  get(key: string): Promise<ReadableStream<Uint8Array> | undefined>;
+  get(key: string): Promise<Readable | undefined>;
   /** Also succeeds when there is no such object. */
   remove(key: string): Promise<void>;
 }

@@ -32,9 +32,9 @@ export class S3Store implements ObjectStore {
     (await this.send('PUT', key, [200], { size, body })).resume();
   }
 
-  async get(key: string): Promise<ReadableStream<Uint8Array> | undefined> {
+  async get(key: string): Promise<Readable | undefined> {
     const response = await this.send('GET', key, [200, 404]);
-    if (response.statusCode === 200) return Readable.toWeb(response) as ReadableStream<Uint8Array>;
+    if (response.statusCode === 200) return response;
     response.resume();
     return undefined;
   }

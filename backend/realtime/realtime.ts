@@ -81,6 +81,7 @@ export class Realtime {
   }
 
   private async welcome(socket: Socket): Promise<void> {
+    this.services.limits.countVisit(socket.request);
     const token = Token.safeParse(socket.handshake.auth.token).data;
     if (!token) throw new Refused('signedOut');
     const tokenHash = hashOf(token);

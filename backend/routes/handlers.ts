@@ -1,10 +1,10 @@
-import type { IncomingMessage } from 'node:http';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { EntryKind } from '@/types/entries';
 import type { ENTRY_ROUTE, RouteInput, RouteName, RouteOutput, ROUTES } from '@/types/routes';
 import type { Session } from '../access/sessions';
 import type { Services } from '../services';
 
-export type Visitor = { ip: string; incoming: IncomingMessage };
+export type Visitor = { ip: string; incoming: IncomingMessage; outgoing: ServerResponse };
 /** Has shown a token that nobody has checked yet. */
 export type Bearer = Visitor & { token: string; tokenHash: string };
 export type Caller = Bearer & Session & { deviceId: string };
@@ -19,6 +19,6 @@ export type Handler<Name extends RouteName> = (
   input: RouteInput<Name>,
   caller: CallerOf<Name>,
   services: Services,
-) => Promise<Name extends 'download' ? Response : RouteOutput<Name>>;
+) => Promise<Name extends 'download' ? void : RouteOutput<Name>>;
 
 export type Handlers<Names extends RouteName> = { [Name in Names]: Handler<Name> };

@@ -7,9 +7,10 @@ import { call, request } from './wire';
 
 export const cipher = new Cipher(sodium);
 
-export function newKeys() {
-  const { box, sign } = cipher.keyPairs(cipher.randomText(32));
+export function newKeys(secret = cipher.randomText(32)) {
+  const { box, sign } = cipher.keyPairs(secret);
   return {
+    secret,
     sign,
     publicKeys: { boxKey: cipher.encode(box.publicKey), signKey: cipher.encode(sign.publicKey) },
   };

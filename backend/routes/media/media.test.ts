@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { once } from 'node:events';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { LIFETIMES, MEGABYTE, MINUTE, SEALED_FILE_BYTES } from '@/constants/limits';
 import { schoolForThisFile } from '../../testing/suite';
 import { request as ask } from '../../testing/wire';
@@ -11,7 +11,7 @@ const { a, b, chat } = await school.pair();
 
 async function isStored(key: string) {
   const body = await server.store.get(key);
-  await new Response(body).arrayBuffer();
+  body?.resume();
   return body !== undefined;
 }
 
@@ -31,6 +31,25 @@ test('a file arrives byte for byte, never as a page, and only once a message nam
     'content-length': String(bytes.length),
     'x-content-type-options': 'nosniff',
   });
+});
+
+test('a download reads no further than its client, and lets go of the file when that hangs up', async () => {
+  const size = 40 * MEGABYTE;
+  const objectKey = await a.upload(Buffer.alloc(size));
+  await a.send(chat, { objects: [objectKey] });
+  const opened = vi.spyOn(server.store, 'get');
+  const asking = request(`${server.url}/media/${objectKey}`, {
+    headers: { authorization: `Bearer ${b.token}` },
+    agent: false,
+  });
+  await once(asking.end(), 'response');
+  const source = await opened.mock.results[0].value;
+  opened.mockRestore();
+
+  await expect.poll(() => source.isPaused()).toBe(true);
+  expect(source.readableEnded).toBe(false);
+  asking.destroy();
+  await expect.poll(() => source.destroyed).toBe(true);
 });
 
 test('a body of any size but the reserved one stores nothing, and the upload can be tried again', async () => {

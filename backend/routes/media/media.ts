@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { and, eq, inArray, sum } from 'drizzle-orm';
 import { HOUR, LIMITS, SEALED_FILE_BYTES } from '@/constants/limits';
 import { requireParticipant } from '../../access/rights';
@@ -61,7 +62,7 @@ export const mediaHandlers: Handlers<'reserveUpload' | 'upload' | 'download'> = 
     throw new Refused('notFound');
   },
 
-  async download({ objectKey }, { userId }, { db, store }) {
+  async download({ objectKey }, { userId, outgoing }, { db, store }) {
     const [object] = await db
       .select()
       .from(objects)
@@ -70,6 +71,8 @@ export const mediaHandlers: Handlers<'reserveUpload' | 'upload' | 'download'> = 
     if (object.position <= (await requireParticipant(db, object.conversationId, userId)))
       throw new Refused('notFound');
     const body = found(await store.get(objectKey));
-    return new Response(body, { headers: { ...FILE_HEADERS, 'content-length': String(object.size) } });
+    outgoing.writeHead(200, { ...FILE_HEADERS, 'content-length': object.size });
+    // If either end breaks off, the connection closes short of that length, and the client tries again.
+    await pipeline(body, outgoing).catch(() => {});
   },
 };
