@@ -35,6 +35,14 @@ export class Directory extends Entry {
     if (this.exists && !idempotent) throw new Error('It already exists');
     fs.mkdirSync(this.path, { recursive: intermediates });
   }
+  createFile(name: string) {
+    const file = new File(this, name);
+    file.create();
+    return file;
+  }
+  static async pickDirectoryAsync(): Promise<Directory> {
+    throw Object.assign(new Error('The picker was cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+  }
   list() {
     return fs
       .readdirSync(this.path, { withFileTypes: true })
@@ -50,6 +58,12 @@ export class File extends Entry {
   }
   create() {
     fs.writeFileSync(this.path, '', { flag: 'wx' });
+  }
+  write(content: string | Uint8Array, { append = false } = {}) {
+    fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
+  }
+  textSync() {
+    return fs.readFileSync(this.path, 'utf8');
   }
   bytes() {
     return fs.promises.readFile(this.path);
