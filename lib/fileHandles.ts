@@ -16,15 +16,19 @@ export function readRange(file: File, offset: number, length: number): Uint8Arra
   }
 }
 
-/** The file must exist, and be empty. */
+/** Reading, sealing and writing are all synchronous here. Without these pauses, a large file freezes the screen. */
+export async function* withPauses(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+  for await (const chunk of chunks) {
+    yield chunk;
+    await new Promise((resume) => setTimeout(resume));
+  }
+}
+
+/** The file must be the app's own, exist, and be empty. */
 export async function writeChunks(file: File, chunks: AsyncIterable<Uint8Array>): Promise<void> {
   const handle = file.open(FileMode.WriteOnly);
   try {
-    for await (const chunk of chunks) {
-      handle.writeBytes(chunk);
-      // Reading, sealing and writing are all synchronous here. Without a pause, a large file freezes the screen.
-      await new Promise((resume) => setTimeout(resume));
-    }
+    for await (const chunk of withPauses(chunks)) handle.writeBytes(chunk);
   } finally {
     handle.close();
   }

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import { getLinkingURL } from 'expo-linking';
 import { ShareIntentModule } from 'expo-share-intent';
 import { shareAsync } from 'expo-sharing';
@@ -7,6 +8,7 @@ import type { Share } from '@/services/files/pickedFile';
 import { pickDocuments } from './pickers';
 import { sweepPlainFiles } from './plainFiles';
 import { saveFile } from './saveFile';
+import { saveFile as saveOnAndroid } from './saveFile.android';
 import { watchShares } from './sharedIn';
 import { newPhoneDisk } from './testing/fileSystem';
 
@@ -37,6 +39,12 @@ afterEach(() => disk.erase());
 
 const contentOf = async (file) => String(Buffer.from(await file.read(0, file.size)));
 
+async function* chunks(failure?: Error) {
+  yield Buffer.from('Ro');
+  yield Buffer.from('ta');
+  if (failure) throw failure;
+}
+
 function shared(value: unknown) {
   native.getShareIntent.mockImplementation(() =>
     (native.addListener.mock.calls.find(([name]) => name === 'onChange')![1] as any)({ value }),
@@ -54,10 +62,6 @@ test('a picked document is read from its copy, which then goes', async () => {
 });
 
 test('a saved file exists only while the share sheet is open, and a damaged one never reaches it', async () => {
-  async function* chunks(failure?: Error) {
-    yield Buffer.from('Rota');
-    if (failure) throw failure;
-  }
   vi.mocked(shareAsync).mockImplementation(async () =>
     expect(disk.files()).toEqual([expect.stringMatching(/Rota 1\.pdf$/)]),
   );
@@ -65,6 +69,15 @@ test('a saved file exists only while the share sheet is open, and a damaged one 
   await expect(saveFile('Rota 1.pdf', chunks(new Error('Damaged')))).rejects.toThrow('Damaged');
   expect(shareAsync).toHaveBeenCalledOnce();
   expect(disk.files()).toEqual([]);
+});
+
+test('Android saves into the chosen folder alone, and leaves no half of a damaged file', async () => {
+  expect(await saveOnAndroid('Cancelled.pdf', chunks())).toBe(false);
+  vi.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(Paths.document);
+  await expect(saveOnAndroid('Damaged.pdf', chunks(new Error('Damaged')))).rejects.toThrow('Damaged');
+  expect(await saveOnAndroid('Rota.pdf', chunks())).toBe(true);
+  expect(disk.files()).toEqual(['documents/Rota.pdf']);
+  expect(new File(Paths.document, 'Rota.pdf').textSync()).toBe('Rota');
 });
 
 test('a share that starts an iPhone app survives the sweep at launch, and leaves nothing', async () => {
@@ -109,4 +122,13 @@ test('a shared link is a text', async () => {
   vi.mocked(getLinkingURL).mockReturnValue('school-staff-messaging://dataUrl=key#weburl');
   const share = await shared(JSON.stringify({ weburls: [{ url: 'https://example.org/trip', meta: '' }] }));
   expect(share).toEqual({ files: [], text: 'https://example.org/trip' });
+});
+
+test('a share that Android’s library loses is reported', async () => {
+  native.hasShareIntent.mockReturnValue(true);
+  await expect(shared({ text: null, type: 'text' })).rejects.toThrow('Nothing');
+  native.getShareIntent.mockRejectedValue(new Error('No such file'));
+  await expect(new Promise((resolve, reject) => watchShares(resolve, reject))).rejects.toThrow(
+    'No such file',
+  );
 });

@@ -1,5 +1,5 @@
 import { Directory } from 'expo-file-system';
-import { writeChunks } from './fileHandles';
+import { withPauses } from './fileHandles';
 
 /** Android's share sheet cannot save, and may read its file at any later time. So the person picks a folder. */
 export async function saveFile(name: string, chunks: AsyncIterable<Uint8Array>): Promise<boolean> {
@@ -10,7 +10,8 @@ export async function saveFile(name: string, chunks: AsyncIterable<Uint8Array>):
   // With this type the system keeps the name's own extension. It numbers a name that is taken.
   const file = folder.createFile(name, 'application/octet-stream');
   try {
-    await writeChunks(file, chunks);
+    // Not through a handle: the library drops the descriptor behind it, which the garbage collector then closes.
+    for await (const chunk of withPauses(chunks)) file.write(chunk, { append: true });
     return true;
   } catch (error) {
     file.delete();

@@ -58,26 +58,31 @@ async function read(value: unknown): Promise<Share> {
   for (const { filePath } of files)
     if (filePath) discardPlainFile(`file://${filePath.split('/').map(encodeURIComponent).join('/')}`);
   clearExtensionCopies();
-  return { files: adopted, text: text ?? weburls.map(({ url }) => url).join('\n') };
+  const share = { files: adopted, text: text ?? weburls.map(({ url }) => url).join('\n') };
+  // On Android the library takes a plain text file for a text, and passes on neither.
+  if (share.files.length === 0 && !share.text) throw new Error('Nothing was handed over');
+  return share;
 }
 
 /** Takes what other apps share, including what the app was started for, until the result is called. */
 export function watchShares(onShare: (share: Share) => void, onFailure: () => void): () => void {
   const native = ShareIntentModule;
   if (!native) return () => {};
+  // Against its type the call is asynchronous, and rejects when Android cannot look a file up.
+  const ask = (url: string): void => void Promise.resolve(native.getShareIntent(url)).catch(onFailure);
   const subscriptions = [
     native.addListener('onChange', ({ value }) => {
       void native.clearShareIntent(getShareExtensionKey());
       read(value).then(onShare, onFailure);
     }),
     native.addListener('onError', onFailure),
-    addEventListener('url', ({ url }) => isShareLink(url) && native.getShareIntent(url)),
+    addEventListener('url', ({ url }) => isShareLink(url) && ask(url)),
   ];
 
   const startedBy = getLinkingURL();
-  if (isShareLink(startedBy)) native.getShareIntent(startedBy);
+  if (isShareLink(startedBy)) ask(startedBy);
   // Only Android ever says yes.
-  else if (native.hasShareIntent(getShareExtensionKey())) native.getShareIntent('');
+  else if (native.hasShareIntent(getShareExtensionKey())) ask('');
   else clearExtensionCopies();
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
