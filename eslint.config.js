@@ -10,6 +10,16 @@ const zones = [
   { target: 'backend', from: LAYERS.slice(0, LAYERS.indexOf('types')) },
 ];
 
+/** Browsers and Node have these and a phone's Hermes does not, so no test would miss them. */
+const NOT_ON_PHONES = [
+  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|toBase64|fromBase64|throwIfAborted)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|NumberFormat|DateTimeFormat)$/]',
+  'MemberExpression[object.name=/^(crypto|Iterator|WebAssembly)$/]',
+  // Iterator helpers, as in `map.values().filter(…)`.
+  'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+  'Literal[regex.flags=/v/]',
+].map((selector) => ({ selector, message: 'Phones lack this: see docs/phone-builds.md.' }));
+
 module.exports = defineConfig([
   { ignores: ['dist', 'data', '.expo', 'android', 'ios', 'test-results'] },
   expo,
@@ -54,6 +64,11 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: LAYERS.map((layer) => `${layer}/**`),
+    ignores: [...TESTS, '**/*.{web,worker}.*', 'lib/browserTable.ts', 'lib/imaging/workerCalls.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...NOT_ON_PHONES] },
   },
   {
     files: ['**/testing/**'],
