@@ -1,0 +1,62 @@
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import type { Recording, SoundStatus } from '@/services/voice/ports';
+import { startRecording as recordOnPhone } from './microphone';
+import { startRecording as recordInBrowser } from './microphone.web';
+import { openSound as playOnPhone } from './sound';
+import { openSound as playInBrowser } from './sound.web';
+import { browserAudio, hardware } from './testing/audioSystems';
+import { newPhoneDisk } from './testing/fileSystem';
+
+vi.mock('expo-file-system', () => import('./testing/fileSystem'));
+vi.mock('expo-audio', async () => (await import('./testing/audioSystems')).expoAudio);
+vi.mock('react-native', () => ({
+  Platform: { select: ({ ios }) => ios },
+  AppState: { addEventListener: () => ({ remove() {} }) },
+}));
+for (const [name, value] of Object.entries(browserAudio)) vi.stubGlobal(name, value);
+
+let disk: ReturnType<typeof newPhoneDisk>;
+beforeEach(() => {
+  disk = newPhoneDisk();
+  Object.assign(hardware, { allowed: true, listening: false, inCall: false, seconds: 0, playing: null });
+});
+afterEach(() => {
+  expect([disk.files(), hardware.listening, hardware.playing]).toEqual([[], false, null]);
+  disk.erase();
+});
+
+describe.each([
+  ['a phone', recordOnPhone, playOnPhone],
+  ['a browser', recordInBrowser, playInBrowser],
+])('%s leaves no file, and nothing running, when it', (_, record, open) => {
+  test('is refused the microphone', async () => {
+    hardware.allowed = false;
+    expect(await record()).toBe('denied');
+  });
+
+  test('keeps the 20 seconds that came before a call', async () => {
+    const recording = (await record()) as Recording;
+    hardware.seconds = 20;
+    expect([hardware.listening, recording.isRunning()]).toEqual([true, true]);
+    recording.seconds();
+    hardware.inCall = true;
+    expect(recording.isRunning()).toBe(false);
+    const { seconds, bytes } = await recording.stop();
+    expect([seconds, bytes.length > 0]).toEqual([20, true]);
+  });
+
+  test('plays, pauses, and is released while playing', async () => {
+    async function* chunks() {
+      yield Buffer.from('Hel');
+      yield Buffer.from('lo');
+    }
+    const heard: SoundStatus[] = [];
+    const sound = await open(chunks(), 'audio/mp4', (status) => heard.push(status));
+    sound.play();
+    expect(await hardware.playing).toBe('Hello');
+    sound.pause();
+    sound.play();
+    sound.release();
+    expect(heard.map(({ playing }) => playing)).toEqual([true, false, true]);
+  });
+});
