@@ -30,7 +30,7 @@ export type Theme = {
   grown(size: number): number;
 };
 
-function createTheme(dark: boolean, textScale: number, platformScale: number): Theme {
+function createTheme(dark: boolean, textScale: number): Theme {
   return {
     colors: PALETTES[dark ? 'dark' : 'light'],
     dark,
@@ -40,7 +40,7 @@ function createTheme(dark: boolean, textScale: number, platformScale: number): T
       const { size, leading, weight } = TYPE[variant];
       // Headings gain no more than body text does, so that their words still fit on a line.
       const gain = Math.min(size, TYPE.body.size) * (Math.min(textScale, maxScale) - 1);
-      const fontSize = (size + gain) / platformScale;
+      const fontSize = size + gain;
       return {
         fontFamily: FONT_FAMILY,
         fontWeight: weight,
@@ -56,12 +56,12 @@ export const [ThemeProvider, useTheme] = createContextHook((): Theme => {
   const { scheme, textScale } = useAppearance();
   const language = useLanguage();
   const systemScheme = useColorScheme();
-  const { wanted, applied } = useSystemTextScale();
+  const systemScale = useSystemTextScale();
   const dark = (scheme === 'system' ? systemScheme : scheme) === 'dark';
 
   const theme = useMemo(
-    () => createTheme(dark, Math.min(wanted * textScale, MAX_TEXT_SCALE), applied),
-    [dark, wanted, textScale, applied],
+    () => createTheme(dark, Math.min(systemScale * textScale, MAX_TEXT_SCALE)),
+    [dark, systemScale, textScale],
   );
   useEffect(() => matchSurroundings({ colors: theme.colors, scheme, language }), [theme, scheme, language]);
   return theme;

@@ -1,7 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-/** The text size that the person has set for the system, and how much of it the platform applies itself. */
-export function useSystemTextScale(): { wanted: number; applied: number } {
-  const { fontScale } = useWindowDimensions();
-  return { wanted: fontScale, applied: fontScale };
+/**
+ * The text size that the person has set for the system. The theme applies it, and the platform must
+ * not as well: Android scales each size differently, which no layout could then be measured against.
+ */
+export function useSystemTextScale(): number {
+  return useWindowDimensions().fontScale;
 }

@@ -16,11 +16,10 @@ function toneOf(name: string): Tone {
 
 /** Decoration: the name is always written beside it. */
 export function Avatar({ name, size = SIZE.avatar }: { name: string; size?: number }): ReactNode {
-  const { colors, font, textScale } = useTheme();
+  const { colors } = useTheme();
   const tone = toneOf(name);
   // The letters fill the circle alike at every text size.
-  const unit = font('body').fontSize / (TYPE.body.size * textScale);
-  const fontSize = size * LETTER_SHARE * unit;
+  const fontSize = size * LETTER_SHARE;
   return (
     <View
       aria-hidden

@@ -56,6 +56,8 @@ function ModalLayer({ label, onClose, onClosed, children }: ModalProps): ReactNo
   return (
     <View
       ref={root}
+      // iOS would flatten the view away, and the escape gesture with it.
+      collapsable={false}
       role="dialog"
       aria-modal={!covered}
       aria-label={label}

@@ -33,6 +33,8 @@ export function Text({
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...(lines && { numberOfLines: lines, dataSet: { shortened: true } })}
+      // `font` already includes the system's text size.
+      allowFontScaling={false}
       {...rest}
       style={[
         styles.wrapping,

@@ -16,7 +16,7 @@ test('the app’s text size multiplies the system’s, up to the largest that iO
   const { fontScale } = Dimensions.get('window');
   const drawnSize = (textScale) => {
     renderScreen(<Text>Hello</Text>, { appearance: { textScale } });
-    return StyleSheet.flatten(screen.getByText('Hello').props.style).fontSize * fontScale;
+    return StyleSheet.flatten(screen.getByText('Hello').props.style).fontSize;
   };
   expect(fontScale).toBe(2);
   expect(drawnSize(1)).toBeCloseTo(17 * 2);

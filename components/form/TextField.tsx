@@ -13,6 +13,8 @@ export function BareInput({ label, style, ...rest }: InputProps): ReactNode {
   const { colors, dark } = useTheme();
   return (
     <TextInput
+      // `font` already includes the system's text size.
+      allowFontScaling={false}
       placeholderTextColor={colors.textSoft}
       keyboardAppearance={dark ? 'dark' : 'light'}
       {...rest}
