@@ -8,6 +8,8 @@ export class FaultyNetwork implements Transport {
   readonly events: string[] = [];
   intercept: Interceptor = (_, send) => send();
   dropsEvent: (name: string) => boolean = () => false;
+  /** The latest socket has connected. That retries failed sends, so tests wait for it first. */
+  connected = Promise.resolve();
   private readonly real: Transport;
 
   constructor(serverUrl: string) {
@@ -19,14 +21,21 @@ export class FaultyNetwork implements Transport {
     return this.intercept(request, () => this.real.request(request));
   }
 
-  link: Transport['link'] = (token, listener) =>
-    this.real.link(token, {
+  link: Transport['link'] = (token, listener) => {
+    let noteConnected: () => void;
+    this.connected = new Promise((resolve) => (noteConnected = resolve));
+    return this.real.link(token, {
       ...listener,
+      onConnect: () => {
+        listener.onConnect();
+        noteConnected();
+      },
       onEvent: (name, payload) => {
         this.events.push(name);
         if (!this.dropsEvent(name)) listener.onEvent(name, payload);
       },
     });
+  };
 
   /** Plays a lying server: socket events stop, and `rewrite` changes the body of each good answer. */
   lie(rewrite: (body: any, request: HttpRequest) => void) {

@@ -1,20 +1,25 @@
 import sodium from 'libsodium-wrappers';
 import type { BlobStore, Platform, RecordStore, TextStore } from '../ports';
 
-function textStore(values: Map<string, string>): TextStore {
+function textStore(values: Map<string, string>, disk: Disk): TextStore {
   return {
     get: async (key) => values.get(key) ?? null,
-    set: async (key, value) => void values.set(key, value),
+    async set(key, value) {
+      disk.needRoom();
+      values.set(key, value);
+    },
     remove: async (key) => void values.delete(key),
   };
 }
 
-function recordStore(records: Map<string, Uint8Array>): RecordStore {
+function recordStore(records: Map<string, Uint8Array>, disk: Disk): RecordStore {
   return {
     get: async (keys) => keys.map((key) => records.get(key)),
     keys: async (prefix) => [...records.keys()].filter((key) => key.startsWith(prefix)).sort(),
-    write: async (changes) =>
-      changes.forEach((value, key) => (value ? records.set(key, value) : records.delete(key))),
+    async write(changes) {
+      disk.needRoom();
+      changes.forEach((value, key) => (value ? records.set(key, value) : records.delete(key)));
+    },
     close: async () => undefined,
     erase: async () => records.clear(),
   };
@@ -57,6 +62,11 @@ export class Disk {
   readonly secrets = new Map<string, string>();
   readonly notes = new Map<string, string>();
   readonly stores = new Map<string, Map<string, Uint8Array>>();
+  isFull = false;
+
+  needRoom() {
+    if (this.isFull) throw new Error('The disk is full');
+  }
 
   store(name: string): Map<string, Uint8Array> {
     if (!this.stores.has(name)) this.stores.set(name, new Map());
@@ -70,9 +80,9 @@ export async function memoryPlatform(serverUrl: string, disk = new Disk()): Prom
     serverUrl,
     sodium,
     device: { kind: 'phone', label: 'Test phone' },
-    secrets: textStore(disk.secrets),
-    notes: textStore(disk.notes),
-    openRecords: async (name) => recordStore(disk.store(name)),
+    secrets: textStore(disk.secrets, disk),
+    notes: textStore(disk.notes, disk),
+    openRecords: async (name) => recordStore(disk.store(name), disk),
     openBlobs: async (name) => blobStore(disk.store(name)),
   };
 }

@@ -85,6 +85,12 @@ export class TestDevice {
     return this.messenger.sync.now();
   }
 
+  /** Waits out what follows a start, which on a slow machine would fall into the test. */
+  async settle() {
+    await this.network.connected;
+    await this.sync();
+  }
+
   /** Resolves once the outbox is empty. */
   sent() {
     return new Promise<void>((resolve, reject) => {

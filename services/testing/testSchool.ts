@@ -47,7 +47,7 @@ export class TestSchool {
   async signIn(device: TestDevice) {
     await device.client.requestLink(device.email, 'en');
     await device.client.signIn({ token: (await this.server.signInMail(device.email)).token });
-    if (device.session.phase === 'ready') await device.sync();
+    if (device.session.phase === 'ready') await device.settle();
   }
 
   /** Two new colleagues and their direct chat, in which nothing has been said. */
@@ -69,7 +69,7 @@ export class TestSchool {
   private async join(device: TestDevice, displayName: string) {
     if (device.session.phase !== 'joining') throw new Error(`${device.email} has nothing to join`);
     await device.client.join(device.session.account.invitations[0]!.id, { displayName, jobRole: 'teacher' });
-    await device.sync();
+    await device.settle();
   }
 }
 
