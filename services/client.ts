@@ -11,7 +11,7 @@ import { linkDevice } from './account/linkDevice';
 import { identityFrom } from './crypto/identity';
 import { Messenger, PACE } from './messenger';
 import { Api } from './network/api';
-import { isPassing, isRefused } from './network/errors';
+import { isPassing, isRefused, Refused, Unreachable } from './network/errors';
 import { type Transport, transportTo } from './network/transport';
 import type { Platform } from './ports';
 import { Database } from './storage/database';
@@ -64,8 +64,10 @@ export class Client {
     try {
       if (saved) return await this.proceed(saved, await this.apiFor(saved).call('account', {}));
     } catch (error) {
-      if (isRefused(error, 'signedOut', 'revoked', 'removed')) await this.credentials.session.set(null);
-      else if (!isPassing(error) && !isRefused(error, 'notFound')) throw error;
+      // `invalid` means that the session belongs to keys that are gone. After any other answer it may yet work.
+      if (isRefused(error, 'signedOut', 'revoked', 'removed', 'invalid'))
+        await this.credentials.session.set(null);
+      else if (!(error instanceof Refused || error instanceof Unreachable)) throw error;
     }
     this.session.setState({ phase: 'signedOut', ending: await this.credentials.ending.get() }, true);
   }
@@ -164,7 +166,7 @@ export class Client {
     );
     if (!database) return stores.records.close().then(() => false);
 
-    await credentials.ending.set({ reason: 'storageLost' });
+    await this.noteEnding({ reason: 'storageLost' });
     const messenger: Messenger = new Messenger({
       cipher,
       database,
@@ -194,10 +196,15 @@ export class Client {
   private async end(ending: Ending | null, { erase }: { erase: boolean }): Promise<void> {
     const userId = this.messenger?.userId;
     await this.stop();
-    await this.credentials.ending.set(ending);
+    await this.noteEnding(ending);
     if (erase && userId) await this.credentials.eraseDevice(userId);
     await this.credentials.session.set(null);
     this.session.setState({ phase: 'signedOut', ending }, true);
+  }
+
+  /** It only explains, so a full disk must not keep the history from opening or from being erased. */
+  private noteEnding(ending: Ending | null): Promise<void> {
+    return this.credentials.ending.set(ending).catch(() => undefined);
   }
 
   private async sendRevocation(): Promise<void> {

@@ -34,7 +34,9 @@ export async function noteVault(
   name: string,
   { exists }: { exists: boolean },
 ): Promise<void> {
-  const others = (await notedVaults(storage)).filter((noted) => noted !== name);
+  const noted = await notedVaults(storage);
+  if (noted.includes(name) === exists) return;
+  const others = noted.filter((other) => other !== name);
   const names = exists ? [...others, name] : others;
   await (names.length > 0 ? storage.notes.set(NOTE, JSON.stringify(names)) : storage.notes.remove(NOTE));
 }
