@@ -51,6 +51,31 @@ describe('a new device', () => {
     expect(bob.state.account.devices.map(({ id }) => id)).toEqual([bob.deviceId]);
   });
 
+  test('is not announced in a channel that its owner has left, until they return', async () => {
+    const { ann, bob } = await school.pair();
+    const { teamId, chat } = await school.channel(ann, bob);
+    await ann.messenger.api.call('removeTeamMember', { teamId, userId: bob.userId });
+    await school.newDevice(bob);
+    await ann.sync();
+    expect(await ann.shown(chat)).toEqual([]);
+    await ann.messenger.api.call('addTeamMembers', { teamId, userIds: [bob.userId] });
+    await ann.sync();
+    expect(await ann.shown(chat)).toEqual(['[joined]', '[newDevice]']);
+  });
+
+  test('stays labelled if the server makes up its approval', async () => {
+    const { ann, bob } = await school.pair();
+    ann.network.lie((body) => {
+      const claim = body.people?.find(({ id }) => id === bob.userId).devices[1];
+      const approval = { by: bob.deviceId, signature: ann.cipher.randomText(64) };
+      if (claim) Object.assign(claim, { approved: true, approval });
+    });
+    await school.newDevice(bob);
+    await ann.sync();
+    const { devices } = ann.state.schools[school.id].people[bob.userId];
+    expect(devices.map(({ approved }) => approved)).toEqual([true, false]);
+  });
+
   test('learns what was read on another device', async () => {
     const { ann, bob, chat } = await school.pair();
     const tablet = await school.newDevice(bob);
@@ -110,6 +135,17 @@ describe('a recovery code', () => {
     const typed = ` ${inGroups(code).join(' – ').toLowerCase().replaceAll('0', 'O').replaceAll('1', 'l')}\n`;
     expect(await replacement.messenger.devices.recover(typed)).toBe(true);
     expect(await replacement.shown(chat)).toEqual(['One, edited', 'Two', 'Three']);
+  });
+
+  test('that is typed on the device that made it leaves that device approved', async () => {
+    const bob = await school.hire('Bob');
+    const { devices } = bob.messenger;
+    expect(await devices.recover(await devices.createRecoveryCode())).toBe(true);
+    const { state } = await school.hire('Newcomer');
+    expect(state.schools[school.id].people[bob.userId].devices).toMatchObject([
+      { approved: true },
+      { approved: true },
+    ]);
   });
 
   test('approves the device, which can then revoke the lost one; and a new code ends the old', async () => {

@@ -38,20 +38,22 @@ export class Inbox {
 
   async fetchLog(conversationId: string): Promise<void> {
     for (let more = true; more;) {
+      const { epoch } = this.context.database.state;
       const page = await this.context.api.call('readLog', this.cursorOf(conversationId));
-      more = (await this.takePages([{ ...page, conversationId }])) && page.more;
+      more = (await this.takePages([{ ...page, conversationId }], epoch)) && page.more;
     }
   }
 
   /** Fetches every log whose head is past its cursor. */
   async catchUp(): Promise<void> {
     for (let moved = true; moved;) {
-      const behind = Object.values(this.context.database.state.conversations).filter(
+      const { conversations, epoch } = this.context.database.state;
+      const behind = Object.values(conversations).filter(
         (conversation) => conversation.listed && conversation.head > this.heldUpTo(conversation),
       );
       if (behind.length === 0) return;
       const cursors = behind.slice(0, LIMITS.batchItems).map(({ id }) => this.cursorOf(id));
-      moved = await this.takePages((await this.context.api.call('readLogs', { cursors })).pages);
+      moved = await this.takePages((await this.context.api.call('readLogs', { cursors })).pages, epoch);
     }
   }
 
@@ -92,20 +94,22 @@ export class Inbox {
     const entries: LogEntry[] = [];
     let held = this.heldUpTo(conversation);
     for (let next; (next = byPosition.get(held + 1)); held++) entries.push(next);
-    await this.take([{ conversationId, entries }]);
-    if (received.some(({ position }) => position > held)) await this.fetchLog(conversationId);
+    await this.take([{ conversationId, entries }], database.state.epoch);
+    if (received.some(({ position }) => position > this.heldUpTo(conversation)))
+      await this.fetchLog(conversationId);
   }
 
   /** Whether any cursor moved. A server that sends the same page again must not keep the client busy. */
-  private async takePages(pages: LogPage[]): Promise<boolean> {
+  private async takePages(pages: LogPage[], epoch: string | null): Promise<boolean> {
     const cursors = (): string =>
       JSON.stringify(pages.map(({ conversationId }) => this.cursorOf(conversationId)));
     const before = cursors();
-    await this.take(pages);
+    await this.take(pages, epoch);
     return cursors() !== before;
   }
 
-  private async take(runs: Run[]): Promise<void> {
+  /** The runs follow on from the cursors of `epoch`. Written after a reset, they would leave a gap. */
+  private async take(runs: Run[], epoch: string | null): Promise<void> {
     const { database } = this.context;
     const parsed = runs.map(({ conversationId, entries }) => ({
       conversationId,
@@ -125,7 +129,7 @@ export class Inbox {
       for (const batch of inBatches(incoming, ENTRIES_PER_WRITE)) {
         await database.transact(async (change) => {
           const conversation = change.state.conversations[conversationId];
-          if (!conversation) return;
+          if (!conversation || change.state.epoch !== epoch) return;
           await new LogWriter(this.context, change, conversation, this.keyring.lookup(conversationId)).write(
             batch,
           );

@@ -24,9 +24,14 @@ export async function announceReaders(
     const devices = people?.[userId]?.devices;
     if (!devices) continue;
     const seen = before?.[userId];
+    if (!active) {
+      // Their devices read nothing here, and are announced if they come back.
+      if (seen) announced[userId] = { ...seen, active };
+      continue;
+    }
     announced[userId] = { active, devices: devices.length };
 
-    const isNewcomer = before && active && !seen?.active && userId !== context.me.userId;
+    const isNewcomer = before && !seen?.active && userId !== context.me.userId;
     if (isNewcomer && (seen || !isDirectId(conversation.id))) news.joined.push(userId);
     const unseen = seen
       ? devices.slice(seen.devices)

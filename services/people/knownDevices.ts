@@ -15,30 +15,34 @@ function checkApprovals(cipher: Cipher, devices: KnownDevice[], listed: Map<stri
       const approver = devices.find(
         ({ id, approved, kind }) => approved && kind !== 'watch' && id === approval?.by,
       );
-      const holds = approval
-        ? approver && cipher.verify('approval', device.id, approval.signature, approver.signKey)
-        : !devices.slice(0, index).some(isInUse);
-      if (!holds) continue;
-      devices[index] = {
-        ...device,
-        approval,
-        approved: true,
-        vouched: device.vouched || !!approver?.vouched,
-      };
+      const isSigned =
+        approval && approver && cipher.verify('approval', device.id, approval.signature, approver.signKey);
+      // Also with a signature, since a first device may later be approved by one that it approved itself.
+      const wasAlone = device.kind !== 'recovery' && !devices.slice(0, index).some(isInUse);
+      if (!isSigned && !wasAlone) continue;
+      const hasReturned = devices.findIndex(({ id }) => id === device.id) < index;
+      const vouched = device.vouched || (!!isSigned && approver.vouched && !hasReturned);
+      devices[index] = { ...device, approval, approved: true, vouched };
       changed = true;
     }
   }
 }
 
-function mergeDevices(cipher: Cipher, known: KnownDevice[], person: Person): KnownDevice[] {
+function mergeDevices(
+  cipher: Cipher,
+  known: KnownDevice[],
+  person: Person,
+  isRestored: boolean,
+): KnownDevice[] {
   const genuine = person.devices.filter((device) => device.id === cipher.deviceId(person.id, device));
   const listed = new Map(genuine.map((device) => [device.id, device]));
-  const devices = known.map((device) => ({
-    ...device,
-    revoked: device.revoked || (listed.get(device.id)?.revoked ?? true),
-  }));
+  const devices = known.map((device): KnownDevice => {
+    const claim = listed.get(device.id);
+    const revoked = device.revoked || (claim?.revoked ?? true);
+    return { ...device, revoked, mayReturn: revoked && !claim?.revoked && (isRestored || device.mayReturn) };
+  });
   for (const device of listed.values()) {
-    if (known.some(({ id }) => id === device.id)) continue;
+    if (devices.some(({ id, mayReturn }) => id === device.id && !mayReturn)) continue;
     devices.push({
       ...device,
       userId: person.id,
@@ -50,12 +54,16 @@ function mergeDevices(cipher: Cipher, known: KnownDevice[], person: Person): Kno
   return devices;
 }
 
-/** Adds the server's list to what this client remembers. It cannot change a key or undo a revocation. */
+/**
+ * Adds the server's list to what this client remembers. It cannot change a key or undo a revocation. A restored
+ * server, though, takes no key that leaves out a device it has, so there a revoked one is announced anew.
+ */
 export function mergeDirectory(
   cipher: Cipher,
   schools: LocalState['schools'],
   schoolId: string,
   directory: SchoolDirectory,
+  isRestored: boolean,
 ): KnownSchool {
   const people: Record<string, Colleague> = {};
   for (const known of Object.values(schools[schoolId]?.people ?? {}))
@@ -64,7 +72,10 @@ export function mergeDirectory(
     const known =
       people[person.id] ??
       Object.values(schools).find((school) => school.people[person.id])?.people[person.id];
-    people[person.id] = { ...person, devices: mergeDevices(cipher, known?.devices ?? [], person) };
+    people[person.id] = {
+      ...person,
+      devices: mergeDevices(cipher, known?.devices ?? [], person, isRestored),
+    };
   }
   return { version: directory.version, people };
 }

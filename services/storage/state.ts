@@ -9,6 +9,8 @@ export type KnownDevice = Device & {
   userId: string;
   /** There when this client first saw its owner, or approved by a device that was. */
   vouched: boolean;
+  /** Revoked here, but a restored server does not know that. If it lists the device, it counts as a new one. */
+  mayReturn?: boolean;
 };
 
 /** Devices are in the order in which this client learned of them, and none is ever forgotten. */

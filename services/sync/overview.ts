@@ -80,7 +80,8 @@ export async function applyOverview(context: Context, overview: Overview): Promi
   const directories = await fetchChangedDirectories(context, overview);
 
   return context.database.transact(async (change) => {
-    if (change.state.epoch !== epoch) {
+    const isRestored = change.state.epoch !== epoch;
+    if (isRestored) {
       await forgetPositions(context, change);
       change.setValue('epoch', epoch);
     }
@@ -95,7 +96,7 @@ export async function applyOverview(context: Context, overview: Overview): Promi
       change.setRow(
         'schools',
         schoolId,
-        mergeDirectory(context.cipher, change.state.schools, schoolId, directory),
+        mergeDirectory(context.cipher, change.state.schools, schoolId, directory, isRestored),
       );
     }
     await applyConversations(context, change, overview.conversations, directories);

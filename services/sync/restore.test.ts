@@ -1,0 +1,120 @@
+import { expect, test } from 'vitest';
+import { schoolForTests } from '../testing/testSchool';
+
+const school = schoolForTests();
+
+/** The database forgets what `statements` say, and otherwise looks as it does after a restore. */
+async function restore(devices, chat, ...statements) {
+  await Promise.all(devices.map(({ client }) => client.stop()));
+  for (const statement of [
+    ...statements,
+    `update conversations set key_version = 1000, has_key = false where id = '${chat}'`,
+    `update conversation_members set delivered = 0, read = 0 where conversation_id = '${chat}'`,
+    `update schools set directory_version = directory_version + 1000`,
+    `update installation set epoch = gen_random_uuid()`,
+  ]) {
+    await school.server.query(statement);
+  }
+  await school.server.restart();
+}
+
+const cutLog = (chat, head) => [
+  `delete from entries where conversation_id = '${chat}' and position > ${head}`,
+  `update conversations set head = ${head} where id = '${chat}'`,
+];
+
+test('a client keeps what it held, carries on, and deletes again', async () => {
+  const { ann, bob, chat } = await school.pair();
+  const { query } = school.server;
+  const regretted = await ann.say(chat, 'Regretted');
+  const [{ ciphertext }] = await query(`select ciphertext from entries where conversation_id = '${chat}'`);
+  await ann.say(chat, 'After the backup');
+  await ann.chats.delete(chat, regretted);
+  await ann.sent();
+  await bob.sync();
+  const undelete = `update entries set ciphertext = '${ciphertext}' where conversation_id = '${chat}'`;
+  await restore([ann, bob], chat, ...cutLog(chat, 1), undelete);
+
+  await Promise.all([ann.launch(), bob.launch()]);
+  await bob.say(chat, 'After the restore');
+  for (const device of [ann, bob]) {
+    await expect
+      .poll(() => device.shown(chat))
+      .toEqual(['[deleted]', 'After the backup', 'After the restore']);
+  }
+  await expect
+    .poll(() => query(`select from entries where id = '${regretted}' and ciphertext is null`))
+    .toHaveLength(1);
+});
+
+test('an entry that arrives before the news of the restore hides none before it', async () => {
+  const { ann, bob, chat } = await school.pair();
+  for (const text of ['Kept', 'Lost']) await ann.say(chat, text);
+  await bob.sync();
+  await restore([ann, bob], chat, ...cutLog(chat, 1));
+  await ann.launch();
+  await ann.say(chat, 'Missed');
+
+  // The overview comes late, between the key of the live entry and its write.
+  let release;
+  let isReset = false;
+  const keyIsAsked = new Promise((resolve) => (release = resolve));
+  const { epoch } = ann.state;
+  bob.network.intercept = async ({ path }, send) => {
+    if (path === '/conversations') await keyIsAsked;
+    if (path === '/conversations/read') await expect.poll(() => isReset).toBe(true);
+    if (path.endsWith('/keys/fetch')) {
+      release();
+      await expect.poll(() => bob.state.epoch).toBe(epoch);
+      isReset = true;
+    }
+    return send();
+  };
+  await bob.launch();
+  await bob.network.connected;
+  await ann.say(chat, 'Live');
+  await expect.poll(() => bob.shown(chat)).toEqual(['Kept', 'Lost', 'Missed', 'Live']);
+});
+
+test('a device that was linked after the backup can be linked again, with a notice', async () => {
+  const { ann, bob, chat } = await school.pair();
+  const tablet = await school.newDevice(bob);
+  const { deviceId } = tablet;
+  await ann.say(chat, 'Before');
+  await tablet.sync();
+  await restore(
+    [ann, bob, tablet],
+    chat,
+    ...['sessions', 'key_boxes'].map((table) => `delete from ${table} where device_id = '${deviceId}'`),
+    `delete from devices where id = '${deviceId}'`,
+  );
+  await (await ann.launch()).sync();
+  await tablet.launch();
+  await expect.poll(() => tablet.session.phase).toBe('signedOut');
+  await school.signIn(tablet);
+
+  await ann.say(chat, 'After');
+  expect((await ann.shown(chat)).slice(-3)).toEqual(['Before', '[newDevice]', 'After']);
+  await expect.poll(() => tablet.shown(chat)).toEqual(['Before', 'After']);
+});
+
+test('a sign-out that the restore undid stops nobody from writing, and is announced everywhere', async () => {
+  const { ann, bob, chat } = await school.pair();
+  const browser = await school.newDevice(bob);
+  const { deviceId } = browser;
+  await bob.messenger.devices.approve(deviceId);
+  await browser.client.signOut();
+  await ann.say(chat, 'Before');
+  await restore([ann, bob], chat, `update devices set revoked = false where id = '${deviceId}'`);
+
+  await Promise.all([ann.launch(), bob.launch()]);
+  await ann.say(chat, 'After');
+  expect((await ann.shown(chat)).slice(-3)).toEqual(['Before', '[newDevice]', 'After']);
+  expect(await ann.shown((await school.channel(ann, bob)).chat)).toEqual(['[newDevice]']);
+
+  await bob.messenger.devices.revoke(deviceId);
+  await ann.say(chat, 'Revoked again');
+  expect(ann.network.requests.findLast(({ path }) => path.endsWith('/keys')).fields.record).not.toContain(
+    deviceId,
+  );
+});
