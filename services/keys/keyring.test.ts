@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { identityFrom } from '../crypto/identity';
-import { makeKey } from '../crypto/keyRecords';
+import { makeKey, openGrant } from '../crypto/keyRecords';
 import { openBody } from '../crypto/sealEntry';
+import { HISTORY } from '../log/history';
 import { isAppend } from '../testing/faultyNetwork';
 import { schoolForTests } from '../testing/testSchool';
 import { MessageBody } from '@/types/content';
@@ -186,4 +187,43 @@ test('a device whose box does not open gets a new key made', async () => {
   await expect.poll(() => ann.state.conversations[chat].keyVersion).toBe(2);
   await ann.say(chat, 'Found');
   await expect.poll(() => bob.shown(chat)).toEqual(['[locked]', 'Found']);
+});
+
+test('a key is not even read with unless its signer is a recipient, and no third person is', async () => {
+  const { ann, bob, chat } = await school.pair();
+  const everyone = [ann, bob, school.admin].map(({ identity }) => identity);
+  const [me, colleague, third] = everyone;
+  const opens = (signer, readers) => {
+    const ref = { conversationId: chat, version: 1 };
+    const { boxes, ...record } = makeKey(ann.cipher, signer, ref, readers.map(readerOf));
+    return !!openGrant(
+      ann.cipher,
+      me,
+      { ...ref, ...record, box: boxes[0] },
+      {
+        memberIds: [ann.userId, bob.userId],
+        deviceById: (id) => everyone.map(readerOf).find((reader) => reader.id === id),
+      },
+    );
+  };
+  expect(opens(colleague, [me, colleague])).toBe(true);
+  expect(opens(third, [me, colleague])).toBe(false);
+  expect(opens(colleague, [me, colleague, third])).toBe(false);
+});
+
+test('a held key is never replaced, not even by one that a member signed', async () => {
+  const { ann, bob, chat } = await school.pair();
+  await ann.say(chat, 'One');
+  const { key, version } = await ann.keyOf(chat);
+  const ref = { conversationId: chat, version };
+  const { boxes, ...record } = makeKey(
+    ann.cipher,
+    bob.identity,
+    ref,
+    [ann.identity, bob.identity].map(readerOf),
+  );
+  ann.network.lie((body) => body.grants?.splice(0, 1, { ...ref, ...record, box: boxes[0] }));
+  await ann.launch();
+  await ann.say(chat, 'Two').catch(() => undefined);
+  expect(await ann.records.get(HISTORY.key(chat, version))).toBe(ann.cipher.encode(key));
 });

@@ -5,6 +5,11 @@ import type { MessageItem, SignedEntry } from './items';
 
 export type KeyLookup = (version: number) => Uint8Array | undefined;
 
+/** In characters. A reaction or a vote has the smallest padded size, which is under half of this. */
+const LONGEST_ANSWER = 1024;
+/** Unlike an edit or a reaction, a person's last vote may have come too late, so earlier ones matter. */
+const WAITING_VOTES = 16;
+
 const isLatest = (entry: SignedEntry, held: { arrival: number } | undefined): boolean =>
   entry.arrival > (held?.arrival ?? -1);
 
@@ -24,8 +29,7 @@ function applyOpened(cipher: Cipher, item: MessageItem, entry: SignedEntry, key:
       return body ? { ...item, status: 'readable', body } : { ...item, status: 'unreadable' };
     }
     case 'edit': {
-      const edit =
-        senderId === item.senderId && isLatest(entry, item.edit) && openBody(cipher, entry, key, Wording);
+      const edit = isLatest(entry, item.edit) && openBody(cipher, entry, key, Wording);
       return edit ? { ...item, edit: { ...edit, arrival } } : item;
     }
     case 'reaction': {
@@ -46,6 +50,20 @@ function applyOpened(cipher: Cipher, item: MessageItem, entry: SignedEntry, key:
   }
 }
 
+function mayApply(item: MessageItem, { kind, senderId, ciphertext }: SignedEntry): boolean {
+  if (item.status !== 'readable' && item.status !== 'locked') return false;
+  return kind === 'message' || kind === 'edit'
+    ? senderId === item.senderId
+    : ciphertext.length <= LONGEST_ANSWER;
+}
+
+/** Drops what the entry supersedes, so that no member can make a message grow without end. */
+function withWaiting({ waiting = [], ...item }: MessageItem, entry: SignedEntry): MessageItem {
+  const alike = waiting.filter(({ kind, senderId }) => kind === entry.kind && senderId === entry.senderId);
+  const superseded = alike.at(entry.kind === 'vote' ? -WAITING_VOTES : -1);
+  return { ...item, waiting: [...waiting.filter((held) => held !== superseded), entry] };
+}
+
 /** An entry that cannot be opened yet waits inside its message, where a deletion will erase it too. */
 export function applyEntry(
   cipher: Cipher,
@@ -53,10 +71,10 @@ export function applyEntry(
   entry: SignedEntry,
   keyFor: KeyLookup,
 ): MessageItem {
-  if (item.status !== 'readable' && item.status !== 'locked') return item;
+  if (!mayApply(item, entry)) return item;
   const key = keyFor(entry.keyVersion);
   const waitsForTarget = entry.kind !== 'message' && item.status === 'locked';
-  if (!key || waitsForTarget) return { ...item, waiting: [...(item.waiting ?? []), entry] };
+  if (!key || waitsForTarget) return withWaiting(item, entry);
   return applyOpened(cipher, item, entry, key);
 }
 

@@ -91,6 +91,16 @@ describe('a server that lies', () => {
     expect(await bob.shown(chat)).toEqual(['Keep this', '[unverified]', '[unverified]', '[unverified]']);
   });
 
+  test('cannot let a third colleague write in a direct chat, even one who has its key', async () => {
+    const { ann, bob, chat } = await school.pair();
+    await bob.client.stop();
+    await ann.say(chat, 'One');
+    const intruder = { cipher: ann.cipher, keyOf: () => ann.keyOf(chat), identity: school.admin.identity };
+    const intrusion = await forged(intruder, chat, { kind: 'message' }, { text: 'From the head' });
+    await catchUpThrough(bob, chat, (entries) => [...entries, intrusion]);
+    expect(await bob.shown(chat)).toEqual(['One', '[unverified]']);
+  });
+
   test('cannot show a message as deleted without its author’s signed deletion', async () => {
     const { ann, bob, chat } = await school.pair();
     await bob.client.stop();
@@ -128,6 +138,29 @@ describe('a member', () => {
     await catchUpThrough(cat, chat, (entries) => [...entries, ...attempts.map(([, entry]) => entry)]);
     expect(await cat.shown(chat)).toEqual(['From Ann', '[unverified]', '[unverified]']);
     expect(await cat.messages(chat)).toMatchObject([{ edited: false, reactions: [] }]);
+  });
+
+  test('cannot swell a message that waits for its key', async () => {
+    const { ann, bob, chat } = await school.pair();
+    const target = await ann.say(chat, 'Before the tablet');
+    const tablet = await school.newDevice(bob);
+    await ann.say(chat, 'After the tablet');
+    const filler = 'x'.repeat(50_000);
+    for (const kind of ['edit', 'reaction', 'vote'].flatMap((kind) => Array(4).fill(kind))) {
+      const body = { text: 'Edited', emoji: '👎', options: [], filler };
+      await ann.messenger.api.call(ENTRY_ROUTE[kind], await forged(ann, chat, { kind, target }, body));
+    }
+    await ann.chats.react(chat, target, '👍');
+    await ann.sent();
+    await tablet.sync();
+    expect(JSON.stringify(await tablet.records.list('page/')).length).toBeLessThan(2 * filler.length);
+
+    await bob.messenger.devices.approve(tablet.deviceId);
+    for (const device of [bob, tablet]) {
+      await expect
+        .poll(async () => (await device.messages(chat))[0])
+        .toMatchObject({ text: 'Edited', reactions: [{ emoji: '👍' }] });
+    }
   });
 
   test('cannot block the log with a body that is not a message', async () => {
