@@ -10,7 +10,7 @@ import { SearchField } from '@/components/form';
 import { LongList } from '@/components/LongList';
 import { useTexts } from '@/contexts/appearance';
 import { useConnection, useLocalState, useSchool } from '@/contexts/messenger';
-import { chatsOf } from '@/services/chats/summaries';
+import { type ChatSummary, chatsOf } from '@/services/chats/summaries';
 import { ChatListRow } from './ChatListRow';
 import { HomeBanners, Invitations } from './HomeBanners';
 import { SchoolSwitcher } from './SchoolSwitcher';
@@ -23,7 +23,10 @@ type HomeScreenProps = {
 };
 
 function Conversations({ query, openId }: HomeScreenProps & { query: string }): ReactNode {
-  const { home } = useTexts();
+  const {
+    home,
+    chat: { delivery },
+  } = useTexts();
   const { schoolId } = useSchool();
   const { status, caughtUp } = useConnection();
   // Deferred, so that the list never holds up the conversation beside it.
@@ -31,20 +34,21 @@ function Conversations({ query, openId }: HomeScreenProps & { query: string }): 
   const chats = useMemo(() => chatsOf(state, schoolId), [state, schoolId]);
   const teams = state.teams.filter((team) => team.schoolId === schoolId);
   const directs = chats.filter(({ type }) => type === 'direct');
+  const left = chats.filter(({ hindrance }) => hindrance === 'notMember');
+  const rowOf = (chat: ChatSummary): ReactNode => (
+    <ChatListRow key={chat.id} chat={chat} isOpen={chat.id === openId} />
+  );
 
   if (query) return <SearchResults query={query} chats={chats} teams={teams} openId={openId} />;
-  if (teams.length === 0 && directs.length === 0) {
+  if (teams.length === 0 && chats.length === 0) {
     const isFirstSync = !caughtUp && status !== 'offline';
     return isFirstSync ? <Loading /> : <EmptyState icon={MessagesSquare} message={home.empty} />;
   }
   return (
     <>
+      <LongList label={delivery.failed} items={left} renderRow={rowOf} />
       <TeamList teams={teams} chats={chats} openId={openId} />
-      <LongList
-        label={home.directs}
-        items={directs}
-        renderRow={(chat) => <ChatListRow key={chat.id} chat={chat} isOpen={chat.id === openId} />}
-      />
+      <LongList label={home.directs} items={directs} renderRow={rowOf} />
     </>
   );
 }

@@ -114,9 +114,9 @@ export class Chats {
   sendAhead(outboxId: string): Promise<void> {
     return this.context.database.transact((change) => {
       const item = change.state.outbox[outboxId];
-      const queue = item ? queueOf(change.state, item.conversationId) : [];
-      if (!item || !canSendAhead(queue, item)) return;
-      change.setRow('outbox', item.id, { ...item, order: (queue[0]?.order ?? 0) - 1 });
+      if (!item || !canSendAhead(change.state, item)) return;
+      const [first] = queueOf(change.state, item.conversationId);
+      change.setRow('outbox', item.id, { ...item, order: (first?.order ?? 0) - 1 });
     });
   }
 

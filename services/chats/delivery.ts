@@ -2,6 +2,7 @@ import type { Member } from '@/types/conversations';
 import type { MessageItem } from '../log/items';
 import { attachmentsOf, type OutboxItem } from '../outbox/items';
 import { canSendAhead } from '../outbox/queue';
+import type { LocalState } from '../storage/state';
 import type { Delivery } from './views';
 
 /** Counts those who were members when the message was sent and still are. */
@@ -14,14 +15,14 @@ export function ticksFor({ position, senderId }: MessageItem, members: Member[])
   return { state, readBy, readers: readers.length };
 }
 
-export function deliveryOf(item: OutboxItem, queue: OutboxItem[]): Delivery {
-  // Behind plain texts that are on their way, there is nothing to gain by passing.
-  const heldUp = queue.some(
-    (other) => other.order < item.order && (other.failure || attachmentsOf(other).length > 0),
-  );
+/** Behind plain texts that are on their way, there is nothing to gain by passing. */
+export const holdsUp = (item: OutboxItem): boolean => !!item.failure || attachmentsOf(item).length > 0;
+
+/** `obstacle` is the first item of its queue that holds others up. */
+export function deliveryOf(state: LocalState, item: OutboxItem, obstacle: OutboxItem | undefined): Delivery {
   return {
     state: item.failure ? 'failed' : 'queued',
     outboxId: item.id,
-    canSendAhead: heldUp && canSendAhead(queue, item),
+    canSendAhead: !!obstacle && obstacle.order < item.order && canSendAhead(state, item),
   };
 }

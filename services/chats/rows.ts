@@ -4,7 +4,7 @@ import type { OutboxItem, OutgoingMessage } from '../outbox/items';
 import { queueOf } from '../outbox/queue';
 import { deviceIn } from '../people/knownDevices';
 import type { KnownConversation, LocalState } from '../storage/state';
-import { deliveryOf, ticksFor } from './delivery';
+import { deliveryOf, holdsUp, ticksFor } from './delivery';
 import { previewOf } from './preview';
 import type { ChatRow, MessageRow } from './views';
 
@@ -64,6 +64,7 @@ export type RowSources = {
 export function buildRows({ state, conversation, items, quoted, withOutbox }: RowSources): ChatRow[] {
   const { userId } = state.account;
   const queue = queueOf(state, conversation.id);
+  const obstacle = queue.find(holdsUp);
   const messages = new Map<string, Shown>();
   for (const item of [...quoted, ...items]) if (item.type === 'message') messages.set(item.id, item);
 
@@ -113,7 +114,7 @@ export function buildRows({ state, conversation, items, quoted, withOutbox }: Ro
           : null,
         reactions: reactionsOf(message),
         delivery: waiting
-          ? deliveryOf(waiting, queue)
+          ? deliveryOf(state, waiting, obstacle)
           : own && body
             ? ticksFor(message, conversation.members)
             : null,

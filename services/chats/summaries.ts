@@ -32,7 +32,7 @@ export type ChatSummary = {
 function lastOf(
   state: LocalState,
   conversation: KnownConversation,
-  queue: OutboxItem[],
+  queue: readonly OutboxItem[],
 ): ChatSummary['last'] {
   const { userId } = state.account;
   const queued = queue.findLast((item) => item.kind === 'message');
@@ -70,12 +70,17 @@ export function summaryOf(state: LocalState, conversation: KnownConversation): C
   };
 }
 
-/** Pinned first, then newest first. A direct chat shows once there is something in it. */
+/**
+ * Pinned first, then newest first. A direct chat shows once there is something in it, and a channel that was left
+ * for as long as it holds an unsent message.
+ */
 export function chatsOf(state: LocalState, schoolId: string): ChatSummary[] {
   return Object.values(state.conversations)
     .filter((conversation) => conversation.schoolId === schoolId)
     .map((conversation) => summaryOf(state, conversation))
-    .filter((chat) => (chat.type === 'channel' ? !chat.hindrance : chat.last || chat.draft || chat.pinned))
+    .filter((chat) =>
+      chat.type === 'channel' ? !chat.hindrance || chat.unsent : chat.last || chat.draft || chat.pinned,
+    )
     .sort(
       (one, other) =>
         Number(other.pinned) - Number(one.pinned) || (other.last?.at ?? 0) - (one.last?.at ?? 0),

@@ -6,9 +6,15 @@ import { filesOf } from '../files/filesOf';
 import { isPassing, isRefused, Refused } from '../network/errors';
 import type { Courier } from './courier';
 import { attachmentsOf, type LocalFile, type OutboxItem } from './items';
-import { hindranceIn, queueOf, updateItem } from './queue';
+import { hindranceIn, queueOf, queuesOf, updateItem } from './queue';
 
 type Conditions = { isOnline(): boolean; retryDelayMs: number };
+
+/** In retry delays. A full disk does not mend itself soon, and each try tells the person of it. */
+const STORAGE_PAUSE = 30;
+
+const isStranded = ({ kind, failure }: OutboxItem): boolean =>
+  kind === 'message' ? failure !== 'refused' : kind !== 'deletion';
 
 function withFiles(item: OutboxItem, update: (file: LocalFile) => LocalFile): OutboxItem {
   if (item.kind !== 'message') return item;
@@ -35,11 +41,11 @@ export class Outbox {
 
   /** Looks at every queue again. */
   wake(): void {
-    const { outbox } = this.context.database.state;
-    for (const [id, upload] of this.uploads) if (!outbox[id] || !this.conditions.isOnline()) upload.abort();
-    for (const id of new Set(Object.values(outbox).map(({ conversationId }) => conversationId))) {
-      this.context.inBackground(this.drain(id));
+    const { state } = this.context.database;
+    for (const [id, upload] of this.uploads) {
+      if (state.outbox[id]?.failure !== null || !this.conditions.isOnline()) upload.abort();
     }
+    for (const id of queuesOf(state).keys()) this.context.inBackground(this.drain(id));
   }
 
   retry(shouldRetry: (item: OutboxItem) => boolean): Promise<void> {
@@ -61,6 +67,10 @@ export class Outbox {
       const conversation = database.state.conversations[conversationId];
       const queue = queueOf(database.state, conversationId);
       const hindered = conversation && hindranceIn(database.state, conversation);
+      if (hindered && hindered !== 'noDevice' && queue.some(isStranded)) {
+        await this.giveUp(queue.filter(isStranded));
+        continue;
+      }
       // A deletion needs no reader, so it does not wait for one.
       const item = hindered ? queue.find(({ kind }) => kind === 'deletion') : queue[0];
       if (!conversation || !item || item.failure || this.pauses.has(item.id) || this.uploads.has(item.id))
@@ -92,8 +102,25 @@ export class Outbox {
     this.wake();
   }
 
+  /** For a conversation that takes nothing more. A message stays to be copied, and does not go unasked if it reopens. */
+  private giveUp(items: OutboxItem[]): Promise<void> {
+    return this.context.database.transact((change) => {
+      for (const { id, kind } of items) {
+        if (kind === 'message') updateItem(change, id, (held) => ({ ...held, failure: 'refused' }));
+        else change.setRow('outbox', id, undefined);
+      }
+    });
+  }
+
   private async handleFailure(item: OutboxItem, error: unknown): Promise<void> {
     if (!this.conditions.isOnline()) return;
+    await this.recordFailure(item, error).catch((fault: unknown): never => {
+      this.pause(item, STORAGE_PAUSE * this.conditions.retryDelayMs);
+      throw fault;
+    });
+  }
+
+  private async recordFailure(item: OutboxItem, error: unknown): Promise<void> {
     if (isRefused(error, 'rateLimited'))
       return this.pause(item, error.refusal.retryAfterMs ?? this.conditions.retryDelayMs);
     if (item.target && isRefused(error, 'targetDeleted', 'notFound')) {
@@ -105,7 +132,8 @@ export class Outbox {
       return this.update(item, (held) => ({ ...held, failure: 'refused' }));
     }
 
-    const tries = item.tries + 1;
+    // A deletion never runs out of tries: it must go, and a cancelled message has no row to retry it from.
+    const tries = Math.min(item.tries + 1, LIMITS.sendTries - Number(item.kind === 'deletion'));
     if (tries < LIMITS.sendTries) this.pause(item, this.conditions.retryDelayMs * tries ** 2);
     await this.update(item, (held) => ({
       ...held,
@@ -119,6 +147,7 @@ export class Outbox {
       this.pauses.delete(id);
       this.wake();
     };
+    clearTimeout(this.pauses.get(id));
     this.pauses.set(id, setTimeout(resume, delayMs));
   }
 

@@ -21,9 +21,12 @@ export class Transaction {
   }
 
   setRow<Table extends keyof Rows>(table: Table, id: string, row: Rows[Table] | undefined): void {
-    if (!this.copiedTables.has(table)) this.state = { ...this.state, [table]: { ...this.state[table] } };
+    const rows: Record<string, unknown> = this.copiedTables.has(table)
+      ? this.state[table]
+      : { ...this.state[table] };
     this.copiedTables.add(table);
-    const rows: Record<string, unknown> = this.state[table];
+    // A table is copied once, but the state each time, so that what is derived from a state can be kept by it.
+    this.state = { ...this.state, [table]: rows };
     if (row === undefined) delete rows[id];
     else rows[id] = row;
     this.put(`${STATE_PREFIX}${table}/${id}`, row);

@@ -89,7 +89,10 @@ export function menuActions(chat: OpenChat, row: MessageRow, texts: Texts): Menu
     canAnswer(chat, row) && { label: reply, icon: Reply, run: () => startReply(chat, row) },
     row.text !== '' && { label: texts.common.copy, icon: Copy, run: () => attempt(copyText(row.text)) },
     canEdit(chat, row) && { label: edit, icon: Pencil, run: () => startEdit(chat, row) },
-    row.own && row.status !== 'deleted' && chat.hindrance !== 'notMember' && removal(chat, row, texts),
+    row.own &&
+      row.status !== 'deleted' &&
+      (chat.hindrance !== 'notMember' || row.index === null) &&
+      removal(chat, row, texts),
   ];
   return actions.filter((action) => !!action);
 }
