@@ -1,38 +1,16 @@
-import 'fake-indexeddb/auto';
-import { randomUUID, webcrypto } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import initSqlJs from 'sql.js';
-import { describe, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { openRecords as onPhones } from './records.ts';
 import { openRecords as inBrowsers } from './records.web';
+import { newBrowser } from './testing/browser';
+import { File, newPhoneDisk, Paths } from './testing/fileSystem';
+import { fillDisk } from './testing/sqlite';
 
-const { files } = vi.hoisted(() => ({ files: new Map() }));
-
-// The calls of expo-sqlite that the adapter makes, over SQLite compiled to WebAssembly.
-vi.mock('expo-sqlite', () => ({
-  deleteDatabaseAsync: async (name) => void files.delete(name),
-  async openDatabaseAsync(name) {
-    if (!files.has(name)) files.set(name, new (await initSqlJs()).Database());
-    const database = files.get(name);
-    const run = async (sql, values = []) => {
-      const [result] = database.exec(sql, [values].flat());
-      return (result?.values ?? []).map(([key, value]) => ({ key, value }));
-    };
-    return {
-      execAsync: async (sql) => void database.exec(sql),
-      runAsync: run,
-      getAllAsync: run,
-      closeAsync: async () => {},
-      async withTransactionAsync(work) {
-        await run('BEGIN');
-        await work();
-        await run('COMMIT');
-      },
-    };
-  },
-}));
-vi.stubGlobal('navigator', { storage: { persist: async () => true } });
-vi.stubGlobal('crypto', webcrypto);
+vi.mock('expo-sqlite', () => import('./testing/sqlite'));
+newBrowser();
+const disk = newPhoneDisk();
+afterAll(() => disk.erase());
 
 const key = fc.tuple(fc.constantFrom('a/', 'a_', 'A/', 'b%'), fc.nat(30)).map((parts) => parts.join(''));
 const changes = fc.array(fc.tuple(key, fc.option(fc.uint8Array({ minLength: 1 }))), {
@@ -83,8 +61,32 @@ test('a removed value leaves no trace in a phone’s database file', async () =>
   const [gone, kept] = [Buffer.from('GONE'.repeat(3000)), Buffer.from('KEPT')];
   await store.write(new Map(Object.entries({ gone, kept })));
   await store.write(new Map([['gone', null]]));
-  const file = Buffer.from(files.get('records-traces.db').export());
+  await store.close();
+  const file = await new File(Paths.document, 'records-traces.db').bytes();
   expect([file.includes('KEPT'), file.includes('GONE')]).toEqual([true, false]);
+});
+
+test('a phone takes more keys at once than SQLite has variables', async () => {
+  const store = await onPhones('many');
+  const names = Array.from({ length: 33_000 }, (_, index) => `entry/${index}`);
+  await store.write(new Map(names.map((name) => [name, Uint8Array.of(1)])));
+  expect((await store.get(names)).filter(Boolean)).toHaveLength(names.length);
+  await store.write(new Map(names.map((name) => [name, null])));
+  expect(await store.keys('')).toEqual([]);
+});
+
+test('a write that fills a phone’s disk changes nothing, and no read sees a part of it', async () => {
+  const store = await onPhones('full');
+  await store.write(new Map([['kept', Uint8Array.of(1)]]));
+  fillDisk();
+  const writing = store.write(new Map(Object.entries({ kept: null, large: new Uint8Array(100_000) })));
+  const [outcome, ...reads] = await Promise.allSettled([writing, ...[1, 2, 3].map(() => store.keys(''))]);
+  expect([outcome.status, ...reads.map((read) => read.value)]).toEqual([
+    'rejected',
+    ['kept'],
+    ['kept'],
+    ['kept'],
+  ]);
 });
 
 test('an older tab cannot write once a newer one has opened the records', async () => {
