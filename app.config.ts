@@ -13,14 +13,21 @@ const INTER = Object.entries({ 400: 'Regular', 500: 'Medium', 600: 'SemiBold', 7
   }),
 );
 
+// Without the third, Save Image in the share sheet ends the app. The fourth is never shown: the App Store
+// refuses a build without it, because the image picker contains code that could ask.
 const PERMISSION_TEXTS = {
   en: {
     NSCameraUsageDescription: 'The class camera takes photos that stay in this app until you share them.',
     NSMicrophoneUsageDescription: 'The microphone records your voice messages.',
+    NSPhotoLibraryAddUsageDescription: 'The photo that you chose to save is added to your library.',
+    NSPhotoLibraryUsageDescription: 'The app gets only the photos that you pick to send or to edit.',
   },
   de: {
     NSCameraUsageDescription: 'Die Klassenkamera macht Fotos, die in dieser App bleiben, bis Sie sie teilen.',
     NSMicrophoneUsageDescription: 'Das Mikrofon nimmt Ihre Sprachnachrichten auf.',
+    NSPhotoLibraryAddUsageDescription: 'Das Foto, das Sie sichern möchten, kommt in Ihre Mediathek.',
+    NSPhotoLibraryUsageDescription:
+      'Die App erhält nur die Fotos, die Sie zum Senden oder Bearbeiten wählen.',
   },
 };
 
@@ -97,8 +104,7 @@ const phone: ExpoConfig = {
     'expo-sqlite',
     'expo-background-task',
     ['expo-camera', { barcodeScannerEnabled: false }],
-    // The system's picker hands over only what was picked, and needs no right to the library.
-    ['expo-image-picker', { photosPermission: false }],
+    'expo-image-picker',
     ['expo-audio', { enableBackgroundPlayback: false }],
     [
       'expo-share-intent',

@@ -56,11 +56,16 @@ describe("a school's phone app", () => {
     ]);
   });
 
-  test('asks iOS for the camera, the microphone and background runs, in both languages, and for no push', async () => {
+  test('tells iOS its reasons in both languages, and asks for background runs and no push', async () => {
     const german = await phone.read(`${IOS_APP}/Supporting/de.lproj/InfoPlist.strings`);
     const plist = await phone.read(`${IOS_APP}/Info.plist`);
     for (const texts of [plist, german])
-      expect(texts.match(/NS\w+(?=UsageDescription)/g)!.sort()).toEqual(['NSCamera', 'NSMicrophone']);
+      expect(texts.match(/NS\w+(?=UsageDescription)/g)!.sort()).toEqual([
+        'NSCamera',
+        'NSMicrophone',
+        'NSPhotoLibrary',
+        'NSPhotoLibraryAdd',
+      ]);
     expect(listIn(plist, 'UIBackgroundModes')).toEqual(['fetch', 'processing']);
     expect(await phone.read(`${IOS_APP}/SchoolStaffMessaging.entitlements`)).not.toContain('aps-environment');
   });
