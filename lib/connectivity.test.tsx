@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { watchNetwork as onPhones } from './connectivity';
+import { watchNetwork as onPhones } from './connectivity.ts';
 import { watchNetwork as inBrowsers } from './connectivity.web';
 
 // NetInfo's own JavaScript, over a native module that, like the iPhone's, leaves reachability to it.

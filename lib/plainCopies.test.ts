@@ -7,7 +7,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import type { Share } from '@/services/files/pickedFile';
 import { pickDocuments } from './pickers';
 import { sweepPlainFiles } from './plainFiles';
-import { saveFile } from './saveFile';
+import { saveFile } from './saveFile.ts';
 import { saveFile as saveOnAndroid } from './saveFile.android';
 import { watchShares } from './sharedIn';
 import { newPhoneDisk } from './testing/fileSystem';

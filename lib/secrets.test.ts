@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { openSecrets as onPhones } from './secrets';
+import { openSecrets as onPhones } from './secrets.ts';
 import { openSecrets as inBrowsers } from './secrets.web';
 import { newBrowser } from './testing/browser';
 import { newPhoneDisk } from './testing/fileSystem';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { Cipher } from '@/utils/cipher';
-import { loadSodium as onPhones } from './sodium';
+import { loadSodium as onPhones } from './sodium.ts';
 import { loadSodium as inBrowsers } from './sodium.web';
 import { overreads } from './testing/sodiumBinding';
 

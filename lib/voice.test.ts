@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import type { Recording, SoundStatus } from '@/services/voice/ports';
-import { startRecording as recordOnPhone } from './microphone';
+import { startRecording as recordOnPhone } from './microphone.ts';
 import { startRecording as recordInBrowser } from './microphone.web';
-import { openSound as playOnPhone } from './sound';
+import { openSound as playOnPhone } from './sound.ts';
 import { openSound as playInBrowser } from './sound.web';
 import { browserAudio, hardware } from './testing/audioSystems';
 import { newPhoneDisk } from './testing/fileSystem';
