@@ -19,6 +19,7 @@ export type TapProps = Omit<PressableProps, 'style' | 'children' | 'aria-label'>
   children?: ReactNode;
   /** In a group of choices, Tab stops only at the chosen one. */
   reachedByArrows?: boolean;
+  'aria-pressed'?: boolean;
   ref?: Ref<View>;
 };
 
@@ -48,6 +49,8 @@ export function Tap({
     <Pressable
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
+      // Phones know no pressed state.
+      accessibilityState={{ selected: rest['aria-pressed'] }}
       {...controlKeys(role, reachedByArrows)}
       {...rest}
       ref={own}

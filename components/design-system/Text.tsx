@@ -1,7 +1,8 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useEffect } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import type { ColorName, TypeVariant } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
+import { announce } from '@/lib/accessibility';
 
 export type TextProps = Omit<NativeTextProps, 'numberOfLines'> & {
   variant?: TypeVariant;
@@ -46,6 +47,16 @@ export function Text({
         style,
       ]}
     />
+  );
+}
+
+/** Stands in for an empty list, and is said when it appears. A phone's text ignores `aria-live`. */
+export function NoResults({ children }: { children: string }): ReactNode {
+  useEffect(() => announce(children), [children]);
+  return (
+    <Text color="textSoft" centered>
+      {children}
+    </Text>
   );
 }
 

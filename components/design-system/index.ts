@@ -12,5 +12,5 @@ export { Screen } from './Screen';
 export { Section, SectionLabel } from './Section';
 export { Sheet } from './Sheet';
 export { Tap } from './Tap';
-export { Text } from './Text';
+export { NoResults, Text } from './Text';
 export { goBack, ScreenTitle, TopBar } from './TopBar';

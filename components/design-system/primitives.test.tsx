@@ -3,7 +3,7 @@ import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
 import { confirm } from '@/contexts/dialogs';
 import { TextField } from '../form';
 import { renderScreen } from '../testing/renderScreen';
-import { Button, GroupedCode, Text } from '.';
+import { Button, GroupedCode, NoResults, Text } from '.';
 
 test('a busy button ignores presses', () => {
   const onPress = jest.fn();
@@ -48,4 +48,17 @@ test('a code is spoken in groups, character by character', () => {
     '1 2 3 4 5',
     '6 7 8 9 0',
   ]);
+});
+
+test('a phone hears which choice is pressed, and that a search found nothing', () => {
+  renderScreen(
+    <>
+      <Button label="Thumbs up" aria-pressed onPress={jest.fn()} />
+      <NoResults>Nothing matches</NoResults>
+    </>,
+  );
+  expect(screen.getByRole('button', { name: 'Thumbs up' })).toBeSelected();
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Nothing matches', {
+    queue: true,
+  });
 });
