@@ -16,7 +16,7 @@ import { photoAttachment } from '@/services/files/photoAttachment';
 import type { Photo } from '@/services/images/pictures';
 
 /** Of the window's height. The list needs room under the photo. */
-const PICTURE_SHARE = { withList: 0.2, alone: 0.4 };
+const PICTURE_SHARE = { withList: 0.24, alone: 0.4 };
 
 type SendStepProps = {
   /** As they were checked. */
@@ -80,5 +80,5 @@ export function SendStep({ photos, to, onBack, onSent }: SendStepProps): ReactNo
 
 const useStyles = themedStyles(({ colors }) => ({
   photos: { gap: SPACE.md },
-  picture: { borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colors.inset },
+  picture: { minHeight: 120, borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colors.inset },
 }));

@@ -8,6 +8,8 @@ import { themedStyles, useLayout, useTheme } from '@/contexts/theme';
 export const BAR_TEXT_SCALE = 1.5;
 const SIDE_BY_SIDE_FROM = 560;
 const SIDE_PANEL = 380;
+/** A window this tall has room to spare beside the photo. */
+const AIRY_FROM = 600;
 
 export function useSideBySide(): boolean {
   const { width, height } = useLayout();
@@ -37,6 +39,7 @@ export function StageLayout({
 }: StageLayoutProps): ReactNode {
   const styles = useStyles();
   const beside = useSideBySide();
+  const { height } = useLayout();
   const { textScale } = useTheme();
   return (
     <Screen header={header} scroll={false}>
@@ -45,7 +48,11 @@ export function StageLayout({
         <View
           style={[styles.panel, beside ? styles.beside : [styles.under, { height: toolsHeight * textScale }]]}
         >
-          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.tools}>
+          <ScrollView
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.tools, beside && height >= AIRY_FROM && styles.airy]}
+          >
             {children}
           </ScrollView>
           <View style={styles.bar}>{bar}</View>
@@ -71,6 +78,7 @@ const useStyles = themedStyles(({ colors, largeText, textScale }) => {
     under: { maxHeight: '64%' },
     beside: { width: SIDE_PANEL * Math.max(1, textScale), maxWidth: '55%' },
     tools: { ...column, paddingTop: column.paddingHorizontal, paddingBottom: SPACE.xs },
+    airy: { gap: SPACE.lg, paddingTop: SPACE.lg },
     bar: {
       ...column,
       flexDirection: 'row',

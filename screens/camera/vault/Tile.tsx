@@ -11,7 +11,9 @@ import type { VaultPhoto } from '@/services/vault/photos';
 import { timeLeft, whatIsHidden } from '../wording';
 import { Thumbnail } from './Thumbnail';
 
-const LIST_PICTURE_HEIGHT = 140;
+const LIST_PICTURE = { width: 200, height: 150 };
+/** With less room than this at the usual text size, a row's words go under its picture. */
+const LIST_WORDS = 80;
 
 type TileProps = {
   photo: VaultPhoto;
@@ -77,8 +79,9 @@ export const Tile = memo(function Tile({
   );
 });
 
-const useStyles = themedStyles(({ colors, largeText, grown }) => ({
+const useStyles = themedStyles(({ colors, largeText, textScale, grown }) => ({
   tile: {
+    ...(largeText && { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm }),
     padding: 2,
     borderRadius: RADIUS.card,
     borderWidth: 2,
@@ -87,7 +90,7 @@ const useStyles = themedStyles(({ colors, largeText, grown }) => ({
   },
   selected: { borderColor: colors.link },
   picture: {
-    ...(largeText ? { height: LIST_PICTURE_HEIGHT } : { aspectRatio: 1 }),
+    ...(largeText ? LIST_PICTURE : { aspectRatio: 1 }),
     borderRadius: RADIUS.control,
     overflow: 'hidden',
     backgroundColor: colors.inset,
@@ -110,7 +113,9 @@ const useStyles = themedStyles(({ colors, largeText, grown }) => ({
   },
   marked: { backgroundColor: colors.fillEnd },
   words: {
-    ...(!largeText && { flexDirection: 'row', alignItems: 'center' }),
+    ...(largeText
+      ? { flexGrow: 1, flexBasis: LIST_WORDS * textScale }
+      : { flexDirection: 'row', alignItems: 'center' }),
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
     paddingTop: SPACE.xs + 2,
