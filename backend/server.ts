@@ -59,7 +59,7 @@ function assemble(parts: ServerParts, publicUrl: string, newestChange: number): 
     cipher: new Cipher(sodium),
     sessions: new Sessions(db, now),
     roster: new Roster(db, now, () => realtime.rosterChanged()),
-    appender: createAppender(db, now),
+    appender: createAppender(database.fastLane, now),
     chores: {
       mail: new Chore('mail', log, (stopping) =>
         sendDueMail({ db, now, log, publicUrl, transport }, stopping),

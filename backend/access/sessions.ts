@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { LIFETIMES, MINUTE } from '@/constants/limits';
 import type { RefusalCode } from '@/types/refusals';
-import { only, type Queries, rows } from '../database/database';
+import { only, prepared, type Queries } from '../database/database';
 import { devices, sessions, users } from '../database/schema';
 import type { Clock } from '../services';
 import { Refused, refusedBySql } from '../support/refusal';
@@ -22,6 +22,11 @@ export type SessionState = {
 /** How stale a device's "last seen" may be. Writing it on every request would cost a commit each. */
 const LAST_SEEN_STEP = 10 * MINUTE;
 
+const readState = prepared<SessionState | null>(
+  'session',
+  sql`(select to_json(state) from session_state(${sql.placeholder('tokenHash')}, ${sql.placeholder('now')}) state)`,
+);
+
 export function refusalOf(state: SessionState | undefined, needsDevice: boolean): Refused | null {
   if (state?.refusal) return refusedBySql(state.refusal, state.removed_from);
   return !state || (needsDevice && !state.device_id) ? new Refused('signedOut') : null;
@@ -33,10 +38,10 @@ export async function requireSession(
   now: number,
   needsDevice = false,
 ): Promise<SessionState> {
-  const states = await rows<SessionState>(db, sql`select * from session_state(${tokenHash}, ${now})`);
-  const refused = refusalOf(states[0], needsDevice);
+  const state = (await readState(db, { tokenHash, now })) ?? undefined;
+  const refused = refusalOf(state, needsDevice);
   if (refused) throw refused;
-  return only(states);
+  return state as SessionState;
 }
 
 /** Makes the person's record if this is their first sign-in. */

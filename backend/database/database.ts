@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
 
@@ -8,10 +8,15 @@ export type Queries = PgDatabase<PgQueryResultHKT>;
 
 export type Database = {
   db: Queries;
+  /** For appends, which must not queue behind a crowd of reads. */
+  fastLane: Queries;
   /** Only a real PostgreSQL can be shared by several processes. */
   pool: Pool | null;
   close(): Promise<void>;
 };
+
+/** A value, or its place in a prepared statement. */
+export type Parameter<Value> = Value | Placeholder;
 
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 export const MIGRATIONS = { migrationsFolder: fileURLToPath(new URL('migrations', import.meta.url)) };
@@ -24,6 +29,24 @@ export async function rows<Row>(db: Queries, query: SQL): Promise<Row[]> {
 /** The result of an SQL expression that always has one. */
 export async function value<Value>(db: Queries, expression: SQL): Promise<Value> {
   return only(await rows<{ value: Value }>(db, sql`select ${expression} as value`)).value;
+}
+
+/** Like `value`, built and planned once: for the few statements that every open app keeps asking for. */
+export function prepared<Value>(
+  name: string,
+  expression: SQL,
+): (db: Queries, parameters: Record<string, unknown>) => Promise<Value> {
+  const prepare = (db: Queries) =>
+    db
+      .select({ value: sql<Value>`${expression}` })
+      .from(sql`(select) nothing`)
+      .prepare(name);
+  const statements = new WeakMap<Queries, ReturnType<typeof prepare>>();
+  return async (db, parameters) => {
+    const statement = statements.get(db) ?? prepare(db);
+    statements.set(db, statement);
+    return only(await statement.execute(parameters)).value;
+  };
 }
 
 /** For statements that return exactly one row. */

@@ -19,8 +19,11 @@ async function migrateAlone(pool: pg.Pool): Promise<void> {
   }
 }
 
-export async function openPostgres(url: string, log: Log): Promise<Database> {
+function openPool(url: string, max: number, log: Log): pg.Pool {
   const pool = new pg.Pool({
+    max,
+    // Connections keep their prepared statements, so they are worth keeping through a quiet spell.
+    idleTimeoutMillis: 10 * MINUTE,
     connectionString: url,
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
@@ -30,11 +33,17 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
   // A lost connection is an 'error' event on its client and, if idle, on the pool. Unheard, either ends the process.
   pool.on('connect', (client) => client.on('error', (error) => log.fault('database connection', error)));
   pool.on('error', () => {});
+  return pool;
+}
+
+export async function openPostgres(url: string, log: Log): Promise<Database> {
+  const [pool, appendPool] = [openPool(url, 10, log), openPool(url, 1, log)];
+  const close = async (): Promise<void> => void (await Promise.all([pool.end(), appendPool.end()]));
   try {
     await migrateAlone(pool);
   } catch (error) {
-    await pool.end();
+    await close();
     throw error;
   }
-  return { db: drizzle(pool, DRIZZLE_OPTIONS), pool, close: () => pool.end() };
+  return { db: drizzle(pool, DRIZZLE_OPTIONS), fastLane: drizzle(appendPool, DRIZZLE_OPTIONS), pool, close };
 }

@@ -5,7 +5,7 @@ import { MEGABYTE, SECOND } from '@/constants/limits';
 import { type Refusal, REFUSAL_STATUS } from '@/types/refusals';
 import { ENTRY_ROUTE, type Route, type RouteName, ROUTES } from '@/types/routes';
 import { HANDLERS } from '../routes';
-import type { Visitor } from '../routes/handlers';
+import { JsonText, type Visitor } from '../routes/handlers';
 import { limitWatch } from '../routes/watch/rights';
 import type { Services } from '../services';
 import { Refused } from '../support/refusal';
@@ -26,7 +26,8 @@ function maxBodyBytes(name: RouteName): number {
 }
 
 export function jsonAnswer(body: unknown, status = 200, headers?: Record<string, string>): Response {
-  return new Response(JSON.stringify(body), { status, headers: { ...API_HEADERS, ...headers } });
+  const text = body instanceof JsonText ? body.text : JSON.stringify(body);
+  return new Response(text, { status, headers: { ...API_HEADERS, ...headers } });
 }
 
 export function refusalAnswer(refusal: Refusal): Response {

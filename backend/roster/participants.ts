@@ -1,10 +1,10 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
-import { isAnyOf } from '../database/database';
+import { isAnyOf, type Parameter } from '../database/database';
 import { conversationMembers, conversations } from '../database/schema';
 import type { Change } from './roster';
 
 /** Matches the conversations that a person is in, or with `active` false, has left. */
-export const hasParticipant = (userId: string, active = true): SQL =>
+export const hasParticipant = (userId: Parameter<string>, active = true): SQL =>
   sql`${conversations.id} in (
     select conversation_id from conversation_members where user_id = ${userId} and active = ${active})`;
 

@@ -9,6 +9,11 @@ export type Visitor = { ip: string; incoming: IncomingMessage; outgoing: ServerR
 export type Bearer = Visitor & { token: string; tokenHash: string };
 export type Caller = Bearer & Session & { deviceId: string };
 
+/** An answer that the database has already written as JSON. */
+export class JsonText {
+  constructor(readonly text: string) {}
+}
+
 export type EntryRouteName = (typeof ENTRY_ROUTE)[EntryKind];
 
 type CallerOf<Name extends RouteName> = Name extends EntryRouteName
@@ -19,6 +24,6 @@ export type Handler<Name extends RouteName> = (
   input: RouteInput<Name>,
   caller: CallerOf<Name>,
   services: Services,
-) => Promise<Name extends 'download' ? void : RouteOutput<Name>>;
+) => Promise<Name extends 'download' ? void : RouteOutput<Name> | JsonText>;
 
 export type Handlers<Names extends RouteName> = { [Name in Names]: Handler<Name> };

@@ -1,11 +1,11 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { Account } from '@/types/account';
-import { jsonRows, type Queries, value } from '../../database/database';
+import { jsonRows, type Parameter, type Queries, value } from '../../database/database';
 
 const profileOf = (person: SQL): SQL => sql`case when ${person}.display_name is not null
   then json_build_object('displayName', ${person}.display_name, 'jobRole', ${person}.job_role) end`;
 
-export const accountView = (userId: string, now: number): SQL => sql`(
+export const accountView = (userId: Parameter<string>, now: Parameter<number>): SQL => sql`(
   select json_build_object(
     'userId', me.id,
     'email', me.email,

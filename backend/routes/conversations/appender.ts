@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { EntryHeader, SealedEntry } from '@/types/entries';
 import type { RefusalCode } from '@/types/refusals';
-import { only, type Queries } from '../../database/database';
+import { prepared, type Queries } from '../../database/database';
 import type { Clock } from '../../services';
 import { Batcher } from '../../support/batcher';
 
@@ -16,16 +16,17 @@ type Outcome = [
 
 export type Appender = Batcher<Submission, Outcome>;
 
+const append = prepared<Outcome[]>(
+  'append',
+  sql`append_entries(${sql.placeholder('batch')}, ${sql.placeholder('now')})`,
+);
+
 /** Entries that are waiting share one call of the SQL function `append_entries`, and so one commit. */
 export function createAppender(db: Queries, now: Clock): Appender {
-  const append = db
-    .select({ outcomes: sql<Outcome[]>`outcomes` })
-    .from(sql`append_entries(${sql.placeholder('batch')}, ${sql.placeholder('now')}) outcomes`)
-    .prepare('append_entries');
   return new Batcher({
     maxSize: 200,
     overlaps: true,
     claims: ({ id, target, objects }) => (target ? [id, target] : [id, ...objects]),
-    run: async (batch) => only(await append.execute({ batch: JSON.stringify(batch), now: now() })).outcomes,
+    run: (batch) => append(db, { batch: JSON.stringify(batch), now: now() }),
   });
 }

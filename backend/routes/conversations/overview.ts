@@ -1,12 +1,12 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { Conversation } from '@/types/conversations';
 import { requireColleague, requireMember } from '../../access/rights';
-import { jsonRows, only, value } from '../../database/database';
+import { jsonRows, only, prepared, value } from '../../database/database';
 import { conversations } from '../../database/schema';
 import { admit, hasParticipant } from '../../roster/participants';
 import { Refused } from '../../support/refusal';
 import { accountView } from '../account/accountView';
-import type { Handlers } from '../handlers';
+import { type Handlers, JsonText } from '../handlers';
 import { hasTeamMember, teamsView } from '../teams/teamsView';
 
 const conversationsView = (which: SQL): SQL =>
@@ -30,22 +30,25 @@ const directoryView = (schoolId: string): SQL => sql`(
     where school_id = schools.id order by joined_at, person.id`)})
   from schools where id = ${schoolId})`;
 
+const [READER, NOW] = [sql.placeholder('userId'), sql.placeholder('now')];
+const readOverview = prepared<string>(
+  'overview',
+  sql`json_build_object(
+        'epoch', (select epoch from installation),
+        'now', ${NOW}::bigint,
+        'account', ${accountView(READER, NOW)},
+        'conversations', ${conversationsView(hasParticipant(READER))},
+        'teams', ${teamsView(hasTeamMember(READER))})::text`,
+);
+
 // Each answer is one statement, and so one consistent picture.
 export const overviewHandlers: Handlers<'overview' | 'directory' | 'openDirect'> = {
-  overview: (_, { userId }, { db, now }) =>
-    value(
-      db,
-      sql`json_build_object(
-        'epoch', (select epoch from installation),
-        'now', ${now()}::bigint,
-        'account', ${accountView(userId, now())},
-        'conversations', ${conversationsView(hasParticipant(userId))},
-        'teams', ${teamsView(hasTeamMember(userId))})`,
-    ),
+  overview: async (_, { userId }, { db, now }) =>
+    new JsonText(await readOverview(db, { userId, now: now() })),
 
   async directory({ schoolId }, { userId }, { db }) {
     await requireMember(db, schoolId, userId);
-    return value(db, directoryView(schoolId));
+    return new JsonText(await value(db, sql`${directoryView(schoolId)}::text`));
   },
 
   openDirect: ({ schoolId, userId }, caller, { roster, cipher }) =>

@@ -1,8 +1,8 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { Team } from '@/types/conversations';
-import { jsonRows, only, type Queries, value } from '../../database/database';
+import { jsonRows, only, type Parameter, type Queries, value } from '../../database/database';
 
-export const hasTeamMember = (userId: string): SQL =>
+export const hasTeamMember = (userId: Parameter<string>): SQL =>
   sql`teams.id in (select team_id from team_members where user_id = ${userId})`;
 
 export const teamsView = (which: SQL): SQL =>
