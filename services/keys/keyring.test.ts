@@ -107,6 +107,23 @@ describe('a server that lies about people', () => {
     expect(ann.network.requests.filter(({ path }) => path.includes(ghost.listing.id))).toEqual([]);
   });
 
+  test('cannot have a device approved with the key of one that was revoked', async () => {
+    const { ann, bob } = await school.pair();
+    const stolen = await school.newDevice(bob);
+    const thief = stolen.identity;
+    await bob.messenger.devices.approve(thief.deviceId);
+    await bob.messenger.devices.revoke(thief.deviceId);
+    await ann.sync();
+
+    const ghost = ghostOf(bob);
+    const signature = ann.cipher.sign('approval', ghost.listing.id, thief.sign);
+    ghost.listing.approval = { by: thief.deviceId, signature };
+    ann.network.lie((body) => listGhost(body, ghost));
+    await ann.sync();
+    const known = ann.state.schools[school.id].people[bob.userId].devices;
+    expect(known[2]).toMatchObject({ id: ghost.listing.id, approved: false, vouched: false });
+  });
+
   test('changes the code that two colleagues compare', async () => {
     const { ann, bob } = await school.pair();
     const codes = () => [

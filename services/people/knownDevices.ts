@@ -4,8 +4,16 @@ import type { Colleague, KnownConversation, KnownDevice, KnownSchool, LocalState
 
 export const isInUse = (device: Device): boolean => !device.revoked && device.kind !== 'recovery';
 
-/** The server's word that a device is approved counts only with a signature, or if its owner had no other. */
-function checkApprovals(cipher: Cipher, devices: KnownDevice[], listed: Map<string, Device>): void {
+/**
+ * The server's word that a device is approved counts only with a signature, or if its owner had no other.
+ * Whatever a device approved was listed by the time of its revocation, so one that was `known` as revoked signs no more.
+ */
+function checkApprovals(
+  cipher: Cipher,
+  known: KnownDevice[],
+  devices: KnownDevice[],
+  listed: Map<string, Device>,
+): void {
   for (let changed = true; changed;) {
     changed = false;
     for (const [index, device] of devices.entries()) {
@@ -13,7 +21,8 @@ function checkApprovals(cipher: Cipher, devices: KnownDevice[], listed: Map<stri
       if (device.approved || !claim?.approved) continue;
       const { approval } = claim;
       const approver = devices.find(
-        ({ id, approved, kind }) => approved && kind !== 'watch' && id === approval?.by,
+        ({ id, approved, kind }, place) =>
+          id === approval?.by && approved && kind !== 'watch' && !known[place]?.revoked,
       );
       const isSigned =
         approval && approver && cipher.verify('approval', device.id, approval.signature, approver.signKey);
@@ -50,7 +59,7 @@ function mergeDevices(
       vouched: known.length === 0 && !device.approval && device.approved,
     });
   }
-  checkApprovals(cipher, devices, listed);
+  checkApprovals(cipher, known, devices, listed);
   return devices;
 }
 
