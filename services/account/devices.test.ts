@@ -1,8 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { inGroups } from '@/utils/codes';
+import { lost } from '../testing/faultyNetwork';
 import { schoolForTests } from '../testing/testSchool';
 
 const school = schoolForTests();
+
+const codesOf = ({ state }) => state.account.devices.filter(({ kind }) => kind === 'recovery');
 
 async function chatWithHistory() {
   const pair = await school.pair();
@@ -74,6 +77,16 @@ describe('a new device', () => {
     await ann.sync();
     const { devices } = ann.state.schools[school.id].people[bob.userId];
     expect(devices.map(({ approved }) => approved)).toEqual([true, false]);
+  });
+
+  test('asks for the keys that it lacks only when something has changed', async () => {
+    const { bob, chat } = await chatWithHistory();
+    const tablet = await school.newDevice(bob);
+    tablet.network.requests.length = 0;
+    await tablet.sync();
+    expect(tablet.network.requests.filter(({ path }) => path.endsWith('/keys/fetch'))).toEqual([]);
+    await bob.messenger.devices.approve(tablet.deviceId);
+    await expect.poll(() => tablet.shown(chat)).toEqual(['One, edited', 'Two']);
   });
 
   test('learns what was read on another device', async () => {
@@ -148,10 +161,31 @@ describe('a recovery code', () => {
     ]);
   });
 
+  test.for([
+    ['the old one, though the network fails at that moment', ({ method }) => method === 'DELETE', false],
+    [
+      'itself, if it was never shown',
+      ({ method, path }) => method === 'DELETE' || path.endsWith('/keys'),
+      true,
+    ],
+  ])('ends %s', async ([, isLost, firstStillWorks]) => {
+    const { bob } = await chatWithHistory();
+    const first = await bob.messenger.devices.createRecoveryCode();
+    bob.network.intercept = (request, send) => (isLost(request) ? lost() : send());
+    await bob.messenger.devices.createRecoveryCode().catch(() => undefined);
+    await bob.client.stop();
+    bob.network.mend();
+
+    await (await bob.launch()).sync();
+    await expect.poll(() => codesOf(bob)).toHaveLength(1);
+    expect(await bob.messenger.devices.recover(first)).toBe(firstStillWorks);
+  });
+
   test('approves the device, which can then revoke the lost one; and a new code ends the old', async () => {
     const { bob } = await chatWithHistory();
     const first = await bob.messenger.devices.createRecoveryCode();
     const second = await bob.messenger.devices.createRecoveryCode();
+    await expect.poll(() => codesOf(bob)).toHaveLength(1);
     const { devices } = (await school.newDevice(bob)).messenger;
     expect([await devices.recover(first), await devices.recover(second)]).toEqual([false, true]);
     await devices.revoke(bob.deviceId);

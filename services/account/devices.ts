@@ -1,8 +1,10 @@
+import { coalesce } from '@/utils/coalesce';
 import { cleanCode, codeFrom } from '@/utils/codes';
 import type { Context } from '../context';
 import { identityFrom } from '../crypto/identity';
 import type { Keyring } from '../keys/keyring';
 import type { Inbox } from '../log/inbox';
+import { isRefused } from '../network/errors';
 import { ownDevices } from '../people/knownDevices';
 import type { KnownDevice } from '../storage/state';
 import { approveWatch } from '../watch/approveWatch';
@@ -20,6 +22,10 @@ function digitsOf(hash: Uint8Array): string {
 
 /** A person's own devices, and the ways in which history reaches a new one. */
 export class Devices {
+  /** Each sync calls this, which finishes what the network or a crash interrupted. */
+  readonly revokeVoidCodes = coalesce(() => this.revokeEachVoidCode());
+  private readonly codesInMaking = new Set<string>();
+
   constructor(
     private readonly context: Context,
     private readonly keyring: Keyring,
@@ -78,7 +84,10 @@ export class Devices {
     const { api, cipher, me } = this.context;
     const code = codeFrom(cipher.random(RECOVERY_CODE_LENGTH));
     const { deviceId, publicKeys } = identityFrom(cipher, me.userId, code);
+    this.codesInMaking.add(deviceId);
     try {
+      // Until somebody has seen this code, it must not pass for one that is safely on paper.
+      await this.updateVoidCodes((ids) => [...ids, deviceId]);
       await api.call('addDevice', {
         ...publicKeys,
         kind: 'recovery',
@@ -86,13 +95,12 @@ export class Devices {
       });
       await this.sync();
       await this.keyring.shareHistory(deviceId, publicKeys.boxKey);
-    } catch (error) {
-      // Nobody has seen this code, so it must not pass for one that is safely on paper.
-      this.context.inBackground(this.revoke(deviceId));
-      throw error;
+      const codes = this.own().flatMap(({ id, kind }) => (kind === 'recovery' ? id : []));
+      await this.updateVoidCodes(() => codes.filter((id) => id !== deviceId));
+    } finally {
+      this.codesInMaking.delete(deviceId);
+      this.context.inBackground(this.revokeVoidCodes());
     }
-    const earlier = this.own().filter(({ id, kind }) => kind === 'recovery' && id !== deviceId);
-    await Promise.allSettled(earlier.map(({ id }) => this.revoke(id)));
     return code;
   }
 
@@ -107,6 +115,22 @@ export class Devices {
     await api.call('approveDevice', { deviceId: me.deviceId, by: paper.deviceId, signature });
     await this.sync();
     return true;
+  }
+
+  private async revokeEachVoidCode(): Promise<void> {
+    const { api, database } = this.context;
+    for (const deviceId of database.state.voidCodes.filter((id) => !this.codesInMaking.has(id))) {
+      await api.call('revokeDevice', { deviceId }).catch((error: unknown) => {
+        if (!isRefused(error, 'notFound')) throw error;
+      });
+      await this.updateVoidCodes((ids) => ids.filter((id) => id !== deviceId));
+    }
+  }
+
+  private updateVoidCodes(update: (ids: string[]) => string[]): Promise<void> {
+    return this.context.database.transact((change) =>
+      change.setValue('voidCodes', update(change.state.voidCodes)),
+    );
   }
 
   private own(): KnownDevice[] {

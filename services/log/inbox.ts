@@ -7,7 +7,7 @@ import { parseJson } from '@/utils/parseJson';
 import type { Context } from '../context';
 import type { Keyring } from '../keys/keyring';
 import { deviceIn } from '../people/knownDevices';
-import type { KnownConversation } from '../storage/state';
+import type { KnownConversation, LocalState } from '../storage/state';
 import { applyWaiting } from './applyEntry';
 import { type Incoming, LogWriter } from './logWriter';
 import { Timeline } from './timeline';
@@ -20,6 +20,8 @@ type Run = { conversationId: string; entries: LogEntry[] };
 /** Brings entries from the server into the local history. */
 export class Inbox {
   private readonly live = new Map<string, LogEntry[]>();
+  /** The missing keys that this device has asked for since the directories last changed, as they do on approval. */
+  private readonly askedFor = new WeakMap<LocalState['schools'], Set<string>>();
   private readonly takeLive = coalesceByKey((conversationId) => this.takeLiveEntries(conversationId));
 
   constructor(
@@ -59,11 +61,19 @@ export class Inbox {
 
   /** Asks for the keys that entries are waiting for, in this device's boxes or a recovery code's. */
   async unlock(recipient = this.context.me): Promise<void> {
-    const wanted = Object.entries(this.context.database.state.progress).flatMap(
-      ([conversationId, { locked }]) =>
-        Object.keys(locked).map((version) => ({ conversationId, version: Number(version) })),
+    const { progress, schools } = this.context.database.state;
+    const wanted = Object.entries(progress).flatMap(([conversationId, { locked }]) =>
+      Object.keys(locked).map((version) => ({ conversationId, version: Number(version) })),
     );
-    await this.keyring.load(wanted, recipient);
+    const nameOf = ({ conversationId, version }: KeyRef): string =>
+      `${recipient.deviceId} ${conversationId} ${version}`;
+    const asked = this.askedFor.get(schools);
+    await this.keyring.load(
+      wanted.filter((ref) => !asked?.has(nameOf(ref))),
+      recipient,
+    );
+    this.askedFor.set(schools, new Set(wanted.map(nameOf)));
+
     const arrived = wanted.filter((ref) => this.keyring.held(ref));
     for (const ref of arrived) await this.openWaiting(ref);
     // An opened message may have edits or reactions under further keys.

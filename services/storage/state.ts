@@ -45,7 +45,14 @@ export const DEFAULT_PREFERENCES: Preferences = {
   recoveryOfferDismissed: false,
 };
 
-export type Values = { account: Account; teams: Team[]; preferences: Preferences; epoch: string | null };
+export type Values = {
+  account: Account;
+  teams: Team[];
+  preferences: Preferences;
+  epoch: string | null;
+  /** Device ids of recovery codes that were replaced or never shown, and have yet to be revoked. */
+  voidCodes: string[];
+};
 
 /** Rows by id: a school's, an outbox item's, a photo's, or else a conversation's. */
 export type Rows = {
@@ -68,6 +75,7 @@ export function initialState(account: Account): LocalState {
     teams: [],
     preferences: DEFAULT_PREFERENCES,
     epoch: null,
+    voidCodes: [],
     schools: {},
     outbox: {},
     vault: {},
