@@ -2,21 +2,21 @@ import { router, useFocusEffect } from 'expo-router';
 import Hash from 'lucide-react-native/icons/hash';
 import Info from 'lucide-react-native/icons/info';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useCallback } from 'react';
+import { memo, type ReactNode, useCallback } from 'react';
 import { Avatar, Banner, goBack, IconButton, RoundIcon, Screen, TopBar } from '@/components/design-system';
 import { useTexts } from '@/contexts/appearance';
 import { useChat, useConnection } from '@/contexts/messenger';
 import { useLayout } from '@/contexts/theme';
 import { attempt } from '@/contexts/useAction';
-import type { ChatSummary } from '@/services/chats/summaries';
+import { sameJson } from '@/utils/sameJson';
 import { PhotoViewer } from './attachments/viewer/PhotoViewer';
 import { Composer } from './composer/Composer';
 import { Timeline } from './list/Timeline';
 import { MessageMenu } from './menu/MessageMenu';
 import { MissingChat } from './MissingChat';
-import { useOpenChat } from './useOpenChat';
+import { type About, useOpenChat } from './useOpenChat';
 
-function ChatBar({ summary: { id, title, topic, colleague } }: { summary: ChatSummary }): ReactNode {
+function ChatBar({ about: { id, title, topic, colleague } }: { about: About }): ReactNode {
   const { chat, common } = useTexts();
   const { wide, largeText } = useLayout();
   const subtitle = colleague ? common.jobRoles[colleague.jobRole] : topic;
@@ -53,8 +53,8 @@ function OfflineBanner(): ReactNode {
   );
 }
 
-function Conversation({ summary, at }: { summary: ChatSummary; at?: number }): ReactNode {
-  const [chat, field] = useOpenChat(summary, at);
+const Conversation = memo(function Conversation({ about, at }: { about: About; at?: number }): ReactNode {
+  const [chat, field] = useOpenChat(about, at);
   const { messenger, id } = chat;
 
   useFocusEffect(
@@ -65,7 +65,7 @@ function Conversation({ summary, at }: { summary: ChatSummary; at?: number }): R
   );
 
   return (
-    <Screen scroll={false} header={<ChatBar summary={summary} />}>
+    <Screen scroll={false} header={<ChatBar about={about} />}>
       <OfflineBanner />
       <Timeline chat={chat} />
       <Composer chat={chat} field={field} />
@@ -73,10 +73,18 @@ function Conversation({ summary, at }: { summary: ChatSummary; at?: number }): R
       <PhotoViewer conversationId={id} />
     </Screen>
   );
-}
+}, sameJson);
 
 /** A direct chat or a channel. It opens at the message with the index `at`, else at the first unread one. */
 export function ChatScreen({ conversationId, at }: { conversationId: string; at?: number }): ReactNode {
   const summary = useChat(conversationId);
-  return summary ? <Conversation key={conversationId} summary={summary} at={at} /> : <MissingChat />;
+  if (!summary) return <MissingChat />;
+  const { id, schoolId, type, title, topic, colleague, hindrance, joinedLate } = summary;
+  return (
+    <Conversation
+      key={id}
+      about={{ id, schoolId, type, title, topic, colleague, hindrance, joinedLate }}
+      at={at}
+    />
+  );
 }

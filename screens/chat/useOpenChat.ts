@@ -11,8 +11,14 @@ import { Composition } from '@/services/chats/composition';
 import type { ChatSummary } from '@/services/chats/summaries';
 import type { Messenger } from '@/services/messenger';
 
+/** What the screen takes from the summary: nothing that changes with each message. */
+export type About = Pick<
+  ChatSummary,
+  'id' | 'schoolId' | 'type' | 'title' | 'topic' | 'colleague' | 'hindrance' | 'joinedLate'
+>;
+
 /** What the parts of the screen share. It changes so rarely that rows can be memoised on it. */
-export type OpenChat = Pick<ChatSummary, 'id' | 'type' | 'title' | 'hindrance' | 'joinedLate'> & {
+export type OpenChat = Pick<About, 'id' | 'type' | 'title' | 'hindrance' | 'joinedLate'> & {
   messenger: Messenger;
   window: ChatWindow;
   composition: Composition;
@@ -24,8 +30,8 @@ export type OpenChat = Pick<ChatSummary, 'id' | 'type' | 'title' | 'hindrance' |
   focusField(): void;
 };
 
-export function useOpenChat(summary: ChatSummary, at?: number): [OpenChat, RefObject<TextInput | null>] {
-  const { id, schoolId, type, title, hindrance, joinedLate } = summary;
+export function useOpenChat(about: About, at?: number): [OpenChat, RefObject<TextInput | null>] {
+  const { id, schoolId, type, title, hindrance, joinedLate } = about;
   const messenger = useMessenger();
   const texts = useTexts();
   const people = useLocalState(({ schools }) => schools[schoolId]?.people);

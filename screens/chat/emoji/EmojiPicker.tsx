@@ -7,7 +7,7 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Smile from 'lucide-react-native/icons/smile';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { IconButton, type IconShape, SectionLabel, Text } from '@/components/design-system';
@@ -15,6 +15,7 @@ import { SearchField } from '@/components/form';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useLanguage, useTexts } from '@/contexts/appearance';
 import { themedStyles } from '@/contexts/theme';
+import { announce } from '@/lib/accessibility';
 import { type EmojiGroup, emojiIn, findEmoji, inTone } from './catalogue';
 import { EmojiButton } from './EmojiButton';
 import type { PickerProps } from './EmojiSheet';
@@ -67,6 +68,10 @@ export function EmojiPicker({ onPick }: PickerProps): ReactNode {
   const [group, setGroup] = useState<EmojiGroup>('smileys');
   const searching = query.trim() !== '';
   const shown = (searching ? findEmoji(query) : emojiIn(group)).map((entry) => inTone(entry, tone));
+  const foundNone = shown.length === 0;
+  useEffect(() => {
+    if (foundNone) announce(none);
+  }, [foundNone, none]);
 
   return (
     <>
@@ -97,8 +102,8 @@ export function EmojiPicker({ onPick }: PickerProps): ReactNode {
             <SectionLabel>{groups[group]}</SectionLabel>
           </>
         )}
-        {shown.length === 0 && (
-          <Text color="textSoft" centered aria-live="polite">
+        {foundNone && (
+          <Text color="textSoft" centered>
             {none}
           </Text>
         )}

@@ -5,6 +5,17 @@ const SEEN_PX = 24;
 
 const bottomOf = (line: Element): number => line.getBoundingClientRect().bottom;
 
+/** How many lines come before the first one that is past some edge. It measures only a few of them. */
+function countUntil(lines: Element[], isPast: (line: Element) => boolean): number {
+  let [low, high] = [0, lines.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isPast(lines[middle] as Element)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
 /** A browser's scrolling box, whose one child holds the lines. It keeps what the reader sees in place. */
 export class Scroller {
   /** The lines on the screen, each with its lower edge's distance from the box's top. */
@@ -28,13 +39,13 @@ export class Scroller {
   visible(): { first: number; last: number } {
     const { top, bottom } = this.box.getBoundingClientRect();
     const { lines } = this;
-    const first = Math.max(
-      0,
-      lines.findIndex((line) => bottomOf(line) > top),
-    );
-    const last = lines.findLastIndex(
-      (line) => (line.lastElementChild ?? line).getBoundingClientRect().top < bottom - SEEN_PX,
-    );
+    const first = countUntil(lines, (line) => bottomOf(line) > top);
+    // A line's last child is its message, below any heading.
+    const last =
+      countUntil(
+        lines,
+        (line) => (line.lastElementChild ?? line).getBoundingClientRect().top >= bottom - SEEN_PX,
+      ) - 1;
     return { first, last: Math.max(first, last) };
   }
 
