@@ -4,7 +4,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { LIMITS } from '@/constants/limits';
 import type { PickedFile } from '@/services/files/pickedFile';
 import { pickedFrom } from './fileHandles';
-import { discardPlainFile } from './plainFiles';
+import { discardPlainFile, emptyInbox } from './plainFiles';
 
 function copyAt(uri: string, name?: string | null, mimeType?: string): PickedFile {
   const file = new File(uri);
@@ -24,6 +24,8 @@ export async function pickPhotos(): Promise<PickedFile[]> {
 }
 
 export async function pickDocuments(): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
+  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true }).finally(
+    emptyInbox,
+  );
   return (assets ?? []).map(({ uri, name, mimeType }) => copyAt(uri, name, mimeType));
 }

@@ -54,6 +54,7 @@ function shared(value: unknown) {
 
 test('a picked document is read from its copy, which then goes', async () => {
   const assets = [{ uri: disk.put('cache/DocumentPicker/1.pdf'), name: 'Rota.pdf' }];
+  disk.put('tmp/app-Inbox/Rota.pdf');
   vi.mocked(getDocumentAsync).mockResolvedValue({ assets } as any);
   const [file] = await pickDocuments();
   expect([file.name, await contentOf(file)]).toEqual(['Rota.pdf', 'cache/DocumentPicker/1.pdf']);

@@ -15,10 +15,10 @@ test("taking a file removes the app's own copy, and never a person's original", 
   expect(disk.files()).toEqual(['DCIM/b.jpg', 'DCIM/d.jpg', 'cache-other/c.jpg']);
 });
 
-test('the sweep empties the folders of the camera, the pickers and the recorder, and no other', () => {
-  ['Camera/a.jpg', 'ImagePicker/b.heic', 'DocumentPicker/c/d.pdf', 'Audio/e.m4a', 'font.ttf'].forEach(
-    (path) => disk.put(`cache/${path}`),
-  );
+test('the sweep takes what the camera, the pickers, the recorder and a share left, and no more', () => {
+  const left = ['Camera/a.jpg', 'ImagePicker/b.heic', 'DocumentPicker/c/d.pdf', 'Audio/e.m4a', 'Shared.pdf'];
+  const kept = ['cache/ExponentAsset-1.ttf', 'cache/http-cache/journal', 'tmp/other/f'];
+  [...left.map((path) => `cache/${path}`), 'tmp/app-Inbox/g.pdf', ...kept].forEach(disk.put);
   sweepPlainFiles();
-  expect(disk.files()).toEqual(['cache/font.ttf']);
+  expect(disk.files()).toEqual(kept);
 });

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { orNull } from '@/utils/orNull';
 
 /** Where the camera, the pickers, the recorder and lib/plainFolder put unencrypted files, inside the app's cache. */
 const FOLDERS = [
@@ -10,6 +11,15 @@ const FOLDERS = [
   'ExpoAudio',
   'Plain',
 ];
+
+const EXPO_ASSET = 'ExponentAsset-';
+
+/** One entry that cannot go must keep neither the others, nor the app from starting. */
+const remove = (entry: File | Directory): void => void orNull(() => entry.delete());
+
+function empty(folder: Directory): void {
+  if (folder.exists) folder.list().forEach(remove);
+}
 
 /** iOS names the same folder with and without `/private`. */
 const pathOf = (uri: string): string => uri.replace(/^file:\/+(private\/)?/, '/');
@@ -31,10 +41,18 @@ export async function takePlainFile(uri: string): Promise<Uint8Array> {
   }
 }
 
+/** iOS hands a picked document over as a copy in `tmp/APP_ID-Inbox`, which the picker copies again and leaves. */
+export function emptyInbox(): void {
+  const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
+  for (const folder of temporary.exists ? temporary.list() : [])
+    if (folder instanceof Directory && folder.name.endsWith('-Inbox')) empty(folder);
+}
+
 /** For launch: removes what a killed app left behind. */
 export function sweepPlainFiles(): void {
-  for (const name of FOLDERS) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) for (const entry of folder.list()) entry.delete();
-  }
+  for (const name of FOLDERS) empty(new Directory(Paths.cache, name));
+  emptyInbox();
+  // Android's share library copies into the cache itself, even while nobody is signed in to take the files.
+  for (const entry of Paths.cache.list())
+    if (entry instanceof File && !entry.name.startsWith(EXPO_ASSET)) remove(entry);
 }

@@ -31,6 +31,9 @@ export class Directory extends Entry {
   get uri() {
     return `${super.uri}/`;
   }
+  get parentDirectory() {
+    return new Directory(this, '..');
+  }
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && !idempotent) throw new Error('It already exists');
     fs.mkdirSync(this.path, { recursive: intermediates });
