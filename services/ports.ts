@@ -38,7 +38,7 @@ export type TransferAnswer = { status: number; body: string };
 
 /** Sealed files, kept out of backups. None is ever held in memory whole. Names are base64url. */
 export interface BlobStore {
-  /** The blob appears whole or not at all. */
+  /** The blob appears whole or not at all. A chunk lasts only until the next is asked for. */
   write(name: string, chunks: AsyncIterable<Uint8Array>): Promise<void>;
   /** Shorter than `length` at the blob's end. Rejects if there is no such blob. */
   read(name: string, offset: number, length: number): Promise<Uint8Array>;
@@ -56,6 +56,7 @@ export interface BlobStore {
 /** Plain bytes that someone picked, recorded or rendered. */
 export interface ByteSource {
   size: number;
+  /** A copy, which the caller may free. */
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 

@@ -1,3 +1,4 @@
+import { freeBytes } from './freeBytes';
 import { orNull } from './orNull';
 
 type Bytes = Uint8Array;
@@ -48,6 +49,8 @@ type SignaturePurpose = 'session' | 'approval' | 'key-record' | 'entry';
 
 const NONCE_BYTES = 24;
 const TAG_BYTES = 16;
+/** As large as a file's chunk. Smaller buffers are left to the collector. */
+const LARGE_BYTES = 2 ** 20;
 const DIRECT_ID_LENGTH = 43;
 const encoder = new TextEncoder();
 
@@ -130,6 +133,7 @@ export class Cipher {
     const sealed = new Uint8Array(NONCE_BYTES + body.length);
     sealed.set(nonce);
     sealed.set(body, NONCE_BYTES);
+    if (body.length >= LARGE_BYTES) freeBytes(body);
     return sealed;
   }
 

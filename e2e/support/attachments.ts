@@ -53,11 +53,11 @@ export function serverFilesWith({ dataDir }: Server, secrets: (string | Buffer)[
 /** How many sealed files this browser holds for the person's messages. */
 export function blobCount({ page, userId }: { page: Page; userId: string }) {
   return page.evaluate(async (name) => {
-    const answer = (request: IDBRequest) =>
-      new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const answer = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await answer(indexedDB.open(name));
     const count = await answer(database.transaction('blobs').objectStore('blobs').count());
     database.close();
-    return count as number;
+    return count;
   }, `blobs-${userId}-attachments`);
 }

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { DAY, FILE_CHUNK_BYTES as CHUNK, LIMITS, SEAL_OVERHEAD_BYTES } from '@/constants/limits';
 import { isAppend, lost } from '../testing/faultyNetwork';
 import type { TestDevice } from '../testing/testDevice';
@@ -135,6 +135,24 @@ test('an upload that was swept while its message waited is uploaded again', asyn
   const [{ file }] = await received(bob, chat);
   expect(file.objectKey).not.toBe(first.objectKey);
   expect(String(await opened(bob, file))).toBe('Seating plan');
+});
+
+test('tries at an upload share one reservation, and take a new one once it is swept', async () => {
+  const { ann, bob, chat } = await school.pair();
+  const reservations = () => ann.network.requests.filter(({ path }) => path === '/media').length;
+  const network = vi.spyOn(globalThis, 'fetch').mockImplementation(lost);
+  onTestFinished(() => network.mockRestore());
+  await ann.chats.send(chat, { text: '', attachments: [document('a', Buffer.from('Rota'))] });
+  await expect(ann.sent()).rejects.toThrow('network');
+  expect([network.mock.calls.length, reservations()]).toEqual([3, 1]);
+
+  network.mockRestore();
+  school.server.advanceClock(2 * DAY);
+  await school.server.runChores();
+  await ann.chats.retry(ann.outbox[0].id);
+  await ann.sent();
+  expect(reservations()).toBe(2);
+  expect(String(await opened(bob, (await received(bob, chat))[0].file))).toBe('Rota');
 });
 
 test('a deletion erases the files on the server and on both devices, also while texts are being sent', async () => {

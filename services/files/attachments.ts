@@ -22,6 +22,8 @@ export class Attachments {
   /** By file key, how far each running transfer is, from 0 to 1. */
   readonly progress = createStore<Record<string, number>>(() => ({}));
   private readonly downloads = new Map<string, { done: Promise<void>; abort: AbortController }>();
+  /** By file key. A retry uses its reservation again, or a weak signal would use up the day's allowance. */
+  private readonly reservations = new Map<string, string>();
   /** While files are being sealed or queued, no record names them yet. */
   private holds = 0;
 
@@ -59,10 +61,17 @@ export class Attachments {
   }
 
   async upload(file: Omit<FileSeal, 'hash'>, signal: AbortSignal): Promise<string> {
-    const { objectKey } = await this.context.api.call('reserveUpload', { size: sealedSize(file.size) });
+    const { fileKey, size } = file;
+    const earlier = this.reservations.get(fileKey);
+    const objectKey =
+      earlier ?? (await this.context.api.call('reserveUpload', { size: sealedSize(size) })).objectKey;
+    this.reservations.set(fileKey, objectKey);
     const answer = await this.transfer(file, objectKey, signal, (name, transfer) =>
       this.files.blobs.upload(name, transfer),
     );
+    const swept = answer?.status === REFUSAL_STATUS.notFound;
+    if (swept || (answer && answer.status < 300)) this.reservations.delete(fileKey);
+    if (swept && earlier) return this.upload(file, signal);
     this.expectSuccess(answer);
     return objectKey;
   }

@@ -1,6 +1,7 @@
 import { FILE_CHUNK_BYTES, LIMITS, SEAL_OVERHEAD_BYTES } from '@/constants/limits';
 import type { FileSeal } from '@/types/content';
 import type { Cipher } from '@/utils/cipher';
+import { freeBytes } from '@/utils/freeBytes';
 import type { BlobStore, ByteSource } from '../ports';
 
 const SEALED_CHUNK_BYTES = FILE_CHUNK_BYTES + SEAL_OVERHEAD_BYTES;
@@ -23,7 +24,10 @@ const chunkLabel = (index: number, count: number): string =>
 export const sealedSize = (size: number): number => size + chunkCount(size) * SEAL_OVERHEAD_BYTES;
 
 export function sourceOf(bytes: Uint8Array): ByteSource {
-  return { size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };
+  return {
+    size: bytes.length,
+    read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
+  };
 }
 
 /** Files sealed chunk by chunk under a key each. A blob's bytes are also what is uploaded. */
@@ -52,6 +56,7 @@ export class SealedFiles {
         const sealed = cipher.seal(plain, chunkLabel(index, count), key);
         hashes.push(cipher.hash('file-chunk', sealed));
         yield sealed;
+        [plain, sealed].forEach(freeBytes);
       }
     }
 
@@ -60,7 +65,10 @@ export class SealedFiles {
     return { fileKey, size, hash: cipher.hash('file', hashes.join('')) };
   }
 
-  /** The file's hash is checked before its last chunk is given, so use nothing until the end. */
+  /**
+   * The file's hash is checked before its last chunk is given, so use nothing until the end. Copy each chunk
+   * before asking for the next.
+   */
   async *chunks(file: FileSeal): AsyncGenerator<Uint8Array> {
     const { cipher } = this;
     const [name, key] = [this.nameOf(file), cipher.decode(file.fileKey)];
@@ -75,6 +83,7 @@ export class SealedFiles {
         throw new FileProblem('damaged');
       }
       yield plain;
+      [plain, sealed].forEach(freeBytes);
     }
   }
 }

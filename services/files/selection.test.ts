@@ -25,7 +25,7 @@ async function selectionOf(...files) {
   return selection;
 }
 
-const contentOf = async (source) => String(await source.read(0, source.size));
+const contentOf = async (source) => String(Buffer.from(await source.read(0, source.size)));
 
 test('a picture is re-encoded whatever its name and type claim', async () => {
   const selection = await selectionOf(

@@ -30,7 +30,7 @@ function blobStore(blobs: Map<string, Uint8Array>): BlobStore {
   return {
     async write(name, chunks) {
       const parts = [];
-      for await (const chunk of chunks) parts.push(chunk);
+      for await (const chunk of chunks) parts.push(Buffer.from(chunk));
       blobs.set(name, new Uint8Array(Buffer.concat(parts)));
     },
     read: async (name, offset, length) => (await held(name)).slice(offset, offset + length),

@@ -9,6 +9,7 @@ export function ProgressBar({ share, label }: { share: number; label?: string })
   const percent = Math.round(Math.min(1, share) * 100);
   const meaning = label
     ? ({
+        accessible: true,
         role: 'progressbar',
         'aria-label': label,
         'aria-valuemin': 0,

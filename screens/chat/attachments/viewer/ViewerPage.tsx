@@ -10,7 +10,7 @@ import { SIZE, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { useMessenger } from '@/contexts/messenger';
 import { themedStyles } from '@/contexts/theme';
-import { announce, moveFocus } from '@/lib/accessibility';
+import { announce, moveFocus, rescueFocus } from '@/lib/accessibility';
 import { photoLabel } from '../attachmentParts';
 import { describeFileFailure } from '../problems';
 import { ProgressBar } from '../ProgressBar';
@@ -57,6 +57,8 @@ export function ViewerPage({ conversationId, photos, photo, onShow }: ViewerPage
   );
   const picture = useRef<View>(null);
   useEffect(() => moveFocus(picture.current), []);
+  // The arrows and the caption come and go, and the keys work only while the focus is inside.
+  useEffect(() => rescueFocus(picture.current), [zoom, photo, whole.failure]);
 
   return (
     <View
