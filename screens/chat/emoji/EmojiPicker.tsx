@@ -7,15 +7,14 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Smile from 'lucide-react-native/icons/smile';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
-import { IconButton, type IconShape, SectionLabel, Text } from '@/components/design-system';
+import { IconButton, type IconShape, NoResults, SectionLabel } from '@/components/design-system';
 import { SearchField } from '@/components/form';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useLanguage, useTexts } from '@/contexts/appearance';
 import { themedStyles } from '@/contexts/theme';
-import { announce } from '@/lib/accessibility';
 import { type EmojiGroup, emojiIn, findEmoji, inTone } from './catalogue';
 import { EmojiButton } from './EmojiButton';
 import type { PickerProps } from './EmojiSheet';
@@ -68,10 +67,6 @@ export function EmojiPicker({ onPick }: PickerProps): ReactNode {
   const [group, setGroup] = useState<EmojiGroup>('smileys');
   const searching = query.trim() !== '';
   const shown = (searching ? findEmoji(query) : emojiIn(group)).map((entry) => inTone(entry, tone));
-  const foundNone = shown.length === 0;
-  useEffect(() => {
-    if (foundNone) announce(none);
-  }, [foundNone, none]);
 
   return (
     <>
@@ -102,11 +97,7 @@ export function EmojiPicker({ onPick }: PickerProps): ReactNode {
             <SectionLabel>{groups[group]}</SectionLabel>
           </>
         )}
-        {foundNone && (
-          <Text color="textSoft" centered>
-            {none}
-          </Text>
-        )}
+        {shown.length === 0 && <NoResults>{none}</NoResults>}
         <View style={styles.grid}>
           {shown.map(({ emoji, names }) => (
             <EmojiButton key={emoji} emoji={emoji} label={names[language]} onPress={() => onPick(emoji)} />
