@@ -36,6 +36,8 @@ export const LIFETIMES = {
   session: 90 * DAY,
   sessionWithoutDevice: DAY,
   unattachedUpload: DAY,
+  /** After this long, a browser that was never approved gives way when its owner has too many devices. */
+  idleBrowser: 7 * DAY,
 } as const;
 
 export const FILE_CHUNK_BYTES = MEGABYTE;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { LIMITS } from '@/constants/limits';
+import { LIFETIMES, LIMITS } from '@/constants/limits';
 import { Actor, cipher, newKeys } from '../../testing/actor';
 import { linkAnotherDevice, signIn } from '../../testing/school';
 import { schoolForThisFile } from '../../testing/suite';
@@ -119,4 +119,17 @@ test('a person has at most 20 devices', async () => {
   for (let count = 1; count < LIMITS.devicesPerPerson; count++)
     await phone.call('addDevice', phone.recoveryCode());
   await expect(linkAnotherDevice(server, phone)).rejects.toThrow('tooManyDevices');
+});
+
+test('at that limit, a long-idle browser that was never approved gives way, and nothing else does', async () => {
+  const first = await school.hire();
+  const wiped = await linkAnotherDevice(server, first);
+  for (let count = 2; count < LIMITS.devicesPerPerson; count++)
+    await first.call('addDevice', first.recoveryCode());
+  await expect(linkAnotherDevice(server, first)).rejects.toThrow('tooManyDevices');
+
+  server.advanceClock(LIFETIMES.idleBrowser + 1);
+  await linkAnotherDevice(server, first);
+  expect([await listed(first), await listed(wiped)]).toMatchObject([{ revoked: false }, { revoked: true }]);
+  await expect(linkAnotherDevice(server, first)).rejects.toThrow('tooManyDevices');
 });
