@@ -34,7 +34,7 @@ async function atSite<Result>(work: (site: Site) => Promise<Result>): Promise<Re
 async function main([name, ...rest]: string[]): Promise<void> {
   if (name === undefined) return atSite(serveSchools);
   if ([name, ...rest].some((word) => ['--help', '-h'].includes(word))) return console.log(HELP);
-  if (name === 'demo') return serveDemo(log);
+  if (name === 'demo') return serveDemo(process.env, log);
 
   const order = readOrder(name, rest);
   const report = await atSite((site) => runOrder(site, order)).catch((error: unknown) => {

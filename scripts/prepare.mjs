@@ -3,8 +3,8 @@
 import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 
-const { npm_command: command, INIT_CWD: startedIn = '' } = process.env;
-const isOwnInstall = !['pack', 'publish'].includes(command) && startedIn.startsWith(process.cwd());
+const isPacking = ['pack', 'publish'].includes(process.env.npm_command);
+const isOwnInstall = !isPacking && process.env.INIT_CWD?.startsWith(process.cwd());
 
 if (!isOwnInstall) {
   // A global install passes its flags on, and the build's tools would end up in the wrong place.

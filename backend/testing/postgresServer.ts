@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { chown, readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { freePorts, Program, scratchFolder } from './processes';
@@ -15,6 +16,7 @@ function owner() {
 
 /** Debian's PostgreSQL with its default settings, in a temporary folder and on a free port. */
 export async function startPostgres() {
+  if (!existsSync(DEBIAN_VERSIONS)) throw new Error('This needs PostgreSQL: apt-get install postgresql');
   const [version] = (await readdir(DEBIAN_VERSIONS)).sort((one, other) => Number(other) - Number(one));
   const tool = (name: string) => join(DEBIAN_VERSIONS, version!, 'bin', name);
   const folder = await scratchFolder();
