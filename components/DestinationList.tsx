@@ -4,7 +4,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import { type ReactNode, useState } from 'react';
 import { useTexts } from '@/contexts/appearance';
 import { type Destination, useDestinations } from '@/contexts/useDestinations';
-import { Icon, Row, type RowProps, Text } from './design-system';
+import { Icon, NoResults, Row, type RowProps } from './design-system';
 import { SearchField } from './form';
 import { LongList } from './LongList';
 
@@ -27,8 +27,6 @@ function Group({
       <DestinationRow
         key={place.key}
         place={place}
-        // Phones read the first, and browsers the second.
-        accessibilityState={{ selected }}
         aria-pressed={selected}
         onPress={() => onChoose(place)}
         mark={<Icon shape={selected ? CircleCheck : Circle} color={selected ? 'link' : 'outline'} />}
@@ -48,9 +46,7 @@ export function DestinationList(choice: Choice): ReactNode {
       <Group label={texts.conversations} places={conversations} {...choice} />
       <Group label={texts.colleagues} places={colleagues} {...choice} />
       {conversations.length + colleagues.length === 0 && (
-        <Text color="textSoft" centered aria-live="polite">
-          {query.trim() ? texts.noMatch : texts.nobody}
-        </Text>
+        <NoResults>{query.trim() ? texts.noMatch : texts.nobody}</NoResults>
       )}
     </>
   );

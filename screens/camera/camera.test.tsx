@@ -108,8 +108,8 @@ test.each([1, 3.5])('a screen reader does the whole job by actions, at text size
   await press('Find faces');
 
   const first = await button('Face 1 of 2, top left, blurred');
-  expect(first.props.accessibilityActions.flatMap(({ label }) => label ?? []).join(', ')).toBe(
-    'Move left, Move up, Move down, Move right, Smaller, Larger, Narrower, Wider, Shorter, Taller, Remove box',
+  expect(first.props.accessibilityActions.map(({ label }) => label).join(', ')).toBe(
+    'Select box, Move left, Move up, Move down, Move right, Smaller, Larger, Narrower, Wider, Shorter, Taller, Remove box',
   );
   await perform(/^Face 1/, 'right');
   await perform(/^Face 1/, 'taller');

@@ -49,13 +49,13 @@ function Target({ editing, pointing, id, label, selected, ...rect }: BoxTargetPr
       <Tap
         ref={control}
         label={label}
-        accessibilityState={{ selected }}
         aria-pressed={selected}
         accessibilityActions={[
-          { name: 'activate' },
+          { name: 'activate', label: texts.select },
           ...ADJUSTMENTS.map((name) => ({ name, label: texts.adjust[name] })),
           { name: 'remove', label: texts.remove },
         ]}
+        onAccessibilityTap={() => editing.select(id)}
         onAccessibilityAction={onAction}
         onPress={() => pointing.press(id)}
         {...keyProps(onKey)}

@@ -5,7 +5,7 @@ import { EditorScreen } from '@/screens/camera';
 export default function PhotoRoute(): ReactNode {
   return (
     <>
-      {/* An iPhone would take a drag to the right for a swipe back. */}
+      {/* An iPhone would take a drag from the photo's left edge for a swipe back. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       <EditorScreen />
     </>
