@@ -1,8 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import type { Context, Hono } from 'hono';
-import { MEGABYTE, SECOND } from '@/constants/limits';
-import { type Refusal, REFUSAL_STATUS } from '@/types/refusals';
+import { MEGABYTE } from '@/constants/limits';
 import { ENTRY_ROUTE, type Route, type RouteName, ROUTES } from '@/types/routes';
 import { HANDLERS } from '../routes';
 import { JsonText, type Visitor } from '../routes/handlers';
@@ -10,8 +9,8 @@ import { limitWatch } from '../routes/watch/rights';
 import type { Services } from '../services';
 import { Refused } from '../support/refusal';
 import { hashOf } from '../support/secrets';
+import { gainsFromGzip, gzippedAnswer, jsonAnswer, refusalAnswer } from './answers';
 import { refusalFor } from './faults';
-import { API_HEADERS } from './headers';
 import { readJsonObject, tokenOf } from './request';
 
 export type Env = { Bindings: HttpBindings };
@@ -23,17 +22,6 @@ const CHECKS_ITS_SESSION = new Set<RouteName>(Object.values(ENTRY_ROUTE));
 function maxBodyBytes(name: RouteName): number {
   if (name === 'publishKey') return 2 * MEGABYTE;
   return ROUTES[name].access === 'device' ? MEGABYTE / 2 : 8 * 1024;
-}
-
-export function jsonAnswer(body: unknown, status = 200, headers?: Record<string, string>): Response {
-  const text = body instanceof JsonText ? body.text : JSON.stringify(body);
-  return new Response(text, { status, headers: { ...API_HEADERS, ...headers } });
-}
-
-export function refusalAnswer(refusal: Refusal): Response {
-  const { code, retryAfterMs } = refusal;
-  const headers = retryAfterMs ? { 'retry-after': String(Math.ceil(retryAfterMs / SECOND)) } : undefined;
-  return jsonAnswer(refusal, REFUSAL_STATUS[code], headers);
 }
 
 async function identify(
@@ -71,7 +59,11 @@ export function mountApi(app: Hono<Env>, services: Services): void {
         const caller = await identify(name, context.env, services);
         const output = await handle(await readInput(name, context), caller, services);
         if (name === 'download') return RESPONSE_ALREADY_SENT;
-        return jsonAnswer(output, name === 'requestLink' ? 202 : 200);
+        const json = output instanceof JsonText ? output.text : JSON.stringify(output);
+        // Public routes answer with tokens, which a compressed length could give away.
+        if (ROUTES[name].access !== 'public' && gainsFromGzip(json, caller.incoming))
+          return await gzippedAnswer(json);
+        return jsonAnswer(json, name === 'requestLink' ? 202 : 200);
       } catch (error) {
         return refusalAnswer(refusalFor(error, name, services.log));
       }

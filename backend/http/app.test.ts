@@ -78,6 +78,21 @@ test('answers of the API are never cached, and /health says that it is ready', a
   expect(await (await get('health')).json()).toEqual({ status: 'ok' });
 });
 
+test.each([
+  ['gzip, br', 'gzip'],
+  ['identity', null],
+  ['gzip;q=0', null],
+])('a large answer, for a client that accepts %s, is sent as %s', async (accepted, sent) => {
+  const { a, chat } = await school.pair();
+  const { sealed } = await a.send(chat, {}, 10_000);
+  const response = await get(`conversations/${chat}/messages`, {
+    authorization: `Bearer ${a.token}`,
+    'accept-encoding': accepted,
+  });
+  expect(response.headers.get('content-encoding')).toBe(sent);
+  expect((await response.json()).entries).toMatchObject([sealed]);
+});
+
 test('a fault tells the caller nothing, and the log holds no address, token or value', async () => {
   await server.query('alter table invitations add constraint broken check (false) not valid');
   const email = 'private.person@school.example';

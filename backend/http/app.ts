@@ -5,7 +5,8 @@ import { sql } from 'drizzle-orm';
 import { Hono } from 'hono';
 import type { Services } from '../services';
 import { Refused } from '../support/refusal';
-import { type Env, jsonAnswer, mountApi, refusalAnswer } from './api';
+import { jsonAnswer, refusalAnswer } from './answers';
+import { type Env, mountApi } from './api';
 import { refusalFor } from './faults';
 import { webAppHeaders } from './headers';
 
@@ -37,7 +38,7 @@ export function createApp(services: Services, { publicUrl, webFolder }: Options)
   mountApi(app, services);
   app.get('/health', async () => {
     await services.db.execute(sql`select 1`);
-    return jsonAnswer({ status: 'ok' });
+    return jsonAnswer(JSON.stringify({ status: 'ok' }));
   });
   if (webFolder && existsSync(webFolder)) mountWebApp(webApp, webFolder, publicUrl);
 

@@ -1,6 +1,7 @@
 import type { Hono } from 'hono';
 import type { Settings } from '../settings';
-import { type Env, jsonAnswer } from './api';
+import { jsonAnswer } from './answers';
+import type { Env } from './api';
 
 /** Names the school's own phone apps, so that a phone hands sign-in links to them and to no other app. */
 export function mountAppLinks(app: Hono<Env>, settings: Settings): void {
@@ -15,6 +16,8 @@ export function mountAppLinks(app: Hono<Env>, settings: Settings): void {
     ? [{ relation: ['delegate_permission/common.handle_all_urls'], target }]
     : [];
 
-  app.get('/.well-known/apple-app-site-association', () => jsonAnswer({ applinks: { details } }));
-  app.get('/.well-known/assetlinks.json', () => jsonAnswer(statements));
+  app.get('/.well-known/apple-app-site-association', () =>
+    jsonAnswer(JSON.stringify({ applinks: { details } })),
+  );
+  app.get('/.well-known/assetlinks.json', () => jsonAnswer(JSON.stringify(statements)));
 }
