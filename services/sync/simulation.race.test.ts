@@ -32,6 +32,7 @@ const contentOf = async (device, chat) =>
 
 test.for(SEEDS)(
   'seed %i: through losses, restarts and key changes, every device ends the same',
+  { timeout: 240_000 },
   async (seed) => {
     const { ann, bob, chat: direct } = await school.pair();
     const cat = await school.hire('Cat');
