@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import sodium from 'libsodium-wrappers';
 import { io } from 'socket.io-client';
 import type { EntryHeader } from '@/types/entries';
@@ -100,7 +101,7 @@ export class Actor {
       ...{ device: this.deviceId, keyVersion: this.keyVersions.get(conversation) ?? 0, objects: [] },
       ...fields,
     };
-    const ciphertext = header.kind === 'deletion' ? '' : cipher.randomText(bodyBytes);
+    const ciphertext = header.kind === 'deletion' ? '' : randomBytes(bodyBytes).toString('base64url');
     return {
       header: JSON.stringify(header),
       ciphertext,
