@@ -19,7 +19,7 @@ export const conversationPicker = inBothLanguages(
     nobody:
       'Es gibt noch niemanden, dem Sie etwas senden können. Bitten Sie Ihre Verwaltung, das Kollegium einzuladen.',
     gone: 'In dieser Unterhaltung können Sie nicht mehr schreiben.',
-    chooseOne: 'Unterhaltung wählen',
+    chooseOne: 'Ziel wählen',
     to: (title) => `An ${title}`,
     members: (count) => (count === 1 ? '1 Mitglied' : `${count} Mitglieder`),
     send: 'Senden',

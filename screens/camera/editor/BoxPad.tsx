@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { IconButton, type IconShape, Text } from '@/components/design-system';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
-import { themedStyles } from '@/contexts/theme';
+import { themedStyles, useLayout } from '@/contexts/theme';
 import type { ShapeDescription } from '@/services/redaction/edits';
 import type { Zoom } from '../stage/zoom';
 import { nameOfBox } from '../wording';
@@ -22,6 +22,8 @@ import type { Editing } from './editing';
 
 const ARROWS = { left: ArrowLeft, up: ArrowUp, down: ArrowDown, right: ArrowRight };
 const SIZES = { smaller: Minimize2, larger: Maximize2, narrower: FoldHorizontal, wider: UnfoldHorizontal };
+/** On a narrower phone, the eight keys fit on one line only without margins. */
+const SNUG_BELOW = 380;
 /** Of the stage. */
 const PAN_STEP = 0.4;
 
@@ -54,6 +56,7 @@ export function BoxPad({ editing, box }: { editing: Editing; box: ShapeDescripti
   const styles = useStyles();
   const texts = useTexts();
   const { adjust, remove, deselect } = texts.photoEditor;
+  const { width, largeText } = useLayout();
   const { id } = box.shape;
   return (
     <View role="group" aria-label={nameOfBox(texts, box)} style={styles.pad}>
@@ -64,7 +67,7 @@ export function BoxPad({ editing, box }: { editing: Editing; box: ShapeDescripti
         <IconButton label={remove} icon={Trash} color="danger" onPress={() => editing.remove(id)} />
         <IconButton label={deselect} icon={Check} kind="tinted" onPress={() => editing.deselect()} />
       </View>
-      <View style={styles.rows}>
+      <View style={[styles.rows, width < SNUG_BELOW && !largeText && styles.snug]}>
         <Keys icons={ARROWS} labels={adjust} onPress={(name) => editing.adjust(id, name)} />
         <Keys icons={SIZES} labels={adjust} onPress={(name) => editing.adjust(id, name)} />
       </View>
@@ -94,6 +97,7 @@ const useStyles = themedStyles(({ colors, largeText }) => ({
   },
   name: { flexGrow: 1, flexBasis: largeText ? '100%' : 0, paddingStart: SPACE.xs },
   rows: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  snug: { columnGap: 0, marginHorizontal: -SPACE.sm },
   keys: { flexGrow: 1, flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.inset },
   key: { flexGrow: 1, borderRadius: RADIUS.control },
 }));

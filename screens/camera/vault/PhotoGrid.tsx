@@ -7,6 +7,7 @@ import type { VaultPhoto } from '@/services/vault/photos';
 import { Tile } from './Tile';
 
 const GAP = SPACE.sm;
+const CAPTION = 40;
 const WIDEST = 1040;
 const NARROWEST_TILE = { phone: 104, wide: 170 };
 
@@ -34,7 +35,7 @@ export function PhotoGrid({ photos, selection, onOpen, onToggle }: PhotoGridProp
       data={photos}
       extraData={selection}
       numColumns={columns}
-      initialNumToRender={Math.ceil(height / Math.min(tileWidth, narrowest))}
+      initialNumToRender={Math.ceil(height / (Math.min(tileWidth, narrowest) + CAPTION))}
       windowSize={5}
       contentContainerStyle={[styles.grid, { maxWidth: room + GAP }]}
       columnWrapperStyle={columns > 1 && styles.row}

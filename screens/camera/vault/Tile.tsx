@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, Tap, Text } from '@/components/design-system';
@@ -70,7 +69,7 @@ export const Tile = memo(function Tile({
         )}
       </View>
       <View style={styles.words}>
-        {largeText ? <Text strong>{taken}</Text> : <Icon shape={Timer} size={14} />}
+        {largeText && <Text strong>{taken}</Text>}
         <Text variant={largeText ? 'detail' : 'caption'} color="textSoft">
           {left}
         </Text>
@@ -113,9 +112,7 @@ const useStyles = themedStyles(({ colors, largeText, textScale, grown }) => ({
   },
   marked: { backgroundColor: colors.fillEnd },
   words: {
-    ...(largeText
-      ? { flexGrow: 1, flexBasis: LIST_WORDS * textScale }
-      : { flexDirection: 'row', alignItems: 'center' }),
+    ...(largeText && { flexGrow: 1, flexBasis: LIST_WORDS * textScale }),
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
     paddingTop: SPACE.xs + 2,

@@ -12,7 +12,7 @@ import { SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { confirm, notify } from '@/contexts/dialogs';
 import { useMessenger } from '@/contexts/messenger';
-import { themedStyles, useTheme } from '@/contexts/theme';
+import { themedStyles } from '@/contexts/theme';
 import { attempt } from '@/contexts/useAction';
 import { moveFocus } from '@/lib/accessibility';
 import { type Draft, draftOf } from '../drafts';
@@ -27,7 +27,6 @@ export function VaultScreen(): ReactNode {
   const { to } = useLocalSearchParams<{ to?: string }>();
   const { common, camera, photoEditor } = useTexts();
   const texts = camera.vault;
-  const { largeText } = useTheme();
   const { vault } = useMessenger();
   const { photos } = usePhotos(to);
   const atRest = to ? new Set<string>() : null;
@@ -102,7 +101,7 @@ export function VaultScreen(): ReactNode {
           icon={selecting ? undefined : SquareCheck}
           maxScale={BAR_TEXT_SCALE}
           onPress={() => setSelection(selecting ? null : new Set())}
-          style={(!selecting || largeText) && styles.grow}
+          style={styles.grow}
         />
       )}
       {selecting && (
@@ -141,5 +140,5 @@ export function VaultScreen(): ReactNode {
 
 const useStyles = themedStyles(() => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, paddingHorizontal: SPACE.sm },
 }));
