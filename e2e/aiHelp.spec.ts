@@ -1,5 +1,5 @@
 import { expectAccessible, expectNothingLost, showLargestText } from './support/accessibility';
-import { message, typist } from './support/chat';
+import { message } from './support/chat';
 import { button, expect, field, row, tab, test } from './support/fixtures';
 
 /** Stands in for Chrome's Prompt API. Its replies repeat the last message's last word, so none can be canned. */
@@ -26,7 +26,7 @@ test('check 10: AI help needs the school, the person and the device, and then su
     school.colleague('Ben Okafor'),
   ]);
   const { page } = ben;
-  const ada = await typist(school, await school.member('Ada Lovelace'));
+  const ada = await school.phone(await school.member('Ada Lovelace'));
   const chat = await ada.chats.directWith(school.id, ben.userId);
   await ada.say(chat, 'Can you cover 4B on Tuesday?');
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible, expectNothingLost, showLargestText } from './support/accessibility';
-import { goHome, message, setTabHidden, typist } from './support/chat';
+import { goHome, message, setTabHidden } from './support/chat';
 import { button, expect, row, tab, test } from './support/fixtures';
 
 const SECRET = 'Maya has a nut allergy';
@@ -31,7 +31,7 @@ test('notifications follow the mode and mute, hold no text, and open their conve
     { permissions: ['notifications'], serviceWorkers: 'allow' },
   );
   const { page } = ben;
-  const ada = await typist(school, await school.member('Ada Lovelace'));
+  const ada = await school.phone(await school.member('Ada Lovelace'));
   const { api } = ada.messenger;
   const { id: teamId } = await api.call('createTeam', { schoolId: school.id, name: 'Year 4' });
   await api.call('addTeamMembers', { teamId, userIds: [ben.userId] });

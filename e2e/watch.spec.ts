@@ -1,12 +1,11 @@
 import { expectAccessible, expectNothingLost } from './support/accessibility';
-import { typist } from './support/chat';
 import { button, expect, field, row, tab, test } from './support/fixtures';
 
 test('at 192 px a watch is paired, reads and answers an encrypted message, and stops once revoked', async ({
   school,
 }) => {
   const ben = await school.colleague('Ben Okafor');
-  const ada = await typist(school, await school.member('Ada Lovelace'));
+  const ada = await school.phone(await school.member('Ada Lovelace'));
   const chat = await ada.chats.directWith(school.id, ben.userId);
   await ada.say(chat, 'Can you cover 4B?');
   await expect(row(ben.page, 'Ada Lovelace')).toBeVisible();
