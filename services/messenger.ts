@@ -108,7 +108,7 @@ export class Messenger {
       ) {
         this.outbox.wake();
       }
-      if (state.progress !== before.progress && this.sync.isOnline) inBackground(receipts.send());
+      if (state.progress !== before.progress) this.sync.sendReceipts();
     });
     this.timelineChanges.add(({ items }) => {
       if (items.some((item) => item.type === 'message' && item.status === 'deleted'))

@@ -9,7 +9,7 @@ import type { Keyring } from '../keys/keyring';
 import { deviceIn } from '../people/knownDevices';
 import type { KnownConversation, LocalState } from '../storage/state';
 import { applyWaiting } from './applyEntry';
-import { type Incoming, LogWriter } from './logWriter';
+import { type Incoming, LogWriter, recordsNeededBy } from './logWriter';
 import { Timeline } from './timeline';
 
 /** Few enough for the screen to stay responsive between two writes. */
@@ -121,12 +121,15 @@ export class Inbox {
   /** The runs follow on from the cursors of `epoch`. Written after a reset, they would leave a gap. */
   private async take(runs: Run[], epoch: string | null): Promise<void> {
     const { database } = this.context;
-    const parsed = runs.map(({ conversationId, entries }) => ({
-      conversationId,
-      incoming: entries.map((entry): Incoming => ({ entry, header: parseJson(EntryHeader, entry.header) })),
-    }));
-    const headers = parsed.flatMap(({ conversationId, incoming }) =>
-      incoming.flatMap(({ header }) => (header?.conversation === conversationId ? [header] : [])),
+    const incoming = runs.flatMap(({ conversationId, entries }) =>
+      entries.map((entry): Incoming => ({
+        conversationId,
+        entry,
+        header: parseJson(EntryHeader, entry.header),
+      })),
+    );
+    const headers = incoming.flatMap(({ conversationId, header }) =>
+      header?.conversation === conversationId ? [header] : [],
     );
     if (headers.some((header) => !this.knowsSenderOf(header))) await this.refreshOverview();
     await this.keyring.load(
@@ -135,16 +138,17 @@ export class Inbox {
         .map((header) => ({ conversationId: header.conversation, version: header.keyVersion })),
     );
 
-    for (const { conversationId, incoming } of parsed) {
-      for (const batch of inBatches(incoming, ENTRIES_PER_WRITE)) {
-        await database.transact(async (change) => {
-          const conversation = change.state.conversations[conversationId];
-          if (!conversation || change.state.epoch !== epoch) return;
-          await new LogWriter(this.context, change, conversation, this.keyring.lookup(conversationId)).write(
-            batch,
-          );
-        });
-      }
+    for (const batch of inBatches(incoming, ENTRIES_PER_WRITE)) {
+      await database.transact(async (change) => {
+        if (change.state.epoch !== epoch) return;
+        await change.prefetch(batch.flatMap(recordsNeededBy));
+        for (const id of new Set(batch.map(({ conversationId }) => conversationId))) {
+          const conversation = change.state.conversations[id];
+          if (!conversation) continue;
+          const writer = new LogWriter(this.context, change, conversation, this.keyring.lookup(id));
+          await writer.write(batch.filter(({ conversationId }) => conversationId === id));
+        }
+      });
     }
   }
 

@@ -14,7 +14,11 @@ import { HISTORY } from './history';
 import type { MessageItem } from './items';
 import { Timeline } from './timeline';
 
-export type Incoming = { entry: LogEntry; header: EntryHeader | null };
+export type Incoming = { conversationId: string; entry: LogEntry; header: EntryHeader | null };
+
+export function recordsNeededBy({ conversationId, header }: Incoming): string[] {
+  return [header?.id, header?.target].flatMap((id) => (id ? [HISTORY.entry(conversationId, id)] : []));
+}
 
 /** What even a later format's header has. */
 const AnyHeader = z.object({ id: EntryId });
@@ -34,9 +38,6 @@ export class LogWriter {
 
   async write(batch: Incoming[]): Promise<void> {
     const { progress } = this.timeline;
-    const ids = batch.flatMap(({ header }) => (header ? [header.id, header.target ?? header.id] : []));
-    await this.change.prefetch([...new Set(ids)].map((id) => HISTORY.entry(this.conversation.id, id)));
-
     for (const { entry, header } of batch) {
       if (entry.position <= progress.position) continue;
       progress.position = entry.position;

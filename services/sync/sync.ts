@@ -34,6 +34,7 @@ export class Sync {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
   private hasNetwork = true;
+  private catchingUp = false;
   private stopped = false;
 
   constructor(
@@ -56,6 +57,11 @@ export class Sync {
 
   soon(): void {
     if (this.hasNetwork && !this.stopped) this.context.inBackground(this.now());
+  }
+
+  /** While catching up they wait, and then go in one request. */
+  sendReceipts(): void {
+    if (this.isOnline && !this.catchingUp) this.context.inBackground(this.parts.receipts.send());
   }
 
   /** For the start, a return to the foreground, and every change that the system reports. */
@@ -89,9 +95,10 @@ export class Sync {
         this.connection.setState({ status: 'online' });
         onReconnect();
       }
-      await inbox.catchUp();
-      await inbox.unlock();
+      this.catchingUp = true;
+      await inbox.catchUp().finally(() => (this.catchingUp = false));
       await receipts.send();
+      await inbox.unlock();
       this.failures = 0;
       if (!this.connection.getState().caughtUp) this.connection.setState({ caughtUp: true });
     } catch (error) {
