@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { foldText, matcherFor } from '@/utils/foldText';
-import { SectionLabel, Text } from './design-system';
+import { NoResults, SectionLabel } from './design-system';
 import { SearchField } from './form';
 import { LongList } from './LongList';
 
@@ -38,11 +38,7 @@ export function SearchedSection<Item>({
         <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
       )}
       <LongList items={found} renderRow={children} />
-      {found.length === 0 && (
-        <Text color="textSoft" centered aria-live="polite">
-          {forms.noMatch}
-        </Text>
-      )}
+      {found.length === 0 && <NoResults>{forms.noMatch}</NoResults>}
     </View>
   );
 }
