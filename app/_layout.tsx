@@ -8,6 +8,12 @@ import { Broken, LaunchScreen } from '@/screens/entrance/LaunchScreen';
 
 void SplashScreen.preventAutoHideAsync();
 void launch().then(keepOfflineCopy);
+// On the web, these would otherwise load one after another, each behind a placeholder that React holds for 300 ms.
+void Promise.allSettled([
+  import('./(school)/_layout'),
+  import('./(school)/(tabs)/_layout'),
+  import('./(school)/(tabs)/index'),
+]);
 
 export function ErrorBoundary(): ReactNode {
   return (
