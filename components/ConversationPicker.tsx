@@ -1,7 +1,7 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { SIZE, SPACE } from '@/constants/theme';
+import { BAR_TEXT_SCALE, SIZE, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { themedStyles, useTheme } from '@/contexts/theme';
 import { useAction } from '@/contexts/useAction';
@@ -9,8 +9,6 @@ import { type Destination, useDestination } from '@/contexts/useDestinations';
 import { announce } from '@/lib/accessibility';
 import { Banner, Button, Screen, Section, Text, TopBar } from './design-system';
 import { DestinationList, DestinationRow } from './DestinationList';
-
-const BAR_TEXT_SCALE = 1.5;
 
 type ConversationPickerProps = {
   title: string;

@@ -99,3 +99,5 @@ export const TEXT_SCALES = [1, 1.25, 1.5, 2, 2.5, 3, 3.5] as const;
 export const MAX_TEXT_SCALE = 3.571;
 /** From here on, things that sat side by side are stacked. */
 export const LARGE_TEXT_SCALE = 1.75;
+/** For bars that always stay in view, and must leave room for the content. */
+export const BAR_TEXT_SCALE = 1.5;

@@ -1,5 +1,5 @@
 /** Crockford's base 32: no letters that look like digits. */
-export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 /** Undoes what typing and pasting do to a code: case, spaces, dashes, and O, I or L for a digit. */
 export function cleanCode(typed: string): string {

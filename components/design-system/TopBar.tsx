@@ -2,14 +2,12 @@ import { router, useFocusEffect } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ComponentRef, type ReactNode, useCallback, useRef } from 'react';
 import { View } from 'react-native';
-import { SIZE, SPACE } from '@/constants/theme';
+import { BAR_TEXT_SCALE, SIZE, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { themedStyles, useTheme } from '@/contexts/theme';
 import { rescueFocus } from '@/lib/accessibility';
 import { IconButton } from './IconButton';
 import { Text, type TextProps } from './Text';
-
-const BAR_TEXT_SCALE = 1.5;
 
 /** Goes Home when the screen was opened by its address and has nothing behind it. */
 export function goBack(): void {

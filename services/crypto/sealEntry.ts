@@ -11,7 +11,7 @@ const encoder = new TextEncoder();
 const decoder = new TextDecoder();
 
 /** Every reaction, vote and short text has one size. Longer bodies grow in steps of at most an eighth. */
-export function paddedLength(length: number): number {
+function paddedLength(length: number): number {
   const step = Math.max(SMALLEST_BODY, 2 ** (Math.floor(Math.log2(length)) - 3));
   return Math.ceil(length / step) * step;
 }

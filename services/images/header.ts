@@ -2,7 +2,7 @@ import { imageDimensionsFromData, type ImageType } from 'image-dimensions';
 import { ImageError } from './errors';
 import { areaOf, type Size } from './geometry';
 
-export const MAX_MEGAPIXELS = 100;
+const MAX_MEGAPIXELS = 100;
 
 /** The size is as stored, before any turn that the file asks for. */
 export type ImageHeader = Size & { type: ImageType };

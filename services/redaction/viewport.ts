@@ -1,3 +1,4 @@
+import { SIZE } from '@/constants/theme';
 import {
   areaOf,
   centredOn,
@@ -14,7 +15,6 @@ import type { Box } from './boxes';
 import type { Shape } from './edits';
 
 export const MAX_ZOOM = 8;
-const TOUCH_TARGET = 44;
 
 /** `centre` is the point of the photo, in fractions, at the middle of the stage. It survives a turn of the device. */
 export type Viewport = { zoom: number; centre: Point };
@@ -92,7 +92,7 @@ export function reveal(viewport: Viewport, layout: Layout, box: Box): Viewport {
 
 /** The rectangle on the stage, grown to a size that a thumb can hit. */
 export function touchTarget(rect: Rect): Rect {
-  const size = { width: Math.max(TOUCH_TARGET, rect.width), height: Math.max(TOUCH_TARGET, rect.height) };
+  const size = { width: Math.max(SIZE.target, rect.width), height: Math.max(SIZE.target, rect.height) };
   return centredOn(centreOf(rect), size);
 }
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Banner, Button, Text } from '@/components/design-system';
 import { PlainImage } from '@/components/PlainImage';
-import { SIZE, SPACE } from '@/constants/theme';
+import { BAR_TEXT_SCALE, SIZE, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { useMessenger } from '@/contexts/messenger';
 import { themedStyles } from '@/contexts/theme';
@@ -20,8 +20,6 @@ import { thumbnailOf, usePicture } from '../usePicture';
 import { useZoom } from './useZoom';
 import { LookButtons, StageButton, ViewerControls } from './ViewerControls';
 import { closeViewer, type ViewedPhoto } from './viewing';
-
-const BAR_TEXT_SCALE = 1.5;
 
 type ViewerPageProps = {
   conversationId: string;
