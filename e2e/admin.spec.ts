@@ -1,15 +1,12 @@
 import { LIFETIMES } from '@/constants/limits';
 import { openBody } from '@/services/crypto/sealEntry';
 import { HISTORY } from '@/services/log/history';
-import { TestDevice } from '@/services/testing/testDevice';
 import { MessageBody } from '@/types/content';
 import { expectAccessible, expectNothingLost, showLargestText } from './support/accessibility';
-import { button, expect, field, row, send, tab } from './support/fixtures';
+import { answer, button, expect, field, row, send, tab } from './support/fixtures';
 import { test, tripsChannel } from './support/inspectedServer';
 
 const DESK = { viewport: { width: 1280, height: 900 } };
-const answer = (page, question, label) =>
-  button(page.getByRole('dialog', { name: question, exact: true }), label).click();
 
 async function invite(page, pasted) {
   await field(page, 'Email addresses').fill(pasted);
@@ -113,9 +110,7 @@ test('check 11: a removed member sees the school as unavailable, and their old k
     school.colleague('Ben Okafor'),
   ]);
   // Ben's second device goes offline before the removal, and so keeps every key that it ever had.
-  const kept = await new TestDevice(inspected.url, ben.email).launch();
-  await kept.client.requestLink(ben.email, 'en');
-  await kept.client.signIn({ token: (await inspected.signInMail(ben.email)).token });
+  const kept = await school.phone(ben);
   const { channel } = await tripsChannel(school, ada, ben);
   await row(ada.page, 'Trips').click();
   await send(ada, 'Before');

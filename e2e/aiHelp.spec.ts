@@ -94,5 +94,4 @@ test('check 10: AI help needs the school, the person and the device, and then su
     await expect(toggle).not.toBeChecked();
     expect((await prompts()).join()).not.toContain('Monday');
   });
-  await ada.client.stop();
 });

@@ -4,25 +4,16 @@ import type { Page } from '@playwright/test';
 import { LIMITS } from '@/constants/limits';
 import { colourAt, drawn, jpegOf, metadataMarkers, pixelsOf, withExif } from '@/lib/imaging/testing/pictures';
 import { expectAccessible, expectNothingLost, showLargestText, tabTo } from './support/accessibility';
-import {
-  attach,
-  blobCount,
-  review,
-  saved,
-  sendReviewed,
-  serverFilesWith,
-  storedObjects,
-  upload,
-  type Upload,
-} from './support/attachments';
-import { button, expect, field, openChat, row, send, tab, test } from './support/fixtures';
+import { attach, blobCount, review, saved, sendReviewed, upload, type Upload } from './support/attachments';
+import { log } from './support/chat';
+import { answer, button, expect, field, openChat, row, send, tab, test } from './support/fixtures';
+import { serverFilesWith, storedObjects } from './support/serverFiles';
 
 const [RED, BLUE] = [0xff0000, 0x0000ff];
 /** Stored on its side with its left half red, so that it is red on top when upright. It has a GPS position. */
 const GPS_PHOTO = withExif(jpegOf(drawn({ width: 800, height: 600 }, (x) => (x < 400 ? RED : BLUE))), 6);
 const photo = (name: string) => upload(name, GPS_PHOTO, 'image/jpeg');
 
-const log = (page: Page) => page.getByRole('log');
 const message = (page: Page, words: string) => log(page).getByRole('article', { name: words });
 const tiles = (page: Page) => log(page).getByRole('button', { name: /^Photo/ });
 const viewer = (page: Page) => page.getByRole('dialog', { name: 'Photo', exact: true });
@@ -106,6 +97,16 @@ test('a photo with GPS tags arrives upright and without metadata, by picker, pas
     const { name, bytes } = await savedPhoto(ben.page, 'Covered');
     expect(name).toBe('Photo.jpg');
     expect(colourAt(pixelsOf(bytes), 300, 390) >> 16).toBeLessThan(60);
+  });
+
+  await test.step('the share screen holds at 320 px with 350% text', async () => {
+    await button(ada.page, 'Back').click();
+    await showLargestText(ada.page);
+    await expect(button(ada.page, 'New direct message')).toBeVisible();
+    await hand(ada.page, 'drop', photo('IMG_1.jpg'));
+    await row(ada.page, ben.name).click();
+    await expect(button(ada.page, 'Send')).toBeInViewport({ ratio: 1 });
+    await expectNothingLost(ada.page);
   });
 });
 
@@ -193,10 +194,7 @@ test('photos and files are reviewed, viewed, saved, listed and deleted', async (
     expect([await blobCount(ada), await blobCount(ben)]).toEqual([6, 6]);
     await button(ada.page, 'Message actions').click();
     await button(ada.page, 'Delete').click();
-    await ada.page
-      .getByRole('dialog', { name: 'Delete this message?' })
-      .getByRole('button', { name: 'Delete' })
-      .click();
+    await answer(ada.page, 'Delete this message?', 'Delete');
 
     await expect(viewer(ben.page)).toBeHidden();
     await expect(ben.page.getByText('No photos yet')).toBeVisible();

@@ -1,5 +1,3 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { call } from '@/backend/testing/wire';
 import { announcements } from './support/accessibility';
 import {
@@ -14,12 +12,8 @@ import {
   setTabHidden,
   twoColleagues,
 } from './support/chat';
-import { button, expect, field, openChat, row, send, test } from './support/fixtures';
-
-const filesHolding = (folder: string, text: string) =>
-  readdirSync(folder, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile() && readFileSync(join(entry.parentPath, entry.name)).includes(text))
-    .map(({ name }) => name);
+import { answer, button, expect, field, openChat, row, send, test } from './support/fixtures';
+import { serverFilesWith } from './support/serverFiles';
 
 test('check 4: A sends a text, B sees it, and the database and the log hold only ciphertext', async ({
   school,
@@ -33,8 +27,8 @@ test('check 4: A sends a text, B sees it, and the database and the log hold only
 
   // Every byte of the database, its write-ahead log included. The entry's id proves that the search reaches it.
   const { id } = JSON.parse(request.postDataJSON().header);
-  expect(filesHolding(server.dataDir, id)).not.toEqual([]);
-  expect(filesHolding(server.dataDir, 'inhaler')).toEqual([]);
+  expect(serverFilesWith(server, [id])).not.toEqual([]);
+  expect(serverFilesWith(server, ['inhaler'])).toEqual([]);
   expect(Buffer.from(request.postDataJSON().ciphertext, 'base64url').includes('inhaler')).toBe(false);
   expect(request.postData() + server.output).not.toContain('inhaler');
 });
@@ -90,10 +84,7 @@ test('check 7: offline a message shows a clock, and ticks after reconnecting', a
   await send(ada, 'Wrong chat');
   await expect(mark(message(ada.page, 'From the bus'), 'Waiting to send')).toBeVisible();
   await choose(ada.page, 'Wrong chat', 'Cancel sending');
-  await ada.page
-    .getByRole('dialog', { name: 'Cancel this message?' })
-    .getByRole('button', { name: 'Cancel sending' })
-    .click();
+  await answer(ada.page, 'Cancel this message?', 'Cancel sending');
   await expect(message(ada.page, 'From the bus')).toBeFocused();
 
   await ada.page.context().setOffline(false);

@@ -120,7 +120,6 @@ test('notifications follow the mode and mute, hold no text, and open their conve
     await deliver(channel, `@Ben Okafor ${SECRET}`);
     await expectShown(notice(channel, 'You were mentioned in a channel'));
   });
-  await ada.client.stop();
 });
 
 test('the settings for notifications, AI help and the watch are accessible at the largest text', async ({

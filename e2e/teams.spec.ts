@@ -1,9 +1,7 @@
 import { SECOND } from '@/constants/limits';
 import { expectAccessible, expectNothingLost, showLargestText } from './support/accessibility';
-import { button, expect, field, row, send, tab } from './support/fixtures';
+import { answer, button, expect, field, row, send, tab } from './support/fixtures';
 import { test, tripsChannel } from './support/inspectedServer';
-
-const dialog = (page, name) => page.getByRole('dialog', { name, exact: true });
 
 test('check 3: a team that the admin creates shows its channel on a member’s Home within 5 seconds', async ({
   school,
@@ -47,7 +45,7 @@ test('check 3: a team that the admin creates shows its channel on a member’s H
   await expect(button(ben.page, 'New channel')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Remove from team').click();
-  await button(dialog(page, 'Remove Ben Okafor from Year 4?'), 'Remove from team').click();
+  await answer(page, 'Remove Ben Okafor from Year 4?', 'Remove from team');
   await expect(ben.page.getByText('You are not in this team.')).toBeVisible();
   await button(ben.page, 'Back').click();
   await expect(ben.page.getByText('No conversations yet.')).toBeVisible();
@@ -105,8 +103,10 @@ test('a team whose last owner left is still managed by an administrator, also at
   const { teamId } = await tripsChannel(school, ada, await school.member('Ben Okafor-Featherstonehaugh'));
   await button(ada.page, 'Members and channels of Year 4').click();
   await button(ada.page, 'Leave team').click();
-  await expect(dialog(ada.page, 'Leave Year 4?')).toContainText('You are its last owner');
-  await button(dialog(ada.page, 'Leave Year 4?'), 'Leave team').click();
+  await expect(ada.page.getByRole('dialog', { name: 'Leave Year 4?', exact: true })).toContainText(
+    'You are its last owner',
+  );
+  await answer(ada.page, 'Leave Year 4?', 'Leave team');
   await expect(ada.page.getByText('No conversations yet.')).toBeVisible();
 
   await showLargestText(page);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible, expectNothingLost, showLargestText } from './support/accessibility';
-import { serverFilesWith } from './support/attachments';
-import { button, expect, openChat, row, test } from './support/fixtures';
+import { answer, button, expect, openChat, row, test } from './support/fixtures';
+import { serverFilesWith } from './support/serverFiles';
 
 const sheet = (page: Page) => page.getByRole('dialog', { name: 'Voice message' });
 const inSheet = (page: Page, name: string | RegExp) => sheet(page).getByRole('button', { name, exact: true });
@@ -52,10 +52,7 @@ test('a voice message is recorded, previewed, sent and played', async ({ school,
     await expect(sheet(ada.page)).toContainText('The recording was interrupted');
     await expect(inSheet(ada.page, /^Play voice message, [1-9]/)).toBeVisible();
     await ada.page.keyboard.press('Escape');
-    await ada.page
-      .getByRole('dialog', { name: 'Discard this recording?' })
-      .getByRole('button', { name: 'Discard' })
-      .click();
+    await answer(ada.page, 'Discard this recording?', 'Discard');
   });
 
   await test.step('Enter starts and stops it', async () => {

@@ -71,5 +71,4 @@ test('at 192 px a watch is paired, reads and answers an encrypted message, and s
     await tab(ben.page, 'Home').click();
     await expect(row(ben.page, 'Ada Lovelace')).toContainText('Thank you');
   });
-  await ada.client.stop();
 });

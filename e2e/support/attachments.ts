@@ -1,8 +1,6 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { button, row } from './school';
-import type { Server } from './server';
 
 export type Upload = { name: string; mimeType: string; buffer: Buffer };
 
@@ -31,23 +29,6 @@ export async function sendReviewed(page: Page) {
 export async function saved(control: Locator) {
   const [download] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
   return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
-}
-
-/** The sealed files in the server's folder, by name. */
-export function storedObjects({ dataDir }: Server) {
-  const folder = join(dataDir, 'media');
-  return existsSync(folder) ? readdirSync(folder).filter((name) => name !== 'unfinished') : [];
-}
-
-/** The server's files, its database's among them, that hold one of these in the clear. */
-export function serverFilesWith({ dataDir }: Server, secrets: (string | Buffer)[]) {
-  return readdirSync(dataDir, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => join(entry.parentPath, entry.name))
-    .filter((path) => {
-      const content = existsSync(path) ? readFileSync(path) : Buffer.of();
-      return secrets.some((secret) => content.includes(secret));
-    });
 }
 
 /** How many sealed files this browser holds for the person's messages. */

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TestDevice } from '@/services/testing/testDevice';
-import { button, openChat, type School } from './school';
+import { answer, button, openChat, type School } from './school';
 
 export const log = (page: Page) => page.getByRole('log');
 export const messages = (page: Page) => log(page).getByRole('article');
@@ -21,10 +21,7 @@ export async function choose(page: Page, text: string, action: string) {
 
 export async function deleteMessage(page: Page, text: string) {
   await choose(page, text, 'Delete');
-  await page
-    .getByRole('dialog', { name: 'Delete this message?' })
-    .getByRole('button', { name: 'Delete' })
-    .click();
+  await answer(page, 'Delete this message?', 'Delete');
 }
 
 export const goHome = (page: Page) => button(page, 'Back').click();

@@ -4,7 +4,7 @@ import { type OpenBrowser, School } from './school';
 import { Server } from './server';
 import { watch } from './watchdog';
 
-export { button, type Colleague, field, openChat, row, send, tab } from './school';
+export { answer, button, type Colleague, field, openChat, row, send, tab } from './school';
 export { expect };
 
 type PerWorker = { server: Server; firstSchool: FirstSchool };

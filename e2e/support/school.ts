@@ -11,12 +11,17 @@ export type Colleague = Member & { page: Page };
 export type OpenBrowser = (options?: BrowserContextOptions) => Promise<Page>;
 type Terms = { admin?: boolean; jobRole?: JobRole };
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const button = (page: Page | Locator, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 /** A row's name starts with its title. */
 export const row = (page: Page | Locator, title: string) =>
   page.getByRole('button', { name: new RegExp(`^${title}`) });
+
+/** Presses a button in the dialog that asks this question. */
+export const answer = (page: Page, question: string, label: string) =>
+  button(page.getByRole('dialog', { name: question, exact: true }), label).click();
 
 export const EMPTY_HOME =
   'No conversations yet. Start a direct message or ask your administrator to add you to a team.';

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeSchool } from '@/components/testing/fakeSchool';
+import { press } from '@/components/testing/press';
 import { renderScreen } from '@/components/testing/renderScreen';
 import { AdminScreen } from './AdminScreen';
 
 const ok = (body) => ({ status: 200, body });
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 
 async function showAdmin(answers) {
   const lists = { listInvitations: () => ok({ invitations: [] }), listGroup: () => ok({ schools: [] }) };

@@ -2,11 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { router } from 'expo-router';
 import { fakeSchool } from '@/components/testing/fakeSchool';
+import { press } from '@/components/testing/press';
 import { renderScreen } from '@/components/testing/renderScreen';
 import { TeamScreen } from './TeamScreen';
 import { TeamsScreen } from './TeamsScreen';
-
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 
 async function schoolWithTeam({ owns, answers = {} }) {
   const school = await fakeSchool({ answers });

@@ -3,6 +3,7 @@ import { AudioModule, requestRecordingPermissionsAsync } from 'expo-audio';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { fakeSchool } from '@/components/testing/fakeSchool';
+import { press } from '@/components/testing/press';
 import { renderScreen } from '@/components/testing/renderScreen';
 import { pickDocuments } from '@/lib/pickers';
 import { saveFile } from '@/lib/saveFile';
@@ -27,7 +28,6 @@ jest.mock('@/lib/images', () => ({
 
 const GIF = Uint8Array.from(Buffer.from('GIF89a\x04\0\x03\0\0\0\0', 'latin1'));
 const picked = (name, bytes) => ({ ...sourceOf(bytes), name, mimeType: '', discard: jest.fn() });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const queued = ({ messenger }) => Object.values(messenger.state.getState().outbox).map(({ body }) => body);
 
 async function openChat(appearance = {}) {
