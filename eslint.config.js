@@ -71,6 +71,11 @@ module.exports = defineConfig([
     rules: { 'no-restricted-syntax': ['error', ...NOT_ON_PHONES] },
   },
   {
+    files: [...TESTS, 'e2e/**/*.ts', 'bench/app/**/*.ts'],
+    // tsc leaves these out, and would not miss a helper that has gone.
+    rules: { 'import/named': 'error' },
+  },
+  {
     files: ['**/testing/**'],
     // jest.mock's factories must load what they need themselves.
     rules: { '@typescript-eslint/no-require-imports': 'off' },
