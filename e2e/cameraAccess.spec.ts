@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { MAX_TEXT_SCALE } from '@/constants/theme';
 import { drawn, jpegOf } from '@/lib/imaging/testing/pictures';
 import {
   announcements,
@@ -198,10 +199,10 @@ test('the whole job by keyboard alone, with every step spoken', async ({ ada: { 
   });
 });
 
-test('the whole job by single taps, at 350% text on 320 px', async ({ school, ben }) => {
+test('the whole job by single taps, at 357% text on 320 px', async ({ school, ben }) => {
   const { page } = await school.colleague('Ada Lovelace', {}, { ...WITH_CAMERA, hasTouch: true });
   const tap = (name: string | RegExp) => button(page, name).tap();
-  await showLargestText(page);
+  await showLargestText(page, MAX_TEXT_SCALE);
 
   /** Also with the keyboard up, and in landscape. */
   async function expectInView(photo: Locator, action: string) {

@@ -1,4 +1,5 @@
 import type { Page, Request } from '@playwright/test';
+import { MAX_TEXT_SCALE } from '@/constants/theme';
 import {
   announcements,
   expectAccessible,
@@ -212,8 +213,8 @@ test('a screen reader and a keyboard reach all of a chat, also at the largest te
     await expectAccessible(page);
   });
 
-  await test.step('at 320 px with 350% text nothing is lost, and Send is in reach above a keyboard', async () => {
-    await showLargestText(page);
+  await test.step('at 320 px with 357% text nothing is lost, and Send is in reach above a keyboard', async () => {
+    await showLargestText(page, MAX_TEXT_SCALE);
     await expect(page.getByRole('switch', { name: 'Mute' })).toBeVisible();
     await expectNothingLost(page);
     await page.goto(`/chat/${chat}`);

@@ -8,10 +8,10 @@ export function saveAppearance(page: Page, appearance: { textScale?: number; lan
   return page.evaluate((saved) => localStorage.setItem('appearance', saved), JSON.stringify(appearance));
 }
 
-/** Reloads the page 320 px wide with 350% text. */
-export async function showLargestText(page: Page) {
+/** Reloads the page 320 px wide with 350% text, or the given scale. */
+export async function showLargestText(page: Page, textScale = 3.5) {
   await page.setViewportSize({ width: 320, height: 640 });
-  await saveAppearance(page, { textScale: 3.5 });
+  await saveAppearance(page, { textScale });
   await page.reload();
 }
 
