@@ -13,6 +13,7 @@ import {
 import { FONT_FAMILY } from '@/lib/fonts';
 import { matchSurroundings } from '@/lib/surroundings';
 import { useSystemTextScale } from '@/lib/systemText';
+import { clamp } from '@/utils/clamp';
 import { useAppearance, useLanguage } from './appearance';
 
 const MAX_ICON_SCALE = 1.5;
@@ -48,7 +49,7 @@ function createTheme(dark: boolean, textScale: number): Theme {
         lineHeight: Math.round(fontSize * leading),
       };
     },
-    grown: (size) => Math.round(size * Math.min(Math.max(textScale, 1), MAX_ICON_SCALE)),
+    grown: (size) => Math.round(size * clamp(textScale, 1, MAX_ICON_SCALE)),
   };
 }
 

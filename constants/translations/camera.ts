@@ -1,6 +1,5 @@
+import { counted } from './counted';
 import { inBothLanguages } from './inBothLanguages';
-
-const counted = (count: number, one: string, many: string): string => `${count} ${count === 1 ? one : many}`;
 
 export const camera = inBothLanguages(
   {
@@ -58,7 +57,7 @@ export const camera = inBothLanguages(
       deleteWarning: 'This cannot be undone. Copies that you have shared stay in their conversations.',
       deleted: (count: number): string => `${counted(count, 'photo', 'photos')} deleted`,
       lostOnSignOut: (count: number): string =>
-`${counted(count, 'class photo is', 'class photos are')} only on this device, and cannot be brought back.`,
+        `${counted(count, 'class photo is', 'class photos are')} only on this device, and cannot be brought back.`,
       gone: 'This photo has expired or was deleted.',
       retention: 'Keep class photos',
       days: (days: number): string => counted(days, 'day', 'days'),
@@ -150,7 +149,7 @@ export const camera = inBothLanguages(
         'Das lässt sich nicht rückgängig machen. Geteilte Kopien bleiben in ihren Unterhaltungen.',
       deleted: (count) => `${counted(count, 'Foto', 'Fotos')} gelöscht`,
       lostOnSignOut: (count) =>
-`${counted(count, 'Klassenfoto liegt', 'Klassenfotos liegen')} nur auf diesem Gerät. Es gibt keine Sicherung.`,
+        `${counted(count, 'Klassenfoto liegt', 'Klassenfotos liegen')} nur auf diesem Gerät. Es gibt keine Sicherung.`,
       gone: 'Dieses Foto ist abgelaufen oder wurde gelöscht.',
       retention: 'Klassenfotos behalten',
       days: (days) => counted(days, 'Tag', 'Tage'),

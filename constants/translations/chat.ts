@@ -1,3 +1,4 @@
+import { counted } from './counted';
 import { inBothLanguages } from './inBothLanguages';
 
 export const chat = inBothLanguages(
@@ -117,7 +118,7 @@ export const chat = inBothLanguages(
       editing: 'Edit message',
       cancelReply: 'Cancel reply',
       cancelEdit: 'Cancel edit',
-      left: (count: number): string => `${count} ${count === 1 ? 'character' : 'characters'} left`,
+      left: (count: number): string => `${counted(count, 'character', 'characters')} left`,
       tooLong: (most: number, over: number): string =>
         `Too long by ${over.toLocaleString('en')}. The limit is ${most.toLocaleString('en')} characters.`,
     },
@@ -131,7 +132,7 @@ export const chat = inBothLanguages(
       code: 'Safety code',
       codeNote: 'Check that nobody else can read this chat',
       left: 'Has left the school',
-      members: (count: number): string => `${count} ${count === 1 ? 'member' : 'members'}`,
+      members: (count: number): string => counted(count, 'member', 'members'),
     },
   },
   {
@@ -266,7 +267,7 @@ export const chat = inBothLanguages(
       code: 'Sicherheitscode',
       codeNote: 'Prüfen, dass niemand sonst mitlesen kann',
       left: 'Hat die Schule verlassen',
-      members: (count) => `${count} ${count === 1 ? 'Mitglied' : 'Mitglieder'}`,
+      members: (count) => counted(count, 'Mitglied', 'Mitglieder'),
     },
   },
 );

@@ -1,3 +1,4 @@
+import { counted } from './counted';
 import { inBothLanguages } from './inBothLanguages';
 
 export const conversationPicker = inBothLanguages(
@@ -9,7 +10,7 @@ export const conversationPicker = inBothLanguages(
     gone: 'You can no longer write in this conversation.',
     chooseOne: 'Choose a conversation',
     to: (title: string): string => `To ${title}`,
-    members: (count: number): string => (count === 1 ? '1 member' : `${count} members`),
+    members: (count: number): string => counted(count, 'member', 'members'),
     send: 'Send',
   },
   {
@@ -21,7 +22,7 @@ export const conversationPicker = inBothLanguages(
     gone: 'In dieser Unterhaltung können Sie nicht mehr schreiben.',
     chooseOne: 'Ziel wählen',
     to: (title) => `An ${title}`,
-    members: (count) => (count === 1 ? '1 Mitglied' : `${count} Mitglieder`),
+    members: (count) => counted(count, 'Mitglied', 'Mitglieder'),
     send: 'Senden',
   },
 );

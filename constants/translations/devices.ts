@@ -1,9 +1,10 @@
+import { counted } from './counted';
 import { inBothLanguages } from './inBothLanguages';
 
 export const devices = inBothLanguages(
   {
     title: 'Linked devices',
-    count: (count: number): string => (count === 1 ? '1 device' : `${count} devices`),
+    count: (count: number): string => counted(count, 'device', 'devices'),
     note: 'To add a device, sign in on it with your email address, then approve it here.',
     thisDevice: 'This device',
     lastUsed: (when: string): string => `Last used: ${when}`,
@@ -72,7 +73,7 @@ export const devices = inBothLanguages(
   },
   {
     title: 'Verknüpfte Geräte',
-    count: (count) => (count === 1 ? '1 Gerät' : `${count} Geräte`),
+    count: (count) => counted(count, 'Gerät', 'Geräte'),
     note: 'Melden Sie sich auf einem weiteren Gerät mit Ihrer E-Mail-Adresse an und bestätigen Sie es dann hier.',
     thisDevice: 'Dieses Gerät',
     lastUsed: (when) => `Zuletzt benutzt: ${when}`,

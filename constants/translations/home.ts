@@ -1,3 +1,4 @@
+import { counted } from './counted';
 import { inBothLanguages } from './inBothLanguages';
 
 export const home = inBothLanguages(
@@ -11,7 +12,7 @@ export const home = inBothLanguages(
     empty: 'No conversations yet. Start a direct message or ask your administrator to add you to a team.',
     choose: 'Choose a conversation from the list. Only the people in it can read it.',
     offline: 'No connection. What you write is sent once you are back online.',
-    channels: (count: number): string => (count === 1 ? '1 channel' : `${count} channels`),
+    channels: (count: number): string => counted(count, 'channel', 'channels'),
     row: {
       draft: 'Draft',
       noMessages: 'No messages yet',
@@ -29,7 +30,7 @@ export const home = inBothLanguages(
       colleagues: 'Colleagues',
       messages: 'Messages',
       nothing: 'Nothing found. Try fewer words, or another spelling.',
-      found: (count: number): string => (count === 1 ? '1 result' : `${count} results`),
+      found: (count: number): string => counted(count, 'result', 'results'),
       capped: (count: number): string => `These are the newest ${count}. Add a word to find older ones.`,
     },
     picker: {
@@ -57,7 +58,7 @@ export const home = inBothLanguages(
       'Noch keine Gespräche. Schreiben Sie eine Direktnachricht oder bitten Sie die Verwaltung, Sie in ein Team aufzunehmen.',
     choose: 'Wählen Sie ein Gespräch aus der Liste. Nur die Beteiligten können es lesen.',
     offline: 'Keine Verbindung. Was Sie schreiben, wird gesendet, sobald Sie wieder online sind.',
-    channels: (count) => (count === 1 ? '1 Kanal' : `${count} Kanäle`),
+    channels: (count) => counted(count, 'Kanal', 'Kanäle'),
     row: {
       draft: 'Entwurf',
       noMessages: 'Noch keine Nachrichten',

@@ -1,3 +1,4 @@
+import { counted } from './counted';
 import { inBothLanguages } from './inBothLanguages';
 
 export const photoEditor = inBothLanguages(
@@ -20,7 +21,7 @@ export const photoEditor = inBothLanguages(
     findFaces: 'Find faces',
     finding: 'Looking for faces on this device',
     found: (count: number): string =>
-      `${count === 1 ? '1 face' : `${count} faces`} found and blurred. Find faces can miss some and does not look for names, so check the photo yourself.`,
+      `${counted(count, 'face', 'faces')} found and blurred. Find faces can miss some and does not look for names, so check the photo yourself.`,
     foundNone:
       'No faces found. Find faces can miss some and does not look for names. Use Add box to hide them yourself.',
     findFailed: 'Find faces did not work, so nothing was blurred.',
@@ -93,7 +94,7 @@ export const photoEditor = inBothLanguages(
     findFaces: 'Gesichter finden',
     finding: 'Gesichter werden auf diesem Gerät gesucht',
     found: (count) =>
-      `${count === 1 ? '1 Gesicht' : `${count} Gesichter`} gefunden und unscharf gemacht. Die Suche kann Gesichter übersehen und findet keine Namen. Prüfen Sie das Foto selbst.`,
+      `${counted(count, 'Gesicht', 'Gesichter')} gefunden und unscharf gemacht. Die Suche kann Gesichter übersehen und findet keine Namen. Prüfen Sie das Foto selbst.`,
     foundNone:
       'Keine Gesichter gefunden. Die Suche kann Gesichter übersehen und findet keine Namen. Verbergen Sie sie mit „Neuer Rahmen“.',
     findFailed: 'Die Suche hat nicht geklappt, daher wurde nichts unscharf gemacht.',

@@ -1,3 +1,4 @@
+import { counted } from './counted';
 import { inBothLanguages } from './inBothLanguages';
 
 export const polls = inBothLanguages(
@@ -23,7 +24,7 @@ export const polls = inBothLanguages(
     chooseAny: 'Choose one or more',
     closes: (moment: string): string => `Closes: ${moment}`,
     closed: (moment: string): string => `Closed: ${moment}`,
-    votes: (count: number): string => (count === 1 ? '1 vote' : `${count} votes`),
+    votes: (count: number): string => counted(count, 'vote', 'votes'),
     voted: (count: number): string =>
       count === 0 ? 'Nobody has voted' : count === 1 ? '1 person voted' : `${count} people voted`,
     andMore: (names: string, count: number): string => `${names} and ${count} more`,
@@ -56,7 +57,7 @@ export const polls = inBothLanguages(
     chooseAny: 'Eine oder mehrere Antworten wählen',
     closes: (moment) => `Endet: ${moment}`,
     closed: (moment) => `Beendet: ${moment}`,
-    votes: (count) => (count === 1 ? '1 Stimme' : `${count} Stimmen`),
+    votes: (count) => counted(count, 'Stimme', 'Stimmen'),
     voted: (count) =>
       count === 0
         ? 'Niemand hat abgestimmt'

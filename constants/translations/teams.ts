@@ -1,3 +1,4 @@
+import { counted } from './counted';
 import { inBothLanguages } from './inBothLanguages';
 
 export const teams = inBothLanguages(
@@ -13,7 +14,7 @@ export const teams = inBothLanguages(
     gone: 'You are not in this team.',
     all: 'Create or manage teams',
     manage: (team: string): string => `Members and channels of ${team}`,
-    memberCount: (count: number): string => (count === 1 ? '1 member' : `${count} members`),
+    memberCount: (count: number): string => counted(count, 'member', 'members'),
     noOwner: 'No owner',
     noOwnerNote: 'This team has no owner. The school’s administrators manage it, and can name a new owner.',
     outsiderNote: 'You manage this team as an administrator. Only its members can read its channels.',
@@ -64,7 +65,7 @@ export const teams = inBothLanguages(
     gone: 'Sie sind nicht in diesem Team.',
     all: 'Teams erstellen oder verwalten',
     manage: (team) => `Mitglieder und Kanäle von ${team}`,
-    memberCount: (count) => (count === 1 ? '1 Mitglied' : `${count} Mitglieder`),
+    memberCount: (count) => counted(count, 'Mitglied', 'Mitglieder'),
     noOwner: 'Ohne Leitung',
     noOwnerNote:
       'Dieses Team hat keine Leitung. Die Verwaltung der Schule betreut es und kann eine neue ernennen.',

@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits';
+import { counted } from './counted';
 import { inBothLanguages } from './inBothLanguages';
 
 const MOST_MINUTES = LIMITS.voiceSeconds / 60;
@@ -8,11 +9,12 @@ const clock = (seconds: number): string =>
 
 /** Screen readers say "1:05" as a time of day. */
 function lengthIn(minute: [string, string], second: [string, string]): (seconds: number) => string {
-  const counted = (count: number, [one, many]: [string, string]): string =>
-    `${count} ${count === 1 ? one : many}`;
   return (seconds) => {
     const [minutes, rest] = [Math.floor(Math.round(seconds) / 60), Math.round(seconds) % 60];
-    return [minutes > 0 && counted(minutes, minute), (rest > 0 || minutes === 0) && counted(rest, second)]
+    return [
+      minutes > 0 && counted(minutes, ...minute),
+      (rest > 0 || minutes === 0) && counted(rest, ...second),
+    ]
       .filter(Boolean)
       .join(' ');
   };

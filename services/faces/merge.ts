@@ -1,8 +1,8 @@
+import { clamp } from '@/utils/clamp';
 import {
   areaOf,
   centredOn,
   centreOf,
-  clamp,
   coveredShare,
   intersect,
   longSideOf,

@@ -1,8 +1,8 @@
+import { clamp } from '@/utils/clamp';
 import {
   bottomOf,
   centredOn,
   centreOf,
-  clamp,
   fromEdges,
   rightOf,
   type Point,

@@ -1,7 +1,7 @@
+import { clamp } from '@/utils/clamp';
 import { ImageError } from '../images/errors';
 import {
   areaOf,
-  clamp,
   fromEdges,
   inflate,
   intersect,

@@ -1,9 +1,9 @@
 import { SIZE } from '@/constants/theme';
+import { clamp } from '@/utils/clamp';
 import {
   areaOf,
   centredOn,
   centreOf,
-  clamp,
   coveredShare,
   scaleRect,
   wholeOf,

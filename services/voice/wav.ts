@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/clamp';
+
 const HEADER_BYTES = 44;
 const SAMPLE_BYTES = 2;
 
@@ -21,7 +23,7 @@ export function wavOf(samples: Float32Array, sampleRate: number): Uint8Array {
   tag(36, 'data');
   view.setUint32(40, bytes.length - HEADER_BYTES, true);
   samples.forEach((sample, index) =>
-    view.setInt16(HEADER_BYTES + index * SAMPLE_BYTES, Math.max(-1, Math.min(1, sample)) * 0x7fff, true),
+    view.setInt16(HEADER_BYTES + index * SAMPLE_BYTES, clamp(sample, -1, 1) * 0x7fff, true),
   );
   return bytes;
 }

@@ -6,7 +6,7 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'rea
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, IconButton, TopBar } from '@/components/design-system';
-import { SPACE } from '@/constants/theme';
+import { BAR_TEXT_SCALE, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { useTheme } from '@/contexts/theme';
 import { attempt, useAction } from '@/contexts/useAction';
@@ -17,7 +17,7 @@ import type { ColourTable } from '@/services/redaction/colourTable';
 import type { Edits } from '@/services/redaction/edits';
 import type { Draft } from '../drafts';
 import { Opening } from '../Opening';
-import { BAR_TEXT_SCALE, StageLayout } from '../stage/StageLayout';
+import { StageLayout } from '../stage/StageLayout';
 import { BoxList } from './BoxList';
 import { Editing } from './editing';
 import { EditorStage } from './EditorStage';

@@ -1,6 +1,6 @@
 import { SIZE } from '@/constants/theme';
 import type { KeyPress } from '@/lib/deskInput';
-import { centreOf, clamp, inflate, type Point, type Rect, type Size } from '@/services/images/geometry';
+import { centreOf, inflate, type Point, type Rect, type Size } from '@/services/images/geometry';
 import {
   type Box,
   type Corner,
@@ -10,6 +10,7 @@ import {
   moveBox,
   stretchBox,
 } from '@/services/redaction/boxes';
+import { clamp } from '@/utils/clamp';
 
 export const DIRECTIONS = {
   left: { x: -1, y: 0 },

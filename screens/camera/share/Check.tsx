@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ComponentRef, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Banner, Button, Screen, Text, TopBar } from '@/components/design-system';
+import { BAR_TEXT_SCALE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { useTheme } from '@/contexts/theme';
 import { useLoaded } from '@/contexts/useLoaded';
@@ -15,7 +16,7 @@ import type { Photo } from '@/services/images/pictures';
 import type { Draft } from '../drafts';
 import type { Pointer } from '../stage/gestures';
 import { PhotoStage } from '../stage/PhotoStage';
-import { BAR_TEXT_SCALE, StageLayout } from '../stage/StageLayout';
+import { StageLayout } from '../stage/StageLayout';
 import { Zoom } from '../stage/zoom';
 import { reasonFor, whatIsHidden } from '../wording';
 

@@ -4,8 +4,6 @@ import { Screen } from '@/components/design-system';
 import { SIZE, SPACE } from '@/constants/theme';
 import { themedStyles, useLayout, useTheme } from '@/contexts/theme';
 
-/** For the buttons that always stay in view, and must leave room for the photo. */
-export const BAR_TEXT_SCALE = 1.5;
 const SIDE_BY_SIDE_FROM = 560;
 const SIDE_PANEL = 380;
 /** A window this tall has room to spare beside the photo. */

@@ -8,7 +8,7 @@ import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, goBack, IconButton, Screen, TopBar } from '@/components/design-system';
 import { LIMITS } from '@/constants/limits';
-import { SPACE } from '@/constants/theme';
+import { BAR_TEXT_SCALE, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { confirm, notify } from '@/contexts/dialogs';
 import { useMessenger } from '@/contexts/messenger';
@@ -17,7 +17,6 @@ import { attempt } from '@/contexts/useAction';
 import { moveFocus } from '@/lib/accessibility';
 import { type Draft, draftOf } from '../drafts';
 import { ShareFlow } from '../share/ShareFlow';
-import { BAR_TEXT_SCALE } from '../stage/StageLayout';
 import { PhotoGrid } from './PhotoGrid';
 import { usePhotos } from './usePhotos';
 

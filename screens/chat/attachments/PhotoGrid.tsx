@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
-import { clamp } from '@/services/images/geometry';
 import type { LocalAttachment } from '@/services/outbox/items';
+import { clamp } from '@/utils/clamp';
 import { photoLabel } from './attachmentParts';
 import { PhotoTile } from './PhotoTile';
 

@@ -10,6 +10,7 @@ import { useTexts } from '@/contexts/appearance';
 import { themedStyles, useLayout, useTheme } from '@/contexts/theme';
 import { lightHaptic } from '@/lib/haptics';
 import { canSubmit } from '@/services/chats/composition';
+import { clamp } from '@/utils/clamp';
 import { AttachButton } from '../attachments/AttachButton';
 import { VoiceButton } from '../attachments/voice/VoiceButton';
 import { column } from '../list/column';
@@ -48,7 +49,7 @@ function Writing({ chat, field }: ComposerProps): ReactNode {
   const { text, replyTo, editing } = composing;
   const selection = useRef<Selection>(null);
   const subject = editing?.row.key ?? replyTo;
-  const lines = Math.max(1, Math.min(MOST_LINES, Math.floor((height * MOST_OF_SCREEN) / lineHeight)));
+  const lines = clamp(Math.floor((height * MOST_OF_SCREEN) / lineHeight), 1, MOST_LINES);
   const attach = !editing && <AttachButton conversationId={chat.id} composition={composition} />;
 
   useGrowing(field, text);

@@ -6,6 +6,7 @@ import {
   type PanResponderGestureState,
 } from 'react-native';
 import { lightHaptic } from '@/lib/haptics';
+import { clamp } from '@/utils/clamp';
 
 type SwipeProps = {
   enabled: boolean;
@@ -28,7 +29,7 @@ export function SwipeToReply({ enabled, onReply, children }: SwipeProps): ReactN
   const [{ panHandlers }] = useState(() =>
     PanResponder.create({
       onMoveShouldSetPanResponder: isSwipe,
-      onPanResponderMove: (_, { dx }) => shift.setValue(Math.max(-ENOUGH, Math.min(ENOUGH, dx))),
+      onPanResponderMove: (_, { dx }) => shift.setValue(clamp(dx, -ENOUGH, ENOUGH)),
       onPanResponderTerminate: () => shift.setValue(0),
       onPanResponderRelease(_, { dx }) {
         shift.setValue(0);

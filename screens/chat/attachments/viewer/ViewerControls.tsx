@@ -13,8 +13,8 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { useTexts } from '@/contexts/appearance';
 import { themedStyles } from '@/contexts/theme';
 import { announce } from '@/lib/accessibility';
-import { clamp } from '@/services/images/geometry';
 import { MAX_ZOOM } from '@/services/redaction/viewport';
+import { clamp } from '@/utils/clamp';
 import type { Direction, Zoom } from './useZoom';
 
 const ARROWS = { left: ArrowLeft, up: ArrowUp, down: ArrowDown, right: ArrowRight };
