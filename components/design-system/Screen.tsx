@@ -2,11 +2,16 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/contexts/theme';
+import { themedStyles, useLayout } from '@/contexts/theme';
+
+/** The least height of a window in which a large title can stay in view. */
+const ROOMY_HEIGHT = 500;
 
 type ScreenProps = {
   /** Stays at the top: a `TopBar`. */
   header?: ReactNode;
+  /** A large `TopBar` with buttons. It stays in view if that leaves room for the content. */
+  title?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** Like `footer`, but from edge to edge. */
@@ -19,9 +24,19 @@ type ScreenProps = {
 };
 
 /** Keeps a screen clear of the system's bars and the keyboard, and scrolls it in a column of readable width. */
-export function Screen({ header, footer, bar, scroll = true, centered, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  title,
+  footer,
+  bar,
+  scroll = true,
+  centered,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height, largeText } = useLayout();
+  const titleStays = Boolean(title) && !largeText && height >= ROOMY_HEIGHT;
   return (
     <View style={[styles.page, { paddingBottom: insets.bottom }]}>
       <View style={[header ? styles.underBar : null, { height: insets.top }]} />
@@ -30,11 +45,17 @@ export function Screen({ header, footer, bar, scroll = true, centered, children 
         style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}
       >
         {header}
+        {titleStays && <View style={styles.title}>{title}</View>}
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, centered && styles.centered]}
+            contentContainerStyle={[
+              styles.column,
+              centered && styles.centered,
+              titleStays && styles.underTitle,
+            ]}
           >
+            {!titleStays && title}
             {children}
           </ScrollView>
         ) : (
@@ -60,6 +81,8 @@ const useStyles = themedStyles(({ colors, largeText, textScale }) => {
     fill: { flex: 1 },
     column: { ...column, flexGrow: 1, gap: SPACE.xl, paddingBottom: SPACE.xxxl },
     centered: { maxWidth: SIZE.form * Math.max(1, textScale), justifyContent: 'center' },
+    title: { ...column, paddingBottom: SPACE.md },
+    underTitle: { paddingTop: SPACE.sm },
     footer: { ...column, gap: SPACE.sm },
   };
 });

@@ -71,7 +71,7 @@ export const home = inBothLanguages(
       markRead: 'Als gelesen markieren',
     },
     search: {
-      placeholder: 'Chats und Nachrichten suchen',
+      placeholder: 'Chats durchsuchen',
       chats: 'Gespräche',
       colleagues: 'Kollegium',
       messages: 'Nachrichten',

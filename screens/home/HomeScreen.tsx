@@ -86,8 +86,7 @@ export function HomeScreen({ openId }: HomeScreenProps): ReactNode {
     </>
   );
   return (
-    <Screen>
-      <TopBar large title={home.title} subtitle={schoolName} actions={actions} />
+    <Screen title={<TopBar large title={home.title} subtitle={schoolName} actions={actions} />}>
       <SchoolSwitcher />
       <SearchField placeholder={home.search.placeholder} value={typed} onChangeText={setTyped} />
       {!query && <HomeBanners />}
