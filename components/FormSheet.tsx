@@ -7,7 +7,7 @@ import { line } from '@/types/fields';
 import { Button, Sheet } from './design-system';
 import { FieldError, TextField } from './form';
 
-/** Closes a form's sheet, after a question if something was entered. */
+/** Closes a form, after a question if something was entered. */
 export function useDiscardQuestion(onClose: () => void): { close(): void; setEntered(yes: boolean): void } {
   const { discard } = useTexts().forms;
   // Not state, which reaches a sheet only after a further render: too late for a quick Escape.

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useTexts } from '@/contexts/appearance';
 import { useAction } from '@/contexts/useAction';
@@ -11,9 +11,11 @@ type ProfileFormProps = {
   profile: Profile | null;
   submitLabel: string;
   onSubmit(profile: Profile): Promise<void>;
+  /** Told whether the form differs from the profile. */
+  onChanged?(changed: boolean): void;
 };
 
-export function ProfileForm({ profile, submitLabel, onSubmit }: ProfileFormProps): ReactNode {
+export function ProfileForm({ profile, submitLabel, onSubmit, onChanged }: ProfileFormProps): ReactNode {
   const { common, entrance } = useTexts();
   const texts = entrance.join;
   const [typedName, setTypedName] = useState(profile?.displayName ?? '');
@@ -22,6 +24,8 @@ export function ProfileForm({ profile, submitLabel, onSubmit }: ProfileFormProps
   const nameField = useRef<TextInput>(null);
   const { run, busy, error } = useAction();
   const { name, error: nameError } = checkName(typedName, texts.nameMissing);
+  const changed = name !== profile?.displayName || jobRole !== profile?.jobRole;
+  useEffect(() => onChanged?.(changed), [changed, onChanged]);
 
   function submit(): void {
     setSubmitted(true);

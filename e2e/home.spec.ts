@@ -3,6 +3,13 @@ import { button, expect, field, row, tab, test } from './support/fixtures';
 
 const chatRows = (page) => page.getByRole('button', { name: /^(Ben Okafor|Zoë Müller)/ });
 
+/** Playwright's own `goBack` waits for a navigation, and a dialog cancels that. */
+async function pressBrowserBack(page) {
+  const browser = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
 test('Home lists, marks and finds conversations, beside the open one on a wide screen', async ({
   school,
 }) => {
@@ -104,8 +111,18 @@ test('Settings change the profile, the look and the language, and signing out wa
   await expectAccessible(page);
   await row(page, 'Ada Lovelace').click();
   await field(page, 'Display name').fill('Ada King');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   await expect(row(page, 'Ada King')).toBeVisible();
+
+  await test.step('the browser’s Back closes a sheet, and stays on its screen', async () => {
+    await row(page, 'Text size').click();
+    await page.getByRole('dialog').waitFor();
+    await pressBrowserBack(page);
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page).toHaveURL('/settings');
+  });
 
   const choose = async (setting: string, option: string) => {
     await row(page, setting).click();

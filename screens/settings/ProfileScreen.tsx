@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { goBack, Screen, TopBar } from '@/components/design-system';
+import { useDiscardQuestion } from '@/components/FormSheet';
 import { ProfileForm } from '@/components/ProfileForm';
 import { useTexts } from '@/contexts/appearance';
 import { notify } from '@/contexts/dialogs';
@@ -10,6 +11,7 @@ export function ProfileScreen(): ReactNode {
   const { common, settings } = useTexts();
   const { api, sync } = useMessenger();
   const profile = useLocalState(({ account }) => account.profile);
+  const { close, setEntered } = useDiscardQuestion(goBack);
 
   async function save(changed: Profile): Promise<void> {
     await api.call('updateProfile', changed);
@@ -19,8 +21,8 @@ export function ProfileScreen(): ReactNode {
   }
 
   return (
-    <Screen header={<TopBar title={settings.profile} onBack={goBack} />}>
-      <ProfileForm profile={profile} submitLabel={common.save} onSubmit={save} />
+    <Screen header={<TopBar title={settings.profile} onBack={close} />}>
+      <ProfileForm profile={profile} submitLabel={common.save} onSubmit={save} onChanged={setEntered} />
     </Screen>
   );
 }
