@@ -39,7 +39,9 @@ export function useIsAdmin(): boolean {
 export function useChat(conversationId: string): ChatSummary | null {
   const state = useLocalState((whole) => whole);
   return useMemo(() => {
-    const conversation = state.conversations[conversationId];
+    // The id comes from an address, which may say anything.
+    const conversation =
+      Object.hasOwn(state.conversations, conversationId) && state.conversations[conversationId];
     return conversation ? summaryOf(state, conversation) : null;
   }, [state, conversationId]);
 }

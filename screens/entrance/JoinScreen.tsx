@@ -24,6 +24,7 @@ function Invitation({ account, isMember }: { account: Account; isMember: boolean
     <Button kind="quiet" label={texts.notNow} onPress={isMember ? goBack : () => attempt(client.signOut())} />
   );
 
+  if (!invitation && isMember && !wanted) return <Redirect href="/" />;
   if (!invitation) {
     return (
       <Welcome icon={UserPlus} tone="warning" title={texts.submit} lead={texts.gone}>
