@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expectAccessible } from './support/accessibility';
+import { expectAccessible, expectNothingLost, showLargestText } from './support/accessibility';
 import { button, expect, field, row, send, tab, test } from './support/fixtures';
 import { askForLink } from './support/school';
 
@@ -41,6 +41,10 @@ test('a new device gets its history on approval, and is erased when revoked', as
   await ben.sync();
   const code = await spoken(page, 'Safety code');
   expect(code.join('').replaceAll(' ', '')).toBe(ben.messenger.devices.safetyCode(school.id, old.userId));
+  await expectAccessible(page);
+  await showLargestText(page);
+  expect(await spoken(page, 'Safety code')).toEqual(code);
+  await expectNothingLost(page);
 
   await row(old.page, 'Sign out Chrome').click();
   await button(old.page, 'Sign out').click();

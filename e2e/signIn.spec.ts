@@ -46,6 +46,15 @@ test('check 1: an invited address signs in, joins, and finds Home empty, by keyb
   await expectAccessible(page);
 });
 
+test('Set-up passes axe, and holds at 320 px with 350% text', async ({ server, page }) => {
+  await page.goto('/sign-in');
+  await showLargestText(page);
+  await page.goto(`/setup#${server.setupToken}`);
+  await expect(field(page, 'School name')).toBeVisible();
+  await expectNothingLost(page);
+  await expectAccessible(page);
+});
+
 test('check 2: an address with no invitation is told so', async ({ server, page }) => {
   const email = 'stranger@elsewhere.example';
   await page.goto('/');
@@ -112,7 +121,14 @@ test('a second school is joined from Home, and a removal from it leaves the firs
 
   await school.head.call('removeMember', { schoolId, userId });
   await expect(page.getByRole('heading', { name: 'Birch School is unavailable' })).toBeVisible();
+  await expectAccessible(page);
+  await showLargestText(page);
+  await expect(page.getByRole('heading', { name: 'Birch School is unavailable' })).toBeVisible();
+  await expectNothingLost(page);
   await button(page, 'Switch school').click();
+  await expect(row(page, 'Linden School')).toBeVisible();
+  await expectNothingLost(page);
+  await expectAccessible(page);
   await row(page, 'Linden School').click();
   await expect(page.getByText(EMPTY_HOME)).toBeVisible();
 });
