@@ -1,8 +1,9 @@
 import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Loading } from '@/components/design-system';
 import { ScreenStack } from '@/components/ScreenStack';
 import { useSession } from '@/contexts/session';
+import { preloadRoutes } from '@/lib/preloadRoutes';
 import { IS_WATCH } from '@/lib/variant';
 import { SchoolFrame } from '@/screens/frame/SchoolFrame';
 
@@ -10,6 +11,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SchoolLayout(): ReactNode {
   const session = useSession();
+  useEffect(() => preloadRoutes(), []);
   if (IS_WATCH) return <Redirect href="/watch" />;
   if (session.phase === 'starting') return <Loading />;
   if (session.phase !== 'ready')

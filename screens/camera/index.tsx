@@ -1,20 +1,28 @@
-import { type ComponentType, lazy, type ReactNode, Suspense } from 'react';
+import { type ComponentType, createElement, type ReactNode, useEffect, useState } from 'react';
 import { Loading } from '@/components/design-system';
 
 type Parts = typeof import('./parts');
+
+let loadedParts: Parts | undefined;
 
 /** All of the camera is behind this one import, since what two lazy modules share is loaded with Home. */
 function whenNeeded<Props extends object>(
   choose: (parts: Parts) => ComponentType<Props>,
   meanwhile: ReactNode = <Loading />,
 ): ComponentType<Props> {
-  const Part = lazy(async () => ({ default: choose(await import('./parts')) }));
+  // Not Suspense, which would hold its placeholder for 300 ms however soon the code arrives.
   return function Lazily(props) {
-    return (
-      <Suspense fallback={meanwhile}>
-        <Part {...props} />
-      </Suspense>
-    );
+    const [parts, setParts] = useState(loadedParts);
+    useEffect(() => {
+      import('./parts').then(
+        (arrived) => setParts((loadedParts ??= arrived)),
+        (error: unknown) =>
+          setParts(() => {
+            throw error;
+          }),
+      );
+    }, []);
+    return parts ? createElement(choose(parts), props) : meanwhile;
   };
 }
 
