@@ -32,8 +32,9 @@ export function rescueFocus(target: FocusTarget): void {
   lastPressed = undefined;
   const focused = document.activeElement;
   if (focused && focused !== document.body && isShown(focused)) return;
-  if (opener) opener.focus();
-  else moveFocus(target);
+  opener?.focus();
+  // An opener may be disabled by now, as the shutter is while the camera starts again.
+  if (document.activeElement !== opener) moveFocus(target);
 }
 
 export function notePress(target: FocusTarget): void {

@@ -4,17 +4,25 @@ import { EmptyState, goBack, Screen, TopBar } from '@/components/design-system';
 import { SearchField } from '@/components/form';
 import { useTexts } from '@/contexts/appearance';
 import { useColleagues } from '@/contexts/messenger';
+import { useLayout } from '@/contexts/theme';
 import { ColleagueList } from './ColleagueList';
 import { useResultCount } from './useResultCount';
 
 export function NewMessageScreen(): ReactNode {
   const { home } = useTexts();
+  // Beside the list, the focus would stay on its button, with every conversation between the two.
+  const { wide } = useLayout();
   const [query, setQuery] = useState('');
   const colleagues = useColleagues(query);
   useResultCount(query, colleagues.length);
   return (
     <Screen header={<TopBar title={home.newMessage} onBack={goBack} />}>
-      <SearchField placeholder={home.picker.placeholder} value={query} onChangeText={setQuery} />
+      <SearchField
+        autoFocus={wide}
+        placeholder={home.picker.placeholder}
+        value={query}
+        onChangeText={setQuery}
+      />
       <ColleagueList colleagues={colleagues} />
       {colleagues.length === 0 && (
         <EmptyState icon={Users} message={query ? home.picker.nobody : home.picker.alone} />
