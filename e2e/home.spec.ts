@@ -65,6 +65,7 @@ test('Home lists, marks and finds conversations, beside the open one on a wide s
     await field(page, 'Search').fill('zoe MULLER');
     await expect(chatRows(page)).toHaveCount(1);
     await page.setViewportSize({ width: 1200, height: 800 });
+    await page.getByText('Choose a conversation from the list').waitFor();
     await field(page, 'Search').fill('zurich CAFE');
     await page.getByRole('button', { name: /Café Zürich/ }).click();
     await expect(page).toHaveURL(/\/chat\/.*\?at=\d+/);
