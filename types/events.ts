@@ -3,7 +3,8 @@ import { Receipt } from './conversations';
 import { type EntryKind, LogEntry } from './entries';
 import { ConversationId, Uuid } from './fields';
 
-// The socket's handshake carries `auth: { token }`. Only the server emits.
+// The socket's handshake carries `auth: { token }`. Only the server emits, and it does not tell a device of
+// its own entries and receipts.
 
 export const EntryEvent = z.object({ conversationId: ConversationId, entry: LogEntry });
 export type EntryEvent = z.infer<typeof EntryEvent>;

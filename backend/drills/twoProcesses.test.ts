@@ -111,7 +111,8 @@ test('a member is removed on one process while all write and they listen on the 
   await traffic.flows();
   const log = await traffic.expectNothingLost(people[0], ['removed']);
 
-  await expect.poll(() => stayer.named('message:new').length).toBe(log.length);
+  const fromOthers = log.filter(({ device }) => device !== people[3].deviceId);
+  await expect.poll(() => stayer.named('message:new').length).toBe(fromOthers.length);
   expect(heard.socket.connected).toBe(false);
   const versionsHeard = heard.named('message:new').map(({ entry }) => JSON.parse(entry.header).keyVersion);
   expect([new Set(versionsHeard), log.at(-1).keyVersion]).toEqual([new Set([1]), 2]);

@@ -13,9 +13,10 @@ async function listen(actor: Actor) {
   return { ...heard, names: () => heard.events.map(({ name }) => name) };
 }
 
-test("each entry reaches every member's socket, the sender's too, and nobody else's", async () => {
+test("each entry reaches the members' sockets, but not the device that sent it, and nobody else's", async () => {
   const [a, b] = await school.staff(2);
-  const [own, other, outside] = [await listen(a), await listen(b), await listen(school.admin)];
+  const own = await listen(await linkAnotherDevice(server, a));
+  const [sending, other, outside] = [await listen(a), await listen(b), await listen(school.admin)];
   const chat = await school.directChat(a, b);
   const { id: target, sealed, position, sentAt } = await a.send(chat);
   for (const kind of ['reaction', 'vote', 'edit', 'deletion'] as const) await a.send(chat, { kind, target });
@@ -35,6 +36,7 @@ test("each entry reaches every member's socket, the sender's too, and nobody els
   }
   await a.call('updateProfile', { displayName: 'A', jobRole: 'other' });
   await expect.poll(outside.names).toEqual(['membership:changed']);
+  await expect.poll(sending.names).toEqual(['membership:changed', 'membership:changed']);
 });
 
 test('a socket needs a session with a device that is still allowed', async () => {
@@ -68,10 +70,10 @@ test('someone who leaves a team hears nothing more from it, but does hear of an 
 });
 
 test('a removal that this process was never told of still keeps later entries from that socket', async () => {
-  const [owner, removed] = await school.staff(2);
-  const { channel } = await school.channel(owner, removed);
+  const [owner, removed, stayer] = await school.staff(3);
+  const { channel } = await school.channel(owner, removed, stayer);
   const { id: target } = await owner.send(channel);
-  const [gone, staying] = [await listen(removed), await listen(owner)];
+  const [gone, staying] = [await listen(removed), await listen(stayer)];
 
   const silent = new Roster(server.database.db, server.now, async () => {});
   await silent.change(null, (change) => removeFromSchool(change, school.id, removed.userId));

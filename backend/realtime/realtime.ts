@@ -12,13 +12,19 @@ import { Chore } from '../support/chore';
 import { Refused } from '../support/refusal';
 import { hashOf } from '../support/secrets';
 import { Peers } from './peers';
-import { conversationRoom, personRoom, Rooms, schoolRoom } from './rooms';
+import { conversationRoom, deviceRoom, personRoom, Rooms, schoolRoom } from './rooms';
 
 type ConversationEvent = Exclude<keyof ServerEvents, 'membership:changed'>;
 
-/** `asOf` is the newest roster change that was committed when the event happened. */
 export type Happening = {
-  [Name in ConversationEvent]: { name: Name; event: Parameters<ServerEvents[Name]>[0]; asOf: number };
+  [Name in ConversationEvent]: {
+    name: Name;
+    event: Parameters<ServerEvents[Name]>[0];
+    /** The newest roster change that was committed when the event happened. */
+    asOf: number;
+    /** The device that caused it has the answer to its request, and needs no event. */
+    fromDevice: string;
+  };
 }[ConversationEvent];
 
 /**
@@ -90,9 +96,12 @@ export class Realtime {
   }
 
   private deliver(happening: Happening): void {
-    const { name, event, asOf } = happening;
+    const { name, event, asOf, fromDevice } = happening;
     if (asOf <= this.appliedChange && this.held.length === 0) {
-      this.io.local.to(conversationRoom(event.conversationId)).emit(name, event);
+      this.io.local
+        .to(conversationRoom(event.conversationId))
+        .except(deviceRoom(fromDevice))
+        .emit(name, event);
     } else {
       this.held.push(happening);
       void this.catchUp.run();

@@ -10,6 +10,7 @@ type Standing = SessionState & { token_hash: string; school_ids: string[]; conve
 type Refusals = Map<Socket, Refused>;
 
 export const personRoom = (userId: string): string => `person ${userId}`;
+export const deviceRoom = (deviceId: string): string => `device ${deviceId}`;
 export const schoolRoom = (schoolId: string): string => `school ${schoolId}`;
 export const conversationRoom = (conversationId: string): string => `conversation ${conversationId}`;
 
@@ -37,7 +38,7 @@ export class Rooms {
     if (refused) throw refused;
   }
 
-  /** Gives those of the people's sockets whose session has ended. They are left in no room but the person's. */
+  /** Gives those of the people's sockets whose session has ended. They are left in no school's or conversation's room. */
   async reseat(userIds: string[]): Promise<Socket[]> {
     const refusals = await this.seatings.add(() => this.socketsOf(userIds));
     return this.socketsOf(userIds).filter((socket) => refusals.has(socket));
@@ -82,6 +83,11 @@ export class Rooms {
   }
 }
 
-function roomsOf({ user_id, school_ids, conversation_ids }: Standing): string[] {
-  return [personRoom(user_id), ...school_ids.map(schoolRoom), ...conversation_ids.map(conversationRoom)];
+function roomsOf({ user_id, device_id, school_ids, conversation_ids }: Standing): string[] {
+  return [
+    personRoom(user_id),
+    ...(device_id ? [deviceRoom(device_id)] : []),
+    ...school_ids.map(schoolRoom),
+    ...conversation_ids.map(conversationRoom),
+  ];
 }

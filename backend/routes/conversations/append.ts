@@ -23,7 +23,7 @@ function appendThrough(route: EntryRouteName): Handler<EntryRouteName> {
 
     const { conversation: conversationId, kind } = header;
     const event = { conversationId, entry: { position, sentAt, ...sealed } };
-    realtime.emit({ name: ENTRY_EVENT[kind], event, asOf });
+    realtime.emit({ name: ENTRY_EVENT[kind], event, asOf, fromDevice: header.device });
     if (isDeletion) void chores.files.run();
     return { position, sentAt, repeat: false };
   };

@@ -5,7 +5,7 @@ import { NEWEST_CHANGE } from '../../roster/roster';
 import type { Handlers } from '../handlers';
 
 export const receiptHandlers: Handlers<'putReceipts'> = {
-  async putReceipts({ receipts }, { userId }, { db, realtime }) {
+  async putReceipts({ receipts }, { userId, deviceId }, { db, realtime }) {
     // Rows are locked in order, since two of a person's devices may report at once.
     const moved = await rows<ReceiptEvent & { asOf: number }>(
       db,
@@ -26,7 +26,8 @@ export const receiptHandlers: Handlers<'putReceipts'> = {
         returning conversation_id as "conversationId", user_id as "userId", member.delivered, member.read,
           ${NEWEST_CHANGE} as "asOf"`,
     );
-    for (const { asOf, ...event } of moved) realtime.emit({ name: 'receipt:update', event, asOf });
+    for (const { asOf, ...event } of moved)
+      realtime.emit({ name: 'receipt:update', event, asOf, fromDevice: deviceId });
     return {};
   },
 };
