@@ -6,6 +6,7 @@ const BLANK = '/health';
 /** Must come before the app makes its key, which is otherwise not readable. */
 export function letKeysBeExported(page: Page) {
   return page.context().addInitScript(() => {
+    if (!isSecureContext) return;
     const generate = crypto.subtle.generateKey.bind(crypto.subtle);
     crypto.subtle.generateKey = (algorithm, _extractable, uses) => generate(algorithm, true, uses);
   });

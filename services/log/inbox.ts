@@ -13,7 +13,7 @@ import { type Incoming, LogWriter, recordsNeededBy } from './logWriter';
 import { Timeline } from './timeline';
 
 /** Few enough for the screen to stay responsive between two writes. */
-const ENTRIES_PER_WRITE = 128;
+const ENTRIES_PER_WRITE = 250;
 
 type Run = { conversationId: string; entries: LogEntry[] };
 
