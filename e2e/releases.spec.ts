@@ -4,7 +4,7 @@ import { importStore } from './releases/browserStore';
 import { saved } from './support/attachments';
 import { boxes, shownPhoto, tiles } from './support/camera';
 import { mark, message } from './support/chat';
-import { button, expect, field, row, test } from './support/fixtures';
+import { expect, field, row, test } from './support/fixtures';
 
 const STORES = 'e2e/releases/stores';
 

@@ -16,8 +16,7 @@ export function letKeysBeExported(page: Page) {
 export async function exportStore(page: Page) {
   await page.goto(BLANK);
   return page.evaluate(async () => {
-    const done = (request) =>
-      new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const pack = async (value) => {
       if (value instanceof CryptoKey)
         return { as: 'key', bytes: [...new Uint8Array(await crypto.subtle.exportKey('raw', value))] };
@@ -66,7 +65,7 @@ export async function importStore(page: Page, json: string) {
     Object.assign(localStorage, notes);
     for (const { name, version, stores } of databases) {
       const unpacked = await Promise.all(
-        Object.entries<any>(stores).map(async ([storeName, records]) => ({
+        Object.entries(stores).map(async ([storeName, records]) => ({
           storeName,
           records: await Promise.all(records.map(async ([key, value]) => [key, await unpack(value)])),
         })),
