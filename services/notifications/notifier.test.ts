@@ -81,7 +81,9 @@ test('a notification goes once its message is deleted, or read on another device
 
   await ann.say(chat, 'Hello');
   expect(await shown()).toHaveLength(1);
-  await bob.messenger.api.call('putReceipts', { receipts: [{ conversationId: chat, delivered: 3, read: 3 }] });
+  await bob.messenger.api.call('putReceipts', {
+    receipts: [{ conversationId: chat, delivered: 3, read: 3 }],
+  });
   expect(await shown()).toEqual([]);
 });
 

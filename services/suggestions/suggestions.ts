@@ -43,12 +43,20 @@ export function promptFor(rows: ChatRow[]): string | null {
 
 /** Small models often wrap the array in other words, or write a list instead. */
 function repliesIn(answer: string): string[] {
-  const array = parseJson(z.array(z.string()), answer.slice(answer.indexOf('['), answer.lastIndexOf(']') + 1));
+  const array = parseJson(
+    z.array(z.string()),
+    answer.slice(answer.indexOf('['), answer.lastIndexOf(']') + 1),
+  );
   const items =
     array ??
     answer
       .split('\n')
-      .map((line) => line.trim().replace(/^([-*•]|\d[.)])\s+/, '').replace(/^["“„](.*)["”“],?$/, '$1'))
+      .map((line) =>
+        line
+          .trim()
+          .replace(/^([-*•]|\d[.)])\s+/, '')
+          .replace(/^["“„](.*)["”“],?$/, '$1'),
+      )
       .filter((line) => !/^[`[\]{}]|:$/.test(line));
   const replies = items.map((item) => item.replace(/\s+/g, ' ').trim());
   return [...new Set(replies)].filter((reply) => reply && reply.length <= LONGEST_REPLY);

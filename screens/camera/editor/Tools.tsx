@@ -55,7 +55,10 @@ export function Tools({ editing, onNews }: ToolsProps): ReactNode {
   const box = describeShapes(edits).find(({ shape }) => shape.id === selectedId);
   // With large text it fills the tools' room, so the buttons come first.
   const tip = (
-<Text variant="caption" color="textSoft" centered={!largeText}>{texts.tips[mode]}</Text>);
+    <Text variant="caption" color="textSoft" centered={!largeText}>
+      {texts.tips[mode]}
+    </Text>
+  );
 
   return (
     <>
