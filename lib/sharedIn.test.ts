@@ -1,33 +1,32 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
 import { getLinkingURL } from 'expo-linking';
 import { ShareIntentModule } from 'expo-share-intent';
-import { shareAsync } from 'expo-sharing';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import type { Share } from '@/services/files/pickedFile';
-import { pickDocuments } from './pickers';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import type { PickedFile, Share } from '@/services/files/pickedFile';
+import { watchPasteAndDrop } from './pasteAndDrop.web';
 import { sweepPlainFiles } from './plainFiles';
-import { saveFile } from './saveFile.ts';
-import { saveFile as saveOnAndroid } from './saveFile.android';
 import { watchShares } from './sharedIn';
 import { newPhoneDisk } from './testing/fileSystem';
+import { fire } from './testing/page';
+import { contentOf } from './testing/pickedFiles';
 
-// A phone's pickers, share sheet and share extension all work on plain files. None may stay.
+// Files from other apps are shared to a phone and dropped on a browser. The other twin of each does nothing.
 
+const listeners = vi.hoisted(() => new Map());
 vi.mock('expo-file-system', () => import('./testing/fileSystem'));
-vi.mock('expo-document-picker', () => ({ getDocumentAsync: vi.fn() }));
-vi.mock('expo-image-picker', () => ({}));
-vi.mock('expo-sharing', () => ({ shareAsync: vi.fn() }));
-vi.mock('expo-linking', () => ({ getLinkingURL: vi.fn(), addEventListener: vi.fn() }));
+vi.mock('expo-linking', () => ({ getLinkingURL: vi.fn(), addEventListener: () => ({ remove() {} }) }));
 vi.mock('expo-share-intent', () => ({
   getShareExtensionKey: () => 'key',
   ShareIntentModule: {
-    addListener: vi.fn(),
+    addListener(name, listener) {
+      listeners.set(name, listener);
+      return { remove: () => listeners.delete(name) };
+    },
     getShareIntent: vi.fn(),
     hasShareIntent: vi.fn(),
     clearShareIntent: vi.fn(),
   },
 }));
+vi.stubGlobal('AbortController', window.AbortController);
 
 const native = vi.mocked(ShareIntentModule!);
 let disk: ReturnType<typeof newPhoneDisk>;
@@ -37,49 +36,65 @@ beforeEach(() => {
 });
 afterEach(() => disk.erase());
 
-const contentOf = async (file) => String(Buffer.from(await file.read(0, file.size)));
+const FOLDER = 'Photos';
+type OnFiles = (files: PickedFile[]) => void;
 
-async function* chunks(failure?: Error) {
-  yield Buffer.from('Ro');
-  yield Buffer.from('ta');
-  if (failure) throw failure;
-}
+const phone = {
+  watch: (onFiles: OnFiles) => watchShares(({ files }) => onFiles(files), expect.unreachable),
+  handOver(names: string[]) {
+    const files = names.map((fileName) => {
+      const path = disk.put(`group/${fileName}`) + (fileName === FOLDER ? '.gone' : '');
+      return { path, fileName, mimeType: 'application/pdf' };
+    });
+    listeners.get('onChange')?.({ value: JSON.stringify({ files, type: 'file' }) });
+  },
+};
+
+const browser = {
+  watch: (onFiles: OnFiles) => watchPasteAndDrop({ onFiles, onHover() {} }),
+  handOver(names: string[]) {
+    const items = names.map((name) => ({
+      getAsFile: () => new File([`group/${name}`], name, { type: 'application/pdf' }),
+      webkitGetAsEntry: () => ({ isDirectory: name === FOLDER }),
+    }));
+    fire(document.body, 'drop', { dataTransfer: { types: ['Files'], items } });
+  },
+};
+
+describe.each([
+  ['a phone', phone],
+  ['a browser', browser],
+])('%s', (_, { watch, handOver }) => {
+  async function receive(names: string[]) {
+    let stop!: () => void;
+    const received = new Promise<PickedFile[]>((resolve) => (stop = watch(resolve)));
+    handOver(names);
+    return received.finally(stop);
+  }
+
+  test('takes files in order, past one that cannot be read, and keeps no copy', async () => {
+    const names = ['Rota.pdf', FOLDER, 'Trip.pdf'];
+    const files = await receive(names);
+    expect(files).toMatchObject(names.map((name) => ({ name, mimeType: 'application/pdf' })));
+    const contents = await Promise.all(files.map((file) => contentOf(file).catch(() => 'unreadable')));
+    expect(contents).toEqual(['group/Rota.pdf', 'unreadable', 'group/Trip.pdf']);
+    for (const file of files) file.discard();
+    expect(disk.files()).toEqual([]);
+  });
+
+  test('gives nothing to a watcher that has stopped', async () => {
+    const stopped = vi.fn();
+    watch(stopped)();
+    handOver(['Early.pdf']);
+    expect(await receive(['Rota.pdf'])).toMatchObject([{ name: 'Rota.pdf' }]);
+    expect(stopped).not.toHaveBeenCalled();
+  });
+});
 
 function shared(value: unknown) {
-  native.getShareIntent.mockImplementation(() =>
-    (native.addListener.mock.calls.find(([name]) => name === 'onChange')![1] as any)({ value }),
-  );
+  native.getShareIntent.mockImplementation(() => listeners.get('onChange')({ value }));
   return new Promise<Share>((resolve, reject) => watchShares(resolve, reject));
 }
-
-test('a picked document is read from its copy, which then goes', async () => {
-  const assets = [{ uri: disk.put('cache/DocumentPicker/1.pdf'), name: 'Rota.pdf' }];
-  disk.put('tmp/app-Inbox/Rota.pdf');
-  vi.mocked(getDocumentAsync).mockResolvedValue({ assets } as any);
-  const [file] = await pickDocuments();
-  expect([file.name, await contentOf(file)]).toEqual(['Rota.pdf', 'cache/DocumentPicker/1.pdf']);
-  file.discard();
-  expect(disk.files()).toEqual([]);
-});
-
-test('a saved file exists only while the share sheet is open, and a damaged one never reaches it', async () => {
-  vi.mocked(shareAsync).mockImplementation(async () =>
-    expect(disk.files()).toEqual([expect.stringMatching(/Rota 1\.pdf$/)]),
-  );
-  await saveFile('Rota 1.pdf', chunks());
-  await expect(saveFile('Rota 1.pdf', chunks(new Error('Damaged')))).rejects.toThrow('Damaged');
-  expect(shareAsync).toHaveBeenCalledOnce();
-  expect(disk.files()).toEqual([]);
-});
-
-test('Android saves into the chosen folder alone, and leaves no half of a damaged file', async () => {
-  expect(await saveOnAndroid('Cancelled.pdf', chunks())).toBe(false);
-  vi.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(Paths.document);
-  await expect(saveOnAndroid('Damaged.pdf', chunks(new Error('Damaged')))).rejects.toThrow('Damaged');
-  expect(await saveOnAndroid('Rota.pdf', chunks())).toBe(true);
-  expect(disk.files()).toEqual(['documents/Rota.pdf']);
-  expect(new File(Paths.document, 'Rota.pdf').textSync()).toBe('Rota');
-});
 
 test('a share that starts an iPhone app survives the sweep at launch, and leaves nothing', async () => {
   const files = [{ path: disk.put('group/1.jpg'), fileName: 'Trip.jpg', mimeType: 'image/jpeg' }];
