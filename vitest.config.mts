@@ -7,6 +7,8 @@ export default defineConfig({
     // Files that end in .test.tsx need React Native, and run under jest.
     include: ['**/*.test.ts'],
     exclude: ['node_modules', 'dist', 'e2e', 'backend/drills'],
+    // The default leaves a core idle, which on two cores doubles the time.
+    maxWorkers: 2,
     testTimeout: 90_000,
     hookTimeout: 90_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },

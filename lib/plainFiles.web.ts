@@ -1,15 +1,2 @@
-// A browser keeps no copy on disk: what the pickers give is an object URL.
-
-export function discardPlainFile(uri: string): void {
-  URL.revokeObjectURL(uri);
-}
-
-export async function takePlainFile(uri: string): Promise<Uint8Array> {
-  try {
-    return new Uint8Array(await (await fetch(uri)).arrayBuffer());
-  } finally {
-    discardPlainFile(uri);
-  }
-}
-
+/** A browser keeps no plain copy on disk. */
 export function sweepPlainFiles(): void {}
