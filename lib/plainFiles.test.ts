@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { sweepPlainFiles, takePlainFile } from './plainFiles';
+import { sweepPlainFiles, takePlainFile } from './plainFiles.ts';
 import { newPhoneDisk } from './testing/fileSystem';
 
 vi.mock('expo-file-system', () => import('./testing/fileSystem'));
