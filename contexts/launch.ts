@@ -47,7 +47,6 @@ async function startClient(serverUrl: string): Promise<void> {
     void client.stop();
   };
   await client.start();
-  if (isReplaced()) stopClient();
   enter({ stage: 'running' });
 }
 

@@ -1,6 +1,7 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { LIFETIMES, LIMITS } from '@/constants/limits';
 import { MessageBody } from '@/types/content';
+import { ROUTES } from '@/types/routes';
 import { identityFrom } from './crypto/identity';
 import { openBody } from './crypto/sealEntry';
 import { lost } from './testing/faultyNetwork';
@@ -103,6 +104,40 @@ test('a device that has lost only its keys says so too, and can sign in again', 
   expect((await ann.launch()).session).toEqual({ phase: 'signedOut', ending: { reason: 'storageLost' } });
   await school.signIn(ann);
   expect(ann.session.phase).toBe('ready');
+});
+
+test.for(['/auth/verify', ROUTES.linkDevice.path])(
+  'a client that is replaced while it waits for %s opens no store, then or later',
+  async (awaited) => {
+    const ann = await school.hire('Ann');
+    await ann.client.signOut();
+    ann.disk.stores.clear();
+    ann.network.intercept = async ({ path }, send) => {
+      if (path === awaited) await ann.client.stop();
+      return send();
+    };
+    await expect(school.signIn(ann)).rejects.toThrow('stopped');
+    await expect(ann.client.start()).rejects.toThrow('stopped');
+    expect(ann.session.phase).toBe('starting');
+    expect([...ann.disk.stores.values()].filter(({ size }) => size > 0)).toEqual([]);
+  },
+);
+
+test('the address that a link went to outlasts a restart, until the link is used or has expired', async () => {
+  const ann = await school.hire('Ann');
+  const awaitedAfterRestart = async () => (await ann.launch()).client.linkSentTo;
+  await ann.client.signOut();
+  expect(await awaitedAfterRestart()).toBeNull();
+  await ann.client.requestLink(ann.email, 'en');
+  expect(await awaitedAfterRestart()).toBe(ann.email);
+  await ann.client.forgetLink();
+  expect(await awaitedAfterRestart()).toBeNull();
+
+  await ann.client.requestLink(ann.email, 'en');
+  const clock = vi.spyOn(Date, 'now').mockReturnValue(Date.now() + LIFETIMES.signInLink);
+  onTestFinished(() => clock.mockRestore());
+  expect(await awaitedAfterRestart()).toBeNull();
+  expect(storedCount(ann)).toBe(0);
 });
 
 test('one device too many still starts, and is linked once there is room', async () => {

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { LIFETIMES } from '@/constants/limits';
 import type { Account, NewSession } from '@/types/account';
 import type { Language } from '@/types/fields';
 import type { Profile } from '@/types/people';
@@ -35,9 +36,12 @@ export class Client {
   readonly faults = new Listeners<unknown>();
   /** How a watch signs in. */
   readonly pairing: Pairing;
+  /** The address whose sign-in mail is awaited. A phone may close the app while the person reads that mail. */
+  linkSentTo: string | null = null;
   private readonly cipher: Cipher;
   private readonly credentials: Credentials;
   private hasNetwork = true;
+  private stopped = false;
 
   constructor(
     private readonly platform: Platform,
@@ -57,6 +61,7 @@ export class Client {
 
   /** Needs no network for a person who is signed in. */
   async start(): Promise<void> {
+    this.refuseIfStopped();
     void this.sendRevocation();
     const saved = await this.credentials.session.get();
     if (saved?.hasDevice && (await this.open(saved, null))) return;
@@ -69,14 +74,16 @@ export class Client {
         await this.credentials.session.set(null);
       else if (!(error instanceof Refused || error instanceof Unreachable)) throw error;
     }
+    const link = await this.credentials.awaitedLink.get();
+    if (link && link.expiresAt > Date.now()) this.linkSentTo = link.email;
+    else if (link) await this.forgetLink();
     this.session.setState({ phase: 'signedOut', ending: await this.credentials.ending.get() }, true);
   }
 
-  /** Lets go of the stores, as when another tab takes over. */
-  async stop(): Promise<void> {
-    const { messenger } = this;
-    this.session.setState({ phase: 'starting' }, true);
-    await messenger?.stop();
+  /** Lets go of the stores for good, as when another tab takes over. A sign-in that is under way fails. */
+  stop(): Promise<void> {
+    this.stopped = true;
+    return this.closeSession();
   }
 
   /** Call on every change of the network, and on each return to the foreground. */
@@ -93,6 +100,16 @@ export class Client {
 
   async requestLink(email: string, language: Language): Promise<void> {
     await new Api(this.transport).call('requestLink', { email, language });
+    this.linkSentTo = email;
+    // The mail is on its way, whether or not there is room to note that.
+    await this.credentials.awaitedLink
+      .set({ email, expiresAt: Date.now() + LIFETIMES.signInLink })
+      .catch(() => undefined);
+  }
+
+  forgetLink(): Promise<void> {
+    this.linkSentTo = null;
+    return this.credentials.awaitedLink.set(null);
   }
 
   /** With the link's token, or with the address and the mailed code. */
@@ -133,15 +150,26 @@ export class Client {
     return session.phase === 'ready' ? session.messenger : undefined;
   }
 
+  private refuseIfStopped(): void {
+    if (this.stopped) throw new Error('The client has been stopped');
+  }
+
+  private async closeSession(): Promise<void> {
+    const { messenger } = this;
+    this.session.setState({ phase: 'starting' }, true);
+    await messenger?.stop();
+  }
+
   private apiFor({ token }: { token: string }): Api {
     return new Api(this.transport, { token });
   }
 
   private async begin({ token, account }: NewSession): Promise<void> {
-    if (this.messenger) await this.stop();
+    if (this.messenger) await this.closeSession();
     await this.sendRevocation();
     const saved = { token, userId: account.userId, hasDevice: false };
     await this.credentials.session.set(saved);
+    await this.forgetLink();
     await this.proceed(saved, account);
   }
 
@@ -150,6 +178,7 @@ export class Client {
       return this.session.setState({ phase: 'joining', account }, true);
     }
     const { cipher, credentials, platform } = this;
+    this.refuseIfStopped();
     await linkDevice({ api: this.apiFor(saved), cipher, credentials, device: platform.device }, saved);
     await this.open(saved, account);
   }
@@ -159,6 +188,8 @@ export class Client {
     const { cipher, credentials, platform, transport, pace } = this;
     const secrets = await credentials.device(userId).get();
     if (!secrets) return false;
+    // Opening a store takes it from the tab that has it.
+    this.refuseIfStopped();
     const stores = await openPersonalStores(platform, userId);
     const database = await Database.open(
       new SealedRecords(cipher, stores.records, cipher.decode(secrets.storageKey)),
@@ -167,6 +198,8 @@ export class Client {
     if (!database) return stores.records.close().then(() => false);
 
     await this.noteEnding({ reason: 'storageLost' });
+    if (this.stopped) await stores.records.close();
+    this.refuseIfStopped();
     const messenger: Messenger = new Messenger({
       cipher,
       database,
@@ -195,7 +228,7 @@ export class Client {
 
   private async end(ending: Ending | null, { erase }: { erase: boolean }): Promise<void> {
     const userId = this.messenger?.userId;
-    await this.stop();
+    await this.closeSession();
     await this.noteEnding(ending);
     if (erase && userId) await this.credentials.eraseDevice(userId);
     await this.credentials.session.set(null);

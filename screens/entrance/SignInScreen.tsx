@@ -2,7 +2,8 @@ import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Loading } from '@/components/design-system';
 import { useTexts } from '@/contexts/appearance';
-import { useSession } from '@/contexts/session';
+import { useClient, useSession } from '@/contexts/session';
+import { attempt } from '@/contexts/useAction';
 import { AddressStep } from './AddressStep';
 import { CodeStep } from './CodeStep';
 import { LinkStep } from './LinkStep';
@@ -12,22 +13,28 @@ import { useLinkToken } from './useLinkToken';
 export function SignInScreen(): ReactNode {
   const { why } = useTexts().entrance;
   const session = useSession();
+  const client = useClient();
   const token = useLinkToken();
-  const [typedEmail, setTypedEmail] = useState('');
-  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [typedEmail, setTypedEmail] = useState(client.linkSentTo ?? '');
+  const [sentTo, setSentTo] = useState(client.linkSentTo);
   const [refusedLink, setRefusedLink] = useState<{ token: string; reason: string } | null>(null);
   const [removalSeen, setRemovalSeen] = useState(false);
+
+  function backToAddress(): void {
+    setSentTo(null);
+    attempt(client.forgetLink());
+  }
 
   if (token && token !== refusedLink?.token) {
     const refuse = (reason: string): void => {
       setRefusedLink({ token, reason });
-      setSentTo(null);
+      backToAddress();
     };
     return <LinkStep key={token} token={token} onRefused={refuse} />;
   }
   if (session.phase === 'starting') return <Loading />;
   if (session.phase !== 'signedOut') return <Redirect href={session.phase === 'joining' ? '/join' : '/'} />;
-  if (sentTo) return <CodeStep email={sentTo} onBack={() => setSentTo(null)} />;
+  if (sentTo) return <CodeStep email={sentTo} onBack={backToAddress} />;
 
   const { reason, schoolName } = session.ending ?? {};
   if (reason === 'removed' && !removalSeen && !refusedLink) {

@@ -15,6 +15,8 @@ export type WatchOffer = z.infer<typeof WatchOffer>;
 
 const Revocation = z.object({ token: z.string(), deviceId: z.string() });
 
+const AwaitedLink = z.object({ email: z.string(), expiresAt: z.number() });
+
 const Ending = z.object({
   reason: z.enum(['expired', 'revoked', 'removed', 'storageLost']),
   /** The school that the person was removed from. */
@@ -44,6 +46,7 @@ export class Credentials {
   readonly session: Slot<typeof SavedSession>;
   /** A sign-out that the server has yet to hear of. */
   readonly revocation: Slot<typeof Revocation>;
+  readonly awaitedLink: Slot<typeof AwaitedLink>;
   /** The keys of a watch that is waiting to be paired. */
   readonly watchOffer: Slot<typeof WatchOffer>;
   /** What to say if the next start finds no session. It is kept apart from the secrets, and so outlives them. */
@@ -55,6 +58,7 @@ export class Credentials {
   ) {
     this.session = new Slot(platform.secrets, 'session', SavedSession);
     this.revocation = new Slot(platform.secrets, 'revocation', Revocation);
+    this.awaitedLink = new Slot(platform.secrets, 'awaitedLink', AwaitedLink);
     this.watchOffer = new Slot(platform.secrets, 'watchOffer', WatchOffer);
     this.ending = new Slot(platform.notes, 'ending', Ending);
   }
