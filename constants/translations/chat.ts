@@ -118,6 +118,8 @@ export const chat = inBothLanguages(
       editing: 'Edit message',
       cancelReply: 'Cancel reply',
       cancelEdit: 'Cancel edit',
+      editedIsGone: 'The message that you were editing has been deleted.',
+      editKept: 'What you typed is now a draft.',
       left: (count: number): string => `${counted(count, 'character', 'characters')} left`,
       tooLong: (most: number, over: number): string =>
         `Too long by ${over.toLocaleString('en')}. The limit is ${most.toLocaleString('en')} characters.`,
@@ -253,6 +255,8 @@ export const chat = inBothLanguages(
       editing: 'Nachricht bearbeiten',
       cancelReply: 'Antwort abbrechen',
       cancelEdit: 'Bearbeiten abbrechen',
+      editedIsGone: 'Die Nachricht, die Sie bearbeitet haben, wurde gelöscht.',
+      editKept: 'Ihr Text ist jetzt ein Entwurf.',
       left: (count) => `Noch ${count} Zeichen`,
       tooLong: (most, over) =>
         `${over.toLocaleString('de')} zu viel. Die Grenze liegt bei ${most.toLocaleString('de')} Zeichen.`,

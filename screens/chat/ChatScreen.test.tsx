@@ -4,8 +4,10 @@ import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { fakeSchool } from '@/components/testing/fakeSchool';
+import { press } from '@/components/testing/press';
 import { renderScreen } from '@/components/testing/renderScreen';
 import { useForeground } from '@/contexts/useForeground';
+import { deleted } from '@/services/log/applyEntry';
 import { Timeline } from '@/services/log/timeline';
 import { ChatScreen } from './ChatScreen';
 import { DetailsScreen } from './DetailsScreen';
@@ -133,6 +135,31 @@ test('a long press and the screen reader open one menu, for reacting and replyin
     { kind: 'message', body: { text: 'Good', replyTo: id } },
   ]);
   expect(screen.getByText(/offline/i)).toBeOnTheScreen();
+});
+
+test('an unsaved edit outlasts leaving the chat, a slip onto Reply, and its message’s deletion', async () => {
+  const { chat, show, receive, ada, database, messenger } = await chatWithBen();
+  const id = await receive(chat, ada, { text: 'Room 4' });
+  await show();
+  perform(await stop(/Room 4/), 'Edit');
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Room 5, at ten');
+  screen.unmount();
+  await waitFor(() => expect(messenger.state.getState().marks[chat].edit).toBeDefined());
+  await show();
+  perform(await stop(/Room 4/), 'Reply');
+  await press('Keep editing');
+  await screen.findByRole('button', { name: 'Cancel edit' });
+
+  await act(() =>
+    database.transact(async (change) => {
+      const timeline = new Timeline(messenger.chats['context'], change, chat);
+      await timeline.put(deleted(await timeline.find(id)));
+      timeline.save();
+    }),
+  );
+  await screen.findByText(/has been deleted\. What you typed is now a draft\.$/);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Room 5, at ten');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
 });
 
 test('an arrival is announced once, and notices say what to do', async () => {

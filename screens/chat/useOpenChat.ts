@@ -39,7 +39,7 @@ export function useOpenChat(about: About, at?: number): [OpenChat, RefObject<Tex
 
   const [parts] = useState(() => ({
     window: messenger.chats.window(id),
-    composition: new Composition(messenger.chats, id, messenger.state.getState().marks[id]?.draft, (error) =>
+    composition: new Composition(messenger.chats, id, messenger.state.getState().marks[id] ?? {}, (error) =>
       notify(describeFailure(error), 'failure'),
     ),
     menu: createStore<string | null>(() => null),

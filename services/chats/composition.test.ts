@@ -7,11 +7,11 @@ afterEach(() => vi.useRealTimers());
 
 const ROW: any = { key: 'sent', text: 'Room 4', attachments: [] };
 
-function composing(draft?) {
+function composing(draft?, edit?) {
   const done = () => vi.fn().mockResolvedValue(undefined);
   const chats = { send: done(), edit: done(), mark: done() };
   const failures: unknown[] = [];
-  const composition = new Composition(chats, 'chat', draft, (error) => failures.push(error));
+  const composition = new Composition(chats, 'chat', { draft, edit }, (error) => failures.push(error));
   return { composition, chats, failures, state: composition.store.getState };
 }
 
@@ -55,5 +55,26 @@ test('an edit never replaces the draft, and one that changes nothing is not sent
     expect(state()).toEqual({ ...draft, editing: null });
   }
   expect(chats.edit.mock.calls).toEqual([['chat', 'sent', { text: 'Room 5' }]]);
-  expect(chats.mark).not.toHaveBeenCalled();
+  expect(chats.mark.mock.calls.map(([, marks]) => marks)).toEqual([
+    { draft, edit: { target: 'sent', text: 'Room 5', isCaption: false } },
+    { draft },
+  ]);
+});
+
+test('an unsaved edit is taken up when the chat opens again', async () => {
+  const { composition, chats, state } = composing({ text: 'Later' }, { target: 'sent', text: 'Room 5' });
+  await composition.submit();
+  expect(chats.edit.mock.calls).toEqual([['chat', 'sent', { text: 'Room 5' }]]);
+  expect(state().text).toBe('Later');
+});
+
+test.each([
+  ['Room 5', 'Later\nRoom 5'],
+  ['Room 4', 'Later'],
+])('the edit "%s" of a deleted message leaves the draft %j', (typed, text) => {
+  const { composition, state } = composing({ text: 'Later' });
+  composition.edit(ROW);
+  composition.type(typed);
+  composition.salvageEdit();
+  expect(state()).toEqual({ text, editing: null });
 });

@@ -1,15 +1,31 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { LIMITS } from '@/constants/limits';
-import type { Draft } from '../storage/state';
+import { sameJson } from '@/utils/sameJson';
+import type { ChatMarks, Draft, UnsavedEdit } from '../storage/state';
 import type { Chats } from './chats';
 import type { MessageRow } from './views';
 
 const SAVE_AFTER_MS = 300;
 
 export type Composing = Draft & {
-  /** The message whose text is in the field, and the draft that waits meanwhile. */
-  editing: { row: MessageRow; draft: Draft } | null;
+  /** The message whose text is in the field. */
+  editing: Editing | null;
 };
+
+type Editing = Omit<UnsavedEdit, 'text'> & {
+  /** Unknown for an edit that is taken up again, since a message's own words are stored only with it. */
+  original?: string;
+  /** Waits meanwhile. */
+  draft: Draft;
+};
+
+type Unsent = Pick<ChatMarks, 'draft' | 'edit'>;
+
+function resume({ draft = { text: '' }, edit }: Unsent): Composing {
+  if (!edit) return { ...draft, editing: null };
+  const { text, ...message } = edit;
+  return { text, editing: { ...message, draft } };
+}
 
 /** In characters as the limit counts them. */
 export const lengthOf = (text: string): number => [...text.trim()].length;
@@ -17,21 +33,23 @@ export const lengthOf = (text: string): number => [...text.trim()].length;
 /** An edit may empty a caption, but not a message that has nothing else. */
 export function canSubmit({ text, editing }: Composing): boolean {
   const length = lengthOf(text);
-  return length <= LIMITS.textLength && (length > 0 || Boolean(editing?.row.attachments.length));
+  return length <= LIMITS.textLength && (length > 0 || Boolean(editing?.isCaption));
 }
 
-/** What is being written in one conversation. It keeps itself as the draft. */
+/** What is being written in one conversation. It stores itself as the draft and the unsaved edit. */
 export class Composition {
   readonly store: StoreApi<Composing>;
+  private saved: Unsent;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly chats: Pick<Chats, 'send' | 'edit' | 'mark'>,
     private readonly conversationId: string,
-    private saved: Draft | undefined,
+    { draft, edit }: Unsent,
     private readonly onFailure: (error: unknown) => void,
   ) {
-    this.store = createStore<Composing>(() => ({ text: '', ...saved, editing: null }));
+    this.saved = { draft, edit };
+    this.store = createStore(() => resume(this.saved));
   }
 
   type(text: string): void {
@@ -43,8 +61,24 @@ export class Composition {
     this.change({ replyTo });
   }
 
-  edit(row: MessageRow): void {
-    this.change({ text: row.text, replyTo: undefined, editing: { row, draft: this.draft } });
+  edit({ key, text, attachments }: MessageRow): void {
+    const editing = { target: key, original: text, isCaption: attachments.length > 0, draft: this.draft };
+    this.change({ text, replyTo: undefined, editing });
+  }
+
+  /** Undefined until an edit has changed something. */
+  get unsavedEdit(): UnsavedEdit | undefined {
+    const { text, editing } = this.store.getState();
+    if (!editing || text.trim() === editing.original) return undefined;
+    return { target: editing.target, text, isCaption: editing.isCaption };
+  }
+
+  /** For an edit whose message is gone. What was typed joins the draft, and the result says if there was any. */
+  salvageEdit(): boolean {
+    const typed = this.unsavedEdit?.text.trim();
+    this.leaveEdit();
+    if (typed) this.type([this.draft.text, typed].filter(Boolean).join('\n'));
+    return Boolean(typed);
   }
 
   /** Leaves the edit, or else the reply. */
@@ -74,8 +108,8 @@ export class Composition {
     this.change({ text: '', replyTo: undefined, ...editing?.draft, editing: null });
     try {
       if (!editing) await this.chats.send(this.conversationId, { text, replyTo });
-      else if (text !== editing.row.text)
-        await this.chats.edit(this.conversationId, editing.row.key, { text });
+      else if (text !== editing.original)
+        await this.chats.edit(this.conversationId, editing.target, { text });
       this.save();
     } catch (error) {
       const typedSince = editing ? '' : this.store.getState().text;
@@ -88,9 +122,10 @@ export class Composition {
   save(): void {
     clearTimeout(this.timer);
     const draft = this.draft.text.trim() || this.draft.replyTo ? this.draft : undefined;
-    if (draft?.text === this.saved?.text && draft?.replyTo === this.saved?.replyTo) return;
-    this.saved = draft;
-    this.chats.mark(this.conversationId, { draft }).catch(this.onFailure);
+    const unsent = { draft, edit: this.unsavedEdit };
+    if (sameJson(unsent, this.saved)) return;
+    this.saved = unsent;
+    this.chats.mark(this.conversationId, unsent).catch(this.onFailure);
   }
 
   private leaveEdit(): void {

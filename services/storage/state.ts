@@ -23,7 +23,15 @@ export type KnownConversation = Conversation & {
 };
 
 export type Draft = { text: string; replyTo?: string };
-export type ChatMarks = { pinned?: boolean; muted?: boolean; markedUnread?: boolean; draft?: Draft };
+/** New words for the message `target`, typed and not yet saved. */
+export type UnsavedEdit = { target: string; text: string; isCaption: boolean };
+export type ChatMarks = {
+  pinned?: boolean;
+  muted?: boolean;
+  markedUnread?: boolean;
+  draft?: Draft;
+  edit?: UnsavedEdit;
+};
 
 /** Per person: whether they were in the conversation, and how many of their devices it has shown. */
 export type Announced = Record<string, { active: boolean; devices: number }>;

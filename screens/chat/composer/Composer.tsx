@@ -23,6 +23,7 @@ import { fieldKeys, focusFieldAtDesk, useGrowing } from './fieldKeys';
 import { InsertEmoji, type Selection } from './InsertEmoji';
 import { LengthNote } from './LengthNote';
 import { Subject } from './Subject';
+import { useDeletionWhileEditing } from './useDeletionWhileEditing';
 
 const MOST_LINES = 8;
 /** Leaves room for the messages and for a keyboard. */
@@ -48,11 +49,12 @@ function Writing({ chat, field }: ComposerProps): ReactNode {
   const composing = useStore(composition.store);
   const { text, replyTo, editing } = composing;
   const selection = useRef<Selection>(null);
-  const subject = editing?.row.key ?? replyTo;
+  const subject = editing?.target ?? replyTo;
   const lines = clamp(Math.floor((height * MOST_OF_SCREEN) / lineHeight), 1, MOST_LINES);
   const attach = !editing && <AttachButton conversationId={chat.id} composition={composition} />;
 
   useGrowing(field, text);
+  useDeletionWhileEditing(chat, editing?.target);
   useEffect(() => focusFieldAtDesk({ focusField }), [focusField]);
 
   function send(): void {

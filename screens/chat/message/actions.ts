@@ -6,6 +6,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Trash from 'lucide-react-native/icons/trash';
 import type { IconShape } from '@/components/design-system';
 import type { Texts } from '@/constants/translations';
+import { currentTexts } from '@/contexts/appearance';
 import { confirm, copyText } from '@/contexts/dialogs';
 import { attempt } from '@/contexts/useAction';
 import { lightHaptic } from '@/lib/haptics';
@@ -30,14 +31,23 @@ export function toggleReaction(chat: OpenChat, row: MessageRow, emoji: string): 
   attempt(chat.messenger.chats.react(chat.id, row.key, ownReaction(chat, row) === emoji ? null : emoji));
 }
 
+/** Gives the field a new purpose, after a question if that would drop an unsaved edit. */
+async function takeField({ composition, focusField }: OpenChat, start: () => void): Promise<void> {
+  if (composition.unsavedEdit) {
+    if (!(await confirm({ ...currentTexts().forms.discard, danger: true }))) return;
+    // The question hands the focus back as it closes.
+    await new Promise(requestAnimationFrame);
+  }
+  start();
+  focusField();
+}
+
 export function startReply(chat: OpenChat, row: MessageRow): void {
-  chat.composition.reply(row.key);
-  chat.focusField();
+  void takeField(chat, () => chat.composition.reply(row.key));
 }
 
 export function startEdit(chat: OpenChat, row: MessageRow): void {
-  chat.composition.edit(row);
-  chat.focusField();
+  void takeField(chat, () => chat.composition.edit(row));
 }
 
 export function goToQuoted({ window }: OpenChat, index: number | null): void {
@@ -75,7 +85,7 @@ export function removal(chat: OpenChat, row: MessageRow, texts: Texts): MenuActi
   async function remove(): Promise<void> {
     if (!(await confirm({ ...question, confirmLabel: label, danger: true }))) return;
     const { editing, replyTo } = chat.composition.store.getState();
-    if ((editing?.row.key ?? replyTo) === row.key) chat.composition.cancel();
+    if ((editing?.target ?? replyTo) === row.key) chat.composition.cancel();
     await chat.messenger.chats.delete(chat.id, row.key);
   }
   return { label, icon: Trash, danger: true, run: () => attempt(remove()) };
