@@ -84,6 +84,8 @@ export const attachments = inBothLanguages(
         tooMany: (name: string): string => `${name} does not fit: a message holds ${MOST} photos and files.`,
         unreadable: (name: string): string =>
           `${name} could not be read. It may be a folder, or have been moved.`,
+        uncleanable: (name: string): string =>
+          `${name} is damaged, or a kind of video from which this app cannot remove the location. Save it as an MP4.`,
         damaged: (name: string): string => `${name} did not arrive as it was sent, so it was not opened.`,
         gone: (name: string): string => `${name} is no longer on the school’s server.`,
         cancelled: (name: string): string => `The download of ${name} was cancelled.`,
@@ -163,6 +165,8 @@ export const attachments = inBothLanguages(
         tooMany: (name) => `${name} passt nicht mehr: Eine Nachricht fasst ${MOST} Fotos und Dateien.`,
         unreadable: (name) =>
           `${name} ließ sich nicht lesen. Vielleicht ist es ein Ordner oder wurde verschoben.`,
+        uncleanable: (name) =>
+          `${name} ist beschädigt oder ein Videoformat, aus dem diese App den Aufnahmeort nicht entfernen kann. Speichern Sie es als MP4.`,
         damaged: (name) => `${name} kam nicht so an wie gesendet und wurde deshalb nicht geöffnet.`,
         gone: (name) => `${name} liegt nicht mehr auf dem Server der Schule.`,
         cancelled: (name) => `Der Download von ${name} wurde abgebrochen.`,

@@ -4,6 +4,7 @@ import { drawn, jpegOf, pngOf } from '@/lib/imaging/testing/pictures';
 import { acceptedHeader } from '../images/header';
 import { sourceOf } from './sealedFiles';
 import { Selection } from './selection';
+import { mp4Of, PHONE_VIDEO, PLACE } from './video/testing/videos';
 
 const PIXELS = drawn({ width: 8, height: 8 }, () => 0x336699);
 const photoOf = (text: string) => {
@@ -60,10 +61,30 @@ test.each([
 test.each([
   ['empty.txt', ''],
   ['BMX club.txt', 'BMX club meets on Monday'],
-  ['play.mp4', '\0\0\0\x18ftypmp42\0\0\0\0'],
+  ['places.txt', 'The free places are gone'],
+  ['not a video.mp4', '%PDF-1.7 +48.8577+002.2950/'],
   ['song.wav', 'RIFF\0\0\0\0WAVEfmt '],
-])('%s stays a file', async (name, content) => {
-  expect((await selectionOf(picked(name, content))).attachments()).toMatchObject([{ kind: 'file', name }]);
+])('%s stays a file, byte for byte', async (name, content) => {
+  const [sent] = (await selectionOf(picked(name, content))).attachments();
+  expect([sent.kind, sent.name, await contentOf(sent.source)]).toEqual(['file', name, content]);
+});
+
+test('a video loses its location whatever its name and type claim, or is named and left out', async () => {
+  const { bytes } = mp4Of(PHONE_VIDEO);
+  const [whole, cut] = [
+    picked('play.pdf', bytes, 'application/pdf'),
+    picked('cut.mp4', bytes.subarray(0, -60)),
+  ];
+  const selection = await selectionOf(whole, cut);
+  const [sent, ...others] = selection.attachments();
+  expect([sent.name, sent.source.size, others]).toEqual(['play.pdf', bytes.length, []]);
+  expect(String(bytes)).toContain(PLACE);
+  expect(await contentOf(sent.source)).not.toContain(PLACE);
+  expect(selection.state.getState().leftOut).toEqual([
+    { name: 'cut.mp4', kind: 'file', reason: 'uncleanable' },
+  ]);
+  selection.discard();
+  expect([whole, cut].map(({ discard }) => discard.mock.calls.length)).toEqual([1, 1]);
 });
 
 test('a refused file takes none of the twenty places', async () => {

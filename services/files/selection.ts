@@ -7,6 +7,8 @@ import type { Photo } from '../images/pictures';
 import type { NewAttachment } from './attachments';
 import { photoAttachment } from './photoAttachment';
 import { isPicture, type PickedFile } from './pickedFile';
+import { UncleanableVideo } from './video/blanks';
+import { withoutLocation } from './video/withoutLocation';
 
 export type ChosenPhoto = {
   id: number;
@@ -16,9 +18,11 @@ export type ChosenPhoto = {
   photo: Photo;
   edited: boolean;
 };
+/** Any file but a picture. A video's `file` reads without its location. */
 export type ChosenDocument = { id: number; name: string; file: PickedFile };
 export type LeftOut = { name: string } & (
-  { kind: 'file'; reason: 'tooLarge' | 'tooMany' | 'unreadable' } | { kind: 'photo'; reason: ImageFault }
+  | { kind: 'file'; reason: 'tooLarge' | 'tooMany' | 'unreadable' | 'uncleanable' }
+  | { kind: 'photo'; reason: ImageFault }
 );
 export type Chosen = {
   photos: ChosenPhoto[];
@@ -92,30 +96,29 @@ export class Selection {
   private async take(file: PickedFile): Promise<void> {
     const name = safeFileName(file.name);
     const outcome = this.discarded ? null : await this.examine(file, name);
-    if (this.discarded || outcome !== 'document') file.discard();
+    if (this.discarded || !outcome || !('read' in outcome)) file.discard();
     if (this.discarded || !outcome) return;
 
     const id = this.ids++;
     this.state.setState(({ photos, documents, leftOut, waiting }) => {
       const counted = { waiting: waiting - 1 };
-      if (outcome === 'document') return { ...counted, documents: [...documents, { id, name, file }] };
+      if ('read' in outcome) return { ...counted, documents: [...documents, { id, name, file: outcome }] };
       if ('reason' in outcome) return { ...counted, leftOut: [...leftOut, outcome] };
       const photo = { id, name, description: '', photo: outcome, edited: false };
       return { ...counted, photos: [...photos, photo] };
     });
   }
 
-  private async examine(file: PickedFile, name: string): Promise<Photo | LeftOut | 'document'> {
+  private async examine(file: PickedFile, name: string): Promise<Photo | LeftOut | PickedFile> {
     if (file.size > LIMITS.fileBytes) return { name, kind: 'file', reason: 'tooLarge' };
     if (countOf(this.state.getState()) >= LIMITS.filesPerMessage)
       return { name, kind: 'file', reason: 'tooMany' };
     try {
-      if (!(await isPicture(file))) return 'document';
-      return await this.images.prepare(await file.read(0, file.size));
+      if (await isPicture(file)) return await this.images.prepare(await file.read(0, file.size));
+      return { ...file, ...(await withoutLocation(file)) };
     } catch (error) {
-      return error instanceof ImageError
-        ? { name, kind: 'photo', reason: error.reason }
-        : { name, kind: 'file', reason: 'unreadable' };
+      if (error instanceof ImageError) return { name, kind: 'photo', reason: error.reason };
+      return { name, kind: 'file', reason: error instanceof UncleanableVideo ? 'uncleanable' : 'unreadable' };
     }
   }
 
