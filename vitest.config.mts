@@ -2,8 +2,16 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  resolve: { alias: [{ find: /^@\//, replacement: fileURLToPath(new URL('./', import.meta.url)) }] },
+  resolve: {
+    alias: [
+      { find: /^@\//, replacement: fileURLToPath(new URL('./', import.meta.url)) },
+      // Its build holds JSX in .js files.
+      { find: /^expo-camera$/, replacement: 'expo-camera/src/index' },
+    ],
+  },
   test: {
+    // The adapters' tests run Expo's libraries' own JavaScript, over stand-ins for their native halves.
+    server: { deps: { inline: [/node_modules\/expo-/] } },
     // Files that end in .test.tsx need React Native, and run under jest.
     include: ['**/*.test.ts'],
     exclude: ['node_modules', 'dist', 'e2e', 'backend/drills'],

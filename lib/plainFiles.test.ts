@@ -18,7 +18,7 @@ test("taking a file removes the app's own copy, and never a person's original", 
 test('the sweep takes what the camera, the pickers, the recorder and a share left, and no more', () => {
   const left = ['Camera/a.jpg', 'ImagePicker/b.heic', 'DocumentPicker/c/d.pdf', 'Audio/e.m4a', 'Shared.pdf'];
   const kept = ['cache/ExponentAsset-1.ttf', 'cache/http-cache/journal', 'tmp/other/f'];
-  [...left.map((path) => `cache/${path}`), 'tmp/app-Inbox/g.pdf', ...kept].forEach(disk.put);
+  [...left.map((path) => `cache/${path}`), 'tmp/app-Inbox/g.pdf', ...kept].forEach((path) => disk.put(path));
   sweepPlainFiles();
   expect(disk.files()).toEqual(kept);
 });

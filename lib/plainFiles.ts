@@ -17,9 +17,8 @@ const EXPO_ASSET = 'ExponentAsset-';
 /** One entry that cannot go must keep neither the others, nor the app from starting. */
 const remove = (entry: File | Directory): void => void orNull(() => entry.delete());
 
-function empty(folder: Directory): void {
-  if (folder.exists) folder.list().forEach(remove);
-}
+const entriesOf = (folder: Directory): (File | Directory)[] => (folder.exists ? folder.list() : []);
+const empty = (folder: Directory): void => entriesOf(folder).forEach(remove);
 
 /** iOS names the same folder with and without `/private`. */
 const pathOf = (uri: string): string => uri.replace(/^file:\/+(private\/)?/, '/');
@@ -41,11 +40,23 @@ export async function takePlainFile(uri: string): Promise<Uint8Array> {
   }
 }
 
-/** iOS hands a picked document over as a copy in `tmp/APP_ID-Inbox`, which the picker copies again and leaves. */
+/** iOS hands a picked document over as a copy in `tmp/APP_ID-Inbox`, and leaves it there. */
 export function emptyInbox(): void {
   const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
-  for (const folder of temporary.exists ? temporary.list() : [])
+  for (const folder of entriesOf(temporary))
     if (folder instanceof Directory && folder.name.endsWith('-Inbox')) empty(folder);
+}
+
+/** If `work` fails, deletes what it has added to a library's folder in the cache. */
+export async function tidyOnFailure<T>(name: string, work: () => Promise<T>): Promise<T> {
+  const folder = new Directory(Paths.cache, name);
+  const before = new Set(entriesOf(folder).map(({ uri }) => uri));
+  try {
+    return await work();
+  } catch (error) {
+    for (const entry of entriesOf(folder)) if (!before.has(entry.uri)) remove(entry);
+    throw error;
+  }
 }
 
 /** For launch: removes what a killed app left behind. */

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { writeChunks } from './fileHandles';
+import { LIMITS } from '@/constants/limits';
+import type { PickedFile } from '@/services/files/pickedFile';
+import { pickedFrom, writeChunks } from './fileHandles';
 
 // Phones only. The share sheet and the player take nothing but a file, so a plain one exists while they run.
 
@@ -29,4 +31,15 @@ export async function plainCopy(name: string, chunks: AsyncIterable<Uint8Array>)
     copy.discard();
     throw error;
   }
+}
+
+type Foreign = { uri: string; name: string; mimeType?: string | null; size?: number | null };
+
+/** Copies a file that the app may read only for now. One that is too large, or cannot be copied, fails when read. */
+export async function adopt({ uri, name, mimeType, size }: Foreign): Promise<PickedFile> {
+  const { file, discard } = plainPlace('adopted');
+  const claims = { name, mimeType, discard };
+  if (size && size > LIMITS.fileBytes) return { ...pickedFrom(file, claims), size };
+  await (async () => new File(uri).copy(file))().catch(discard);
+  return pickedFrom(file, claims);
 }

@@ -1,53 +1,58 @@
 import { resolveObjectURL } from 'node:buffer';
-import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { safeFileName } from '@/utils/safeFileName';
 import { saveFile as onAndroid } from './saveFile.android';
 import { saveFile as onIphones } from './saveFile.ts';
 import { saveFile as inBrowsers } from './saveFile.web';
-import { newPhoneDisk } from './testing/fileSystem';
+import { CodedError, Platform, requireNativeModule } from './testing/expoNative';
+import { Directory, File, newPhoneDisk } from './testing/fileSystem';
 import './testing/page';
 
+vi.mock('expo-modules-core', () => import('./testing/expoNative'));
 vi.mock('expo-file-system', () => import('./testing/fileSystem'));
-vi.mock('expo-sharing', () => ({ shareAsync: vi.fn() }));
+vi.mock('react-native', () => ({}));
 
-const NAME = 'Rota 100% #1.pdf';
-const cancelledPicker = Directory.pickDirectoryAsync;
-const folderPicker = vi.spyOn(Directory, 'pickDirectoryAsync');
+const NAME = 'Rota [4B] 100% #1.pdf';
 
 let disk: ReturnType<typeof newPhoneDisk>;
-let cancels: boolean;
+/** Where the person saves, unless they cancel. */
+let folder: Directory;
 let downloads: HTMLAnchorElement[];
 beforeEach(() => {
-  [disk, cancels, downloads] = [newPhoneDisk(), false, []];
+  [disk, downloads] = [newPhoneDisk(), []];
+  Directory.picked = folder = new Directory('content://storage/tree/Documents');
+  folder.create({ intermediates: true });
   vi.useFakeTimers({ toFake: ['setTimeout'], shouldAdvanceTime: true, advanceTimeDelta: 1 });
 });
 afterEach(() => {
   vi.runAllTimers();
   vi.useRealTimers();
-  expect(disk.files().filter((path) => !path.startsWith('documents/'))).toEqual([]);
+  vi.restoreAllMocks();
+  expect(disk.files().filter((path) => !path.startsWith('content/'))).toEqual([]);
   expect(downloads.filter(({ href }) => resolveObjectURL(href))).toEqual([]);
   disk.erase();
 });
 
-// The share sheet reads the file while it is open, and never tells whether the person cancelled.
-vi.mocked(shareAsync).mockImplementation(async (uri) => {
-  const file = new File(uri);
-  if (!cancels) await file.copy(new File(Paths.document, file.name));
+// An iPhone's share sheet takes only a file that is there, reads it while open, and never says how it was closed.
+const shareSheet = Object.assign(requireNativeModule('ExpoSharing'), {
+  async shareAsync(uri: string) {
+    const file = new File(uri);
+    if (!file.exists) throw new CodedError('ERR_FILE_PERMISSION');
+    await new Promise((resume) => setImmediate(resume));
+    Directory.picked?.createFile(file.name, 'application/octet-stream').write(file.textSync());
+  },
 });
-folderPicker.mockImplementation(async () => (cancels ? cancelledPicker() : Paths.document));
 window.HTMLAnchorElement.prototype.click = function () {
   downloads.push(this);
 };
 
-const onDisk = async () => Paths.document.list().map((file) => [file.name, (file as File).textSync()]);
+const inFolder = async () => folder.list().map((file) => [file.name, (file as File).textSync()]);
 /** As in Safari, the address is read only after the call has returned. */
-const downloaded = async () =>
-  cancels
-    ? []
-    : Promise.all(
-        downloads.map(async ({ download, href }) => [download, await resolveObjectURL(href)!.text()]),
-      );
+async function downloaded() {
+  for (const { download, href } of Directory.picked ? downloads : [])
+    folder.createFile(download, 'application/octet-stream').write(await resolveObjectURL(href)!.text());
+  return inFolder();
+}
 
 async function* chunks(failure?: Error) {
   yield Buffer.from('Ro');
@@ -56,17 +61,29 @@ async function* chunks(failure?: Error) {
 }
 
 describe.each([
-  ['an iPhone', onIphones, onDisk, false],
-  ['an Android phone', onAndroid, onDisk, true],
-  ['a browser', inBrowsers, downloaded, false],
-])('%s keeps no plain copy, and', (_, save, saved, appSaysSaved) => {
-  test('hands over the whole file under its name', async () => {
-    expect(await save(NAME, chunks())).toBe(appSaysSaved);
-    expect(await saved()).toEqual([[NAME, 'Rota']]);
+  ['an iPhone', onIphones, inFolder, 'ios'],
+  ['an Android phone', onAndroid, inFolder, 'android'],
+  ['a browser', inBrowsers, downloaded, 'ios'],
+] as const)('%s keeps no plain copy, and', (_, save, saved, system) => {
+  beforeEach(() => void (Platform.OS = system));
+
+  test.each([
+    ['with signs that an address must escape', NAME],
+    ['as long as a file system allows', safeFileName(`${'Ü'.repeat(255)}.pdf`)],
+    ['with no extension', 'Rota'],
+  ])('hands over the whole file under a name %s', async (_, name) => {
+    expect(await save(name, chunks())).toBe(save === onAndroid);
+    expect(await saved()).toEqual([[name, 'Rota']]);
+  });
+
+  test('overwrites no file of the same name', async () => {
+    folder.createFile('Rota.pdf', 'application/pdf').write('Last year');
+    await save('Rota.pdf', chunks());
+    expect(Object.fromEntries(await saved())).toEqual({ 'Rota.pdf': 'Last year', 'Rota (1).pdf': 'Rota' });
   });
 
   test('neither fails nor claims to have saved when the person cancels', async () => {
-    cancels = true;
+    Directory.picked = null;
     expect(await save(NAME, chunks())).toBe(false);
     expect(await saved()).toEqual([]);
   });
@@ -77,10 +94,20 @@ describe.each([
   });
 });
 
-test.each([
-  ['share sheet', onIphones, vi.mocked(shareAsync)],
-  ['folder picker', onAndroid, folderPicker],
-])('a phone’s %s that fails is reported', async (_, save, system) => {
-  system.mockRejectedValueOnce(new Error('Busy'));
-  await expect(save(NAME, chunks())).rejects.toThrow('Busy');
+describe.each([
+  ['an iPhone', onIphones, 'ios', shareSheet, 'shareAsync'],
+  ['an Android phone', onAndroid, 'android', Directory, 'pickDirectoryAsync'],
+] as const)('%s saves nothing, and reports', (_, save, system, dialog, opening) => {
+  beforeEach(() => void (Platform.OS = system));
+  afterEach(async () => expect(await inFolder()).toEqual([]));
+
+  test('that it ran out of space halfway', async () => {
+    disk.fillUpTo(3);
+    await expect(save(NAME, chunks())).rejects.toThrow('No space');
+  });
+
+  test('that the system’s dialog did not open', async () => {
+    vi.spyOn(dialog, opening).mockRejectedValue(new CodedError('ERR_UNEXPECTED'));
+    await expect(save(NAME, chunks())).rejects.toThrow('ERR_UNEXPECTED');
+  });
 });

@@ -111,13 +111,13 @@ test('a share that starts an iPhone app survives the sweep at launch, and leaves
 
 test('on Android the library’s copy goes, the person’s original stays, and one bad file stops no other', async () => {
   native.hasShareIntent.mockReturnValue(true);
-  const pathOf = (uri: string) => uri.slice('file://'.length);
+  const pathOf = (uri: string) => decodeURIComponent(uri.slice('file://'.length));
   const original = disk.put('storage/Rota.pdf');
   const { files } = await shared({
     files: [
       { contentUri: original, filePath: pathOf(original), fileName: 'Rota.pdf' },
       {
-        contentUri: disk.put('other-app/2'),
+        contentUri: disk.put('content/other-app/2'),
         filePath: pathOf(disk.put('cache/100% #2.pdf')),
         fileName: '100% #2.pdf',
       },
@@ -127,11 +127,11 @@ test('on Android the library’s copy goes, the person’s original stays, and o
   });
   expect(await Promise.all(files.map((file) => contentOf(file).catch(() => 'unreadable')))).toEqual([
     'storage/Rota.pdf',
-    'other-app/2',
+    'content/other-app/2',
     'unreadable',
   ]);
   for (const file of files) file.discard();
-  expect(disk.files()).toEqual(['other-app/2', 'storage/Rota.pdf']);
+  expect(disk.files()).toEqual(['content/other-app/2', 'storage/Rota.pdf']);
 });
 
 test('a shared link is a text', async () => {

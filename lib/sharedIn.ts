@@ -2,11 +2,10 @@ import { File, Paths } from 'expo-file-system';
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { getShareExtensionKey, ShareIntentModule } from 'expo-share-intent';
 import { z } from 'zod';
-import type { PickedFile, Share } from '@/services/files/pickedFile';
+import type { Share } from '@/services/files/pickedFile';
 import { parseJson } from '@/utils/parseJson';
-import { pickedFrom } from './fileHandles';
 import { discardPlainFile } from './plainFiles';
-import { plainPlace } from './plainFolder';
+import { adopt } from './plainFolder';
 
 // The library's hook drops Android's content address, which alone is sure to be readable. So this reads its events.
 
@@ -28,18 +27,6 @@ const Shared = z.object({
 /** How the iPhone's share extension opens the app. It names no screen. */
 export const isShareLink = (url: string | null): url is string => !!url?.includes('dataUrl=');
 
-async function adopt({
-  path,
-  contentUri,
-  fileName,
-  mimeType,
-}: z.infer<typeof SharedItem>): Promise<PickedFile> {
-  const { file, discard } = plainPlace('shared');
-  // A file that cannot be copied is named as unreadable later, and the others still go.
-  await (async () => new File(contentUri ?? path ?? '').copy(file))().catch(discard);
-  return pickedFrom(file, { name: fileName ?? '', mimeType, discard });
-}
-
 /** The iPhone's share extension leaves its plain copies in the folder that it shares with the app. */
 function clearExtensionCopies(): void {
   for (const folder of Object.values(Paths.appleSharedContainers)) {
@@ -54,7 +41,12 @@ async function read(value: unknown): Promise<Share> {
     weburls = [],
     files = [],
   } = Shared.parse(typeof value === 'string' ? parseJson(Shared, value) : value);
-  const adopted = await Promise.all(files.filter((item) => item.contentUri ?? item.path).map(adopt));
+  const adopted = await Promise.all(
+    files.flatMap(({ contentUri, path, fileName, mimeType }) => {
+      const uri = contentUri ?? path;
+      return uri ? adopt({ uri, name: fileName ?? '', mimeType }) : [];
+    }),
+  );
   for (const { filePath } of files)
     if (filePath) discardPlainFile(`file://${filePath.split('/').map(encodeURIComponent).join('/')}`);
   clearExtensionCopies();

@@ -21,6 +21,8 @@ export const attachments = inBothLanguages(
     classCamera: 'Class camera photos',
     classCameraHint: 'With faces and names hidden',
     drop: 'Drop photos and files here',
+    pickFailed:
+      'Nothing was added, because one of the files could not be read. If it is kept in the cloud, download it first.',
     size: sizeIn('en'),
 
     sendTo: (title: string): string => `Send to ${title}`,
@@ -101,6 +103,8 @@ export const attachments = inBothLanguages(
     classCamera: 'Fotos der Klassenkamera',
     classCameraHint: 'Mit verborgenen Gesichtern und Namen',
     drop: 'Fotos und Dateien hier ablegen',
+    pickFailed:
+      'Nichts wurde hinzugefügt, weil sich eine der Dateien nicht lesen ließ. Liegt sie in der Cloud, laden Sie sie zuerst herunter.',
     size: sizeIn('de'),
 
     sendTo: (title) => `An ${title} senden`,

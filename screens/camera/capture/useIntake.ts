@@ -3,7 +3,8 @@ import { LIMITS } from '@/constants/limits';
 import { useTexts } from '@/contexts/appearance';
 import { dismissNotice, notify } from '@/contexts/dialogs';
 import { useMessenger } from '@/contexts/messenger';
-import { attempt, useAction } from '@/contexts/useAction';
+import { pickThen } from '@/contexts/picking';
+import { useAction } from '@/contexts/useAction';
 import { announce } from '@/lib/accessibility';
 import type { Shutter } from '@/lib/camera';
 import { lightHaptic } from '@/lib/haptics';
@@ -76,6 +77,6 @@ export function useIntake(schoolId: string, to?: string): Intake {
     busy,
     openVault,
     take: (shutter) => run(() => take(shutter)),
-    pick: () => attempt(pickPhotos().then((files) => run(() => importAll(files)))),
+    pick: () => pickThen(pickPhotos, (files) => run(() => importAll(files))),
   };
 }

@@ -7,7 +7,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { IconButton, Row, Sheet } from '@/components/design-system';
 import { DropZone } from '@/components/DropZone';
 import { useTexts } from '@/contexts/appearance';
-import { attempt } from '@/contexts/useAction';
+import { pickThen } from '@/contexts/picking';
 import { images } from '@/lib/images';
 import { pickDocuments, pickPhotos } from '@/lib/pickers';
 import type { PickedFile } from '@/services/files/pickedFile';
@@ -34,7 +34,7 @@ export function AttachButton({ conversationId, composition }: ComposerProps): Re
 
   function choose(pick: typeof pickPhotos): void {
     setChoosing(false);
-    attempt(pick().then(add));
+    pickThen(pick, add);
   }
 
   function openVault(): void {

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Sheet } from '@/components/design-system';
 import { useTexts } from '@/contexts/appearance';
 import { useChat, useMessenger } from '@/contexts/messenger';
-import { attempt, useAction } from '@/contexts/useAction';
+import { pickThen } from '@/contexts/picking';
+import { useAction } from '@/contexts/useAction';
 import { pickDocuments, pickPhotos } from '@/lib/pickers';
 import type { Selection } from '@/services/files/selection';
 import type { Draft } from '@/services/storage/state';
@@ -42,7 +43,7 @@ export function ReviewSheet({ conversationId, selection, draft, onClose }: Revie
   const chat = useChat(conversationId);
   const { run, busy, error } = useAction();
   const caption = useRef(draft.text);
-  const add = (pick: typeof pickPhotos): void => attempt(pick().then((files) => selection.add(files)));
+  const add = (pick: typeof pickPhotos): void => pickThen(pick, (files) => selection.add(files));
 
   async function send(): Promise<void> {
     if (await sendSelection(chats, conversationId, selection, { ...draft, text: caption.current }))
