@@ -46,24 +46,51 @@ function usePermission(onDenied: () => void): boolean {
   return granted;
 }
 
+/** Android never answers for a picture whose view closes first, and the shutter would stay busy. */
+function useUntilClosed(): <T>(work: Promise<T>) => Promise<T> {
+  const abandon = useRef<(reason: Error) => void>(undefined);
+  useEffect(() => () => abandon.current?.(new Error('The camera was closed')), []);
+  return (work) =>
+    new Promise((resolve, reject) => {
+      abandon.current = reject;
+      work.then(resolve, reject);
+    });
+}
+
 /** Fills its parent. The camera runs for as long as this is mounted. */
 export function Viewfinder({ flips, flash, onReady, onFault, ref }: ViewfinderProps): ReactNode {
   const view = useRef<CameraView>(null);
   const granted = usePermission(() => onFault('denied'));
   const facing = flips % 2 === 0 ? 'back' : 'front';
+  const untilClosed = useUntilClosed();
+  const [started, setStarted] = useState(false);
+  const faultAtFlip = useRef<number>(undefined);
 
-  useImperativeHandle(ref, () => ({
-    async take() {
-      const picture = await view.current?.takePictureAsync({ quality: 1 });
-      if (!picture) throw new Error('The camera is not running');
-      return takePlainFile(picture.uri);
-    },
-  }));
+  // An iPhone says "ready" once for each view, and also right after it has reported a fault.
+  const reportReady = useEffectEvent(() => {
+    if (faultAtFlip.current !== flips) onReady({ facing, canFlip: true, hasFlash: true });
+  });
+  useEffect(() => {
+    if (started) reportReady();
+  }, [started, flips]);
+
+  function reportFault(): void {
+    faultAtFlip.current = flips;
+    onFault('missing');
+  }
+
+  async function take(): Promise<Uint8Array> {
+    // Android never answers before its camera has started.
+    const picture = started && (await view.current?.takePictureAsync({ quality: 1 }));
+    if (!picture) throw new Error('The camera is not running');
+    return takePlainFile(picture.uri);
+  }
+  useImperativeHandle(ref, () => ({ take: () => untilClosed(take()) }));
 
   if (!granted) return null;
+  // A flip keeps the view: on Android, one that closes stops the camera for its successor too.
   return (
     <CameraView
-      key={facing}
       ref={view}
       facing={facing}
       flash={flash ? (facing === 'back' ? 'on' : 'screen') : 'off'}
@@ -71,8 +98,8 @@ export function Viewfinder({ flips, flash, onReady, onFault, ref }: ViewfinderPr
       ratio="4:3"
       animateShutter={false}
       responsiveOrientationWhenOrientationLocked
-      onCameraReady={() => onReady({ facing, canFlip: true, hasFlash: true })}
-      onMountError={() => onFault('missing')}
+      onCameraReady={() => setStarted(true)}
+      onMountError={reportFault}
       style={StyleSheet.absoluteFill}
     />
   );
