@@ -60,9 +60,10 @@ test("ML Kit's reporting components are removed", () => {
   );
 });
 
-test('Android links the photo module, and builds the camera without its barcode scanner', async () => {
+test('Android links the photo module and the cover for recent apps, and builds the camera without its barcode scanner', async () => {
   const { modules, configuration } = await linked('android');
   expect(JSON.stringify(modules)).toContain('org.schoolstaffmessaging.phototools.PhotoToolsModule');
+  expect(JSON.stringify(modules)).toContain('org.schoolstaffmessaging.snapshotcover.SnapshotCoverPackage');
   expect(configuration.buildFromSource).toContain('expo-camera');
   expect(await read('android/gradle.properties')).toContain('expo.camera.barcode-scanner-enabled=false');
   expect(await read('ios/Podfile.properties.json')).toContain(
