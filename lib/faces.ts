@@ -9,8 +9,11 @@ import { nativeAdapter, type NativePicture } from './imaging/nativeAdapter';
 
 /** ML Kit wants a face to be 100 px wide. At this size, that is one in a row of thirty. */
 const LONG_SIDE = 3072;
+/** ML Kit refuses a narrower picture, in which it could see no face either. */
+const NARROWEST = 32;
 
 async function look(picture: NativePicture, area: Rect): Promise<Sighting[]> {
+  if (Math.min(area.width, area.height) < NARROWEST) return [];
   const faces = await photoTools().findFaces(picture.image, area);
   return faces.map((face) => ({
     box: toFractions({ ...face, x: area.x + face.x, y: area.y + face.y }, picture.size),

@@ -1,22 +1,8 @@
-import { ImageManipulator, type ImageRef } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { base64_variants, to_base64 } from 'react-native-libsodium';
 import { photoTools, type NativeImage } from '@/modules/photo-tools';
-import { areaOf, halvingSteps, type Rect, type Size } from '@/services/images/geometry';
+import { halvingSteps, longSideOf, type Rect, type Size } from '@/services/images/geometry';
 import type { ImageAdapter, Paint, Picture, Pixels } from '@/services/images/ports';
-
-const dataUri = (bytes: Uint8Array, mimeType: string): string =>
-  `data:${mimeType};base64,${to_base64(bytes, base64_variants.ORIGINAL)}`;
-
-/** The manipulator decodes, turns upright and resizes. Its `saveAsync` writes a plain file, so it is not used. */
-async function render(source: string | NativeImage, steps: Size[]): Promise<ImageRef> {
-  const context = ImageManipulator.manipulate(source);
-  try {
-    for (const step of steps) context.resize(step);
-    return await context.renderAsync();
-  } finally {
-    context.release();
-  }
-}
 
 export class NativePicture implements Picture {
   constructor(
@@ -35,9 +21,16 @@ export class NativePicture implements Picture {
   }
 
   async resized(size: Size): Promise<NativePicture> {
-    return pictureOf(await render(this.image, halvingSteps(this.size, size)));
+    const context = ImageManipulator.manipulate(this.image);
+    try {
+      for (const step of halvingSteps(this.size, size)) context.resize(step);
+      return new NativePicture(await context.renderAsync(), size);
+    } finally {
+      context.release();
+    }
   }
 
+  /** The manipulator's `saveAsync` would write a plain file. */
   encodeJpeg(quality: number): Promise<Uint8Array> {
     return photoTools().encodeJpeg(this.image, quality);
   }
@@ -47,21 +40,15 @@ export class NativePicture implements Picture {
   }
 }
 
-const pictureOf = (image: ImageRef): NativePicture =>
-  new NativePicture(image, { width: image.width, height: image.height });
-
 export const nativeAdapter: ImageAdapter<NativePicture> = {
-  async decode(bytes, { type }, limit) {
-    let picture = pictureOf(await render(dataUri(bytes, `image/${type}`), []));
-    const kept = limit(picture.size);
-    if (areaOf(kept) < areaOf(picture.size)) {
-      const full = picture;
-      picture = await full.resized(kept).finally(() => full.release());
-    }
-    // Painting nothing puts it on white, in sRGB.
-    await picture.paint([]);
-    return picture;
+  // The manipulator takes bytes only as a data address, and decodes at full size: too much for a phone's memory.
+  async decode(bytes, header, limit) {
+    const image = await photoTools().decode(bytes, longSideOf(limit(header)));
+    return new NativePicture(image, photoTools().sizeOf(image));
   },
 
-  link: (bytes, mimeType) => ({ uri: dataUri(bytes, mimeType), release: () => undefined }),
+  link: (bytes, mimeType) => ({
+    uri: `data:${mimeType};base64,${to_base64(bytes, base64_variants.ORIGINAL)}`,
+    release: () => undefined,
+  }),
 };

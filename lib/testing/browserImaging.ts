@@ -1,0 +1,100 @@
+import { vi } from 'vitest';
+import { areaOf, toFractions, type Rect } from '@/services/images/geometry';
+import type { Pixels } from '@/services/images/ports';
+import { drawn } from '../imaging/testing/pictures';
+import { free, hold } from './imageMemory';
+import {
+  cropped,
+  decoded,
+  encoded,
+  faceIn,
+  overlaid,
+  scaled,
+  type Scene,
+  sceneOf,
+  sceneOfPixels,
+} from './scenes';
+
+// A browser's canvas, decoder and workers, with the limits of the strictest: Safari's canvas and Chromium's formats.
+
+const LARGEST_CANVAS = 4096 * 4096;
+
+export const workers = { running: 0 };
+
+/** It is its own context. */
+class OffscreenCanvas {
+  canvas = this;
+  fillStyle = '';
+  scene: Scene;
+
+  constructor(width: number, height: number) {
+    this.scene = sceneOf({ width, height }, () => 0);
+  }
+  /** Only ever set to 0, which gives the memory back. */
+  set width(width: number) {
+    this.scene = sceneOf({ width, height: 0 }, () => 0);
+    free(this);
+  }
+
+  getContext() {
+    if (areaOf(this.scene) > LARGEST_CANVAS) return null;
+    hold(this, this.scene);
+    return this;
+  }
+  fillText() {}
+  fillRect(x: number, y: number, width: number, height: number) {
+    const colour = this.fillStyle === 'white' ? 0xffffff : parseInt(this.fillStyle.slice(1), 16);
+    this.draw({ x, y, width, height }, () => colour);
+  }
+  drawImage({ scene }: { scene: Scene }, x: number, y: number, width: number, height: number) {
+    if (areaOf(scene) === 0) throw new DOMException('', 'InvalidStateError');
+    this.draw({ x, y, width, height }, scaled(scene, { width, height }).at);
+  }
+  putImageData = (pixels: Pixels) => (this.scene = sceneOfPixels(pixels));
+  getImageData = (x: number, y: number, width: number, height: number) =>
+    drawn({ width, height }, cropped(this.scene, { x, y, width, height }).at);
+  convertToBlob = async () => new Blob([encoded(this.scene)]);
+
+  private draw(rect: Rect, at: Scene['at']) {
+    this.scene = overlaid(this.scene, rect, at);
+  }
+}
+
+class ImageData {
+  constructor(
+    public data: Uint8ClampedArray,
+    public width: number,
+    public height: number,
+  ) {}
+}
+
+async function createImageBitmap(source: Blob | ImageData) {
+  if (source instanceof Blob && source.type === 'image/heic') throw new DOMException('', 'InvalidStateError');
+  const scene =
+    source instanceof Blob ? decoded(Buffer.from(await source.arrayBuffer())) : sceneOfPixels(source);
+  return { width: scene.width, height: scene.height, scene, close() {} };
+}
+
+const ANSWERS = {
+  '/imaging/heicDecoder.js': (bytes: Uint8Array) => drawn(decoded(bytes), decoded(bytes).at),
+  '/imaging/faceFinder.js': (passes: { pixels: Pixels }[]) =>
+    passes.map(({ pixels }) => {
+      const face = faceIn(sceneOfPixels(pixels));
+      return face ? [{ box: toFractions(face, pixels), score: 0.9 }] : [];
+    }),
+};
+
+class Worker {
+  onmessage!: (event: object) => void;
+
+  constructor(private readonly script: string) {
+    workers.running++;
+  }
+  postMessage(question: unknown) {
+    queueMicrotask(() => this.onmessage({ data: { answer: ANSWERS[this.script](question) } }));
+  }
+  terminate = () => workers.running--;
+}
+
+for (const [name, value] of Object.entries({ OffscreenCanvas, ImageData, createImageBitmap, Worker }))
+  vi.stubGlobal(name, value);

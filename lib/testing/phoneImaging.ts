@@ -1,0 +1,91 @@
+import { bottomOf, fitWithin, rightOf, type Rect, type Size } from '@/services/images/geometry';
+import type { Paint } from '@/services/images/ports';
+import { drawn, withExif } from '../imaging/testing/pictures';
+import { onAndroid, requireNativeModule } from './expoNative';
+import { free, hold } from './imageMemory';
+import { cropped, decoded, encoded, faceIn, overlaid, scaled, type Scene } from './scenes';
+
+// The native halves of expo-image-manipulator and of modules/photo-tools. They leave a blur's cells sharp, and
+// write no text.
+
+/** As FaceFinder.kt sets it, in shares of the width. Vision states no such limit, so it gets the same. */
+const SMALLEST_FACE = 0.02;
+const ML_KIT_SMALLEST_SIDE = 32;
+
+class SharedImage {
+  private kept: Scene | null;
+
+  constructor(scene: Scene) {
+    hold(this, scene);
+    this.kept = scene;
+  }
+  get scene() {
+    if (!this.kept) throw new Error('Cannot use shared object that was already released');
+    return this.kept;
+  }
+  release() {
+    this.kept = null;
+    free(this);
+  }
+}
+
+/** Native records take these as integers, and both systems refuse to cut outside a picture. */
+function partOf({ scene }: SharedImage, area: Rect) {
+  const whole = Object.values(area).every(Number.isInteger);
+  const inside = area.x >= 0 && area.y >= 0 && rightOf(area) <= scene.width && bottomOf(area) <= scene.height;
+  if (!whole || !inside || area.width < 1 || area.height < 1) throw new Error('Not an area of the picture');
+  return cropped(scene, area);
+}
+
+function painted(scene: Scene, { rect, columns, rows, cells }: Paint) {
+  return overlaid(scene, rect, (x, y) => {
+    const [column, row] = [Math.floor((x * columns) / rect.width), Math.floor((y * rows) / rect.height)];
+    return cells[row * columns + column];
+  });
+}
+
+/** Each step needs its source and its result at once, and the context holds the last until it is released. */
+requireNativeModule('ExpoImageManipulator').manipulate = (source: SharedImage) => {
+  const sizes: Size[] = [];
+  let last: SharedImage | undefined;
+  return {
+    resize: (size: Size) => sizes.push(size),
+    async renderAsync() {
+      for (const size of sizes) {
+        if (size.width < 1 || size.height < 1) throw new Error('width and height must be > 0');
+        const next = new SharedImage(scaled((last ?? source).scene, size));
+        last?.release();
+        last = next;
+      }
+      return new SharedImage((last ?? source).scene);
+    },
+    release: () => last?.release(),
+  };
+};
+
+Object.assign(requireNativeModule('PhotoTools'), {
+  async decode(bytes: Uint8Array, longSide: number) {
+    const scene = decoded(bytes);
+    const shrunk = new SharedImage(scaled(scene, fitWithin(scene, longSide)));
+    try {
+      return new SharedImage(shrunk.scene);
+    } finally {
+      shrunk.release();
+    }
+  },
+  sizeOf: ({ scene: { width, height } }: SharedImage) => ({ width, height }),
+  paint: async ({ scene }: SharedImage, paints: Paint[]) => new SharedImage(paints.reduce(painted, scene)),
+  read: async (image: SharedImage, area: Rect) => drawn(area, partOf(image, area).at).data,
+
+  // UIKit writes an EXIF segment of its own.
+  encodeJpeg: async ({ scene }: SharedImage) => (onAndroid() ? encoded(scene) : withExif(encoded(scene))),
+
+  async findFaces(image: SharedImage, area: Rect) {
+    const part = new SharedImage(partOf(image, area));
+    const face = faceIn(part.scene);
+    part.release();
+    if (onAndroid() && Math.min(area.width, area.height) < ML_KIT_SMALLEST_SIDE)
+      throw new Error('The picture is too small');
+    return face && face.width >= SMALLEST_FACE * area.width ? [face] : [];
+  },
+});
