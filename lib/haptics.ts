@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
-/** Marks a main action. */
+/** Marks a main action, where the device can. */
 export function lightHaptic(): void {
-  void impactAsync(ImpactFeedbackStyle.Light);
+  impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
 }
