@@ -5,6 +5,7 @@ import { ScreenStack } from '@/components/ScreenStack';
 import { launch, useLaunch } from '@/contexts/launch';
 import { keepOfflineCopy } from '@/lib/offlineCopy';
 import { Broken, LaunchScreen } from '@/screens/entrance/LaunchScreen';
+import { PageTitle } from '@/screens/frame/PageTitle';
 
 void SplashScreen.preventAutoHideAsync();
 void launch().then(keepOfflineCopy);
@@ -28,5 +29,10 @@ export default function RootLayout(): ReactNode {
   useEffect(() => {
     if (stage !== 'loading') void SplashScreen.hideAsync();
   }, [stage]);
-  return <Providers>{stage === 'running' ? <ScreenStack /> : <LaunchScreen />}</Providers>;
+  return (
+    <Providers>
+      <PageTitle />
+      {stage === 'running' ? <ScreenStack /> : <LaunchScreen />}
+    </Providers>
+  );
 }

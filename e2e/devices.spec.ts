@@ -101,6 +101,7 @@ test('the newer of two tabs takes over, and the app opens with the server away',
   const newer = await page.context().newPage();
   await newer.goto(`/chat/${chat}`);
   await expect(button(page, 'Use here')).toBeVisible();
+  await expect(page).toHaveTitle(/^Open in another tab/);
   await school.write(ben, ada, 'Two');
   await expect(newer.getByRole('log')).toContainText('Two');
   await send({ page: newer }, 'Three');

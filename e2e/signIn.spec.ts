@@ -19,6 +19,9 @@ test('check 1: an invited address signs in, joins, and finds Home empty, by keyb
   await keyboard.press('Enter');
 
   await expect(page.getByRole('heading', { name: 'Check your email' })).toBeFocused();
+  // As when a phone discards the tab while the mail is being read.
+  await page.reload();
+  await expect(page).toHaveTitle('Sign in – School Staff Messaging');
   await tabTo(field(page, 'Sign-in code'));
   await keyboard.insertText('AAAAA-AAAAA');
   await keyboard.press('Enter');

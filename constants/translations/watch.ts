@@ -2,6 +2,7 @@ import { inBothLanguages } from './inBothLanguages';
 
 export const watch = inBothLanguages(
   {
+    name: 'Watch',
     pair: 'Pair a watch',
     pairSteps:
       'Open the app on your Wear OS watch, and type the code that it shows. The watch can then read and answer your new messages.',
@@ -26,6 +27,7 @@ export const watch = inBothLanguages(
     cannotReply: 'You can no longer reply here.',
   },
   {
+    name: 'Uhr',
     pair: 'Uhr koppeln',
     pairSteps:
       'Öffnen Sie die App auf Ihrer Wear-OS-Uhr und geben Sie den Code ein, den sie zeigt. Die Uhr kann dann Ihre neuen Nachrichten lesen und beantworten.',

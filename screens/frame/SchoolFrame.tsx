@@ -2,27 +2,14 @@ import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { SIZE } from '@/constants/theme';
-import { useTexts } from '@/contexts/appearance';
 import { useDialogs } from '@/contexts/dialogs';
 import { useLocalState, useMessenger, useSchool } from '@/contexts/messenger';
 import { themedStyles, useLayout } from '@/contexts/theme';
 import { attempt } from '@/contexts/useAction';
-import { showUnreadInTitle } from '@/lib/unreadTitle';
-import { unreadIn } from '@/services/chats/unread';
 import { HomeScreen } from '../home/HomeScreen';
 import { ShareWatcher } from '../share/ShareWatcher';
 import { tabOf, WithTabBar } from './TabBar';
 import { useNotificationLinks } from './useNotificationLinks';
-
-function UnreadTitle(): null {
-  const { appName } = useTexts().common;
-  const unread = useLocalState((state) => unreadIn(state));
-  useEffect(() => {
-    showUnreadInTitle(unread, appName);
-    return () => showUnreadInTitle(0, appName);
-  }, [unread, appName]);
-  return null;
-}
 
 /** Keeps Home on the school that it shows, so that a removal from it is explained and not just passed over. */
 function useChosenSchool(path: string): void {
@@ -60,7 +47,6 @@ export function SchoolFrame({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <WithTabBar shown={wide && tab !== undefined}>
-      <UnreadTitle />
       <ShareWatcher />
       <View style={styles.panes}>
         {wide && tab === 'home' && (
