@@ -15,6 +15,7 @@ import { matchSurroundings } from '@/lib/surroundings';
 import { useSystemTextScale } from '@/lib/systemText';
 import { clamp } from '@/utils/clamp';
 import { useAppearance, useLanguage } from './appearance';
+import { type Hyphenate, useHyphenation } from './useHyphenation';
 
 const MAX_ICON_SCALE = 1.5;
 
@@ -29,13 +30,16 @@ export type Theme = {
   font(variant: TypeVariant, maxScale?: number): TextStyle & { fontSize: number; lineHeight: number };
   /** An icon's or avatar's size, which follows the text's part of the way. */
   grown(size: number): number;
+  /** With large text, lets long words break at a hyphen. */
+  hyphenate: Hyphenate | undefined;
 };
 
-function createTheme(dark: boolean, textScale: number): Theme {
+function createTheme(dark: boolean, textScale: number, hyphenate: Theme['hyphenate']): Theme {
   return {
     colors: PALETTES[dark ? 'dark' : 'light'],
     dark,
     textScale,
+    hyphenate,
     largeText: textScale >= LARGE_TEXT_SCALE,
     font(variant, maxScale = MAX_TEXT_SCALE) {
       const { size, leading, weight } = TYPE[variant];
@@ -59,11 +63,10 @@ export const [ThemeProvider, useTheme] = createContextHook((): Theme => {
   const systemScheme = useColorScheme();
   const systemScale = useSystemTextScale();
   const dark = (scheme === 'system' ? systemScheme : scheme) === 'dark';
+  const scale = Math.min(systemScale * textScale, MAX_TEXT_SCALE);
+  const hyphenate = useHyphenation(language, scale);
 
-  const theme = useMemo(
-    () => createTheme(dark, Math.min(systemScale * textScale, MAX_TEXT_SCALE)),
-    [dark, systemScale, textScale],
-  );
+  const theme = useMemo(() => createTheme(dark, scale, hyphenate), [dark, scale, hyphenate]);
   useEffect(() => matchSurroundings({ colors: theme.colors, scheme, language }), [theme, scheme, language]);
   return theme;
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useEffect } from 'react';
+import { Children, type ReactNode, type Ref, useEffect } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import type { ColorName, TypeVariant } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme';
@@ -27,15 +27,18 @@ export function Text({
   maxScale,
   lines,
   style,
+  children,
   ...rest
 }: TextProps): ReactNode {
-  const { font, colors } = useTheme();
+  const { font, colors, hyphenate } = useTheme();
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...(lines && { numberOfLines: lines, dataSet: { shortened: true } })}
       // `font` already includes the system's text size.
       allowFontScaling={false}
+      // Android breaks at a soft hyphen only if it may hyphenate.
+      android_hyphenationFrequency={hyphenate ? 'normal' : 'none'}
       {...rest}
       style={[
         styles.wrapping,
@@ -46,7 +49,11 @@ export function Text({
         centered && styles.centered,
         style,
       ]}
-    />
+    >
+      {hyphenate
+        ? Children.map(children, (child) => (typeof child === 'string' ? hyphenate(child, maxScale) : child))
+        : children}
+    </NativeText>
   );
 }
 

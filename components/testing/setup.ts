@@ -15,6 +15,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+// An animation would go on changing the screen between a test's steps.
+jest.mock('@/contexts/useReducedMotion', () => ({ useReducedMotion: () => true }));
+// Tests look for whole words, and the patterns would arrive at any moment.
+jest.mock('@/contexts/useHyphenation', () => ({ useHyphenation: () => undefined }));
+
 // A closing sheet hands the focus back in the next frame, which must come before the test's modules are gone.
 afterAll(() => new Promise(requestAnimationFrame));
 

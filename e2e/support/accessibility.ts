@@ -30,10 +30,14 @@ export async function expectAccessible(page: Page) {
     await switchTheme(page, theme);
     const violations = await page.evaluate(async (runOnly) => {
       const result = await window.axe.run({ runOnly, resultTypes: ['violations'], preload: false });
+      // axe takes a soft hyphen for a letter, which no one sees or says.
+      const differsBySoftHyphen = (id, { target }) =>
+        id === 'label-content-name-mismatch' &&
+        document.querySelector(target[0]).textContent.includes('\u00AD');
       return result.violations.flatMap(({ id, nodes }) =>
-        nodes.map(
-          (node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')} ${node.failureSummary}`,
-        ),
+        nodes
+          .filter((node) => !differsBySoftHyphen(id, node))
+          .map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')} ${node.failureSummary}`),
       );
     }, WCAG_22_AA);
     expect(violations, `axe in the ${theme} theme`).toEqual([]);
