@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-/** Waits for the control, and presses it. */
-export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** Waits for the control, presses it, and lets what follows at once happen. */
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
 import { fakeSchool } from '@/components/testing/fakeSchool';
 import { press } from '@/components/testing/press';
 import { renderScreen } from '@/components/testing/renderScreen';
@@ -160,6 +160,19 @@ test('an unsaved edit outlasts leaving the chat, a slip onto Reply, and its mess
   await screen.findByText(/has been deleted\. What you typed is now a draft\.$/);
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Room 5, at ten');
   expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+});
+
+test('a half-written poll outlasts a turn of the tablet that hides its button', async () => {
+  const window = Dimensions.get('window');
+  const resize = (width) => act(() => Dimensions.set({ window: { ...window, width, fontScale: 1 } }));
+  await (await chatWithBen()).show();
+  resize(1200);
+  fireEvent.changeText(screen.getByLabelText('Message'), 'A draft');
+  await press('New poll');
+  fireEvent.changeText(screen.getByLabelText('Question'), 'Where?');
+  resize(600);
+  expect(screen.getByLabelText('Question')).toHaveDisplayValue('Where?');
+  act(() => Dimensions.set({ window }));
 });
 
 test('an arrival is announced once, and notices say what to do', async () => {

@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Hash from 'lucide-react-native/icons/hash';
 import Pin from 'lucide-react-native/icons/pin';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DeliveryMark } from '@/components/DeliveryMark';
 import { Avatar, Count, Icon, IconButton, RoundIcon, Tap, Text } from '@/components/design-system';
@@ -14,6 +14,7 @@ import type { ChatSummary } from '@/services/chats/summaries';
 import { sameJson } from '@/utils/sameJson';
 import { ChatOptions } from './ChatOptions';
 import { useExcerpt, useNamesakeNote } from './useExcerpt';
+import { useHomeState } from './useHomeState';
 
 type ChatListRowProps = { chat: ChatSummary; isOpen: boolean };
 
@@ -21,7 +22,7 @@ function ChatListRowView({ chat, isOpen }: ChatListRowProps): ReactNode {
   const styles = useStyles();
   const { chat: chatTexts, common, dates, home, previews } = useTexts();
   const { largeText } = useTheme();
-  const [hasOptions, setHasOptions] = useState(false);
+  const [hasOptions, setHasOptions] = useHomeState(`options ${chat.id}`, false);
   const { id, title, last, unread, markedUnread, pinned, unsent } = chat;
   const today = useToday();
   const note = useNamesakeNote(chat);

@@ -4,7 +4,7 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { Button, EmptyState, IconButton, Loading, Screen, TopBar } from '@/components/design-system';
 import { SearchField } from '@/components/form';
 import { LongList } from '@/components/LongList';
@@ -16,6 +16,7 @@ import { HomeBanners, Invitations } from './HomeBanners';
 import { SchoolSwitcher } from './SchoolSwitcher';
 import { SearchResults } from './SearchResults';
 import { TeamList } from './TeamList';
+import { useHomeState } from './useHomeState';
 
 type HomeScreenProps = {
   /** The conversation that is shown beside the list. */
@@ -28,8 +29,8 @@ function Conversations({ query, openId }: HomeScreenProps & { query: string }): 
     chat: { delivery },
   } = useTexts();
   const { schoolId } = useSchool();
-  const { status, caughtUp } = useConnection();
-  // Deferred, so that the list never holds up the conversation beside it.
+  // Deferred, so that the list never holds up the conversation beside it. Both are, or it would seem empty for a moment.
+  const { status, caughtUp } = useDeferredValue(useConnection());
   const state = useDeferredValue(useLocalState((whole) => whole));
   const chats = useMemo(() => chatsOf(state, schoolId), [state, schoolId]);
   const teams = state.teams.filter((team) => team.schoolId === schoolId);
@@ -55,8 +56,8 @@ function Conversations({ query, openId }: HomeScreenProps & { query: string }): 
 
 export function HomeScreen({ openId }: HomeScreenProps): ReactNode {
   const { home, entrance, teams } = useTexts();
-  const { schoolName, status } = useSchool();
-  const [typed, setTyped] = useState('');
+  const { schoolId, schoolName, status } = useSchool();
+  const [typed, setTyped] = useHomeState(`search ${schoolId}`, '');
   const query = typed.trim();
 
   if (status === 'removed') {

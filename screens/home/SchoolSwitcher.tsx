@@ -1,13 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import School from 'lucide-react-native/icons/school';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Icon, Row, Section, Sheet } from '@/components/design-system';
 import { useTexts } from '@/contexts/appearance';
 import { useLocalState, useMessenger, useSchool } from '@/contexts/messenger';
 import { attempt } from '@/contexts/useAction';
 import { unreadIn } from '@/services/chats/unread';
 import type { Membership } from '@/types/account';
+import { useHomeState } from './useHomeState';
 
 function SchoolRow({ school, onChoose }: { school: Membership; onChoose(): void }): ReactNode {
   const { common, home } = useTexts();
@@ -36,7 +37,7 @@ export function SchoolSwitcher(): ReactNode {
   const { schoolId } = useSchool();
   const memberships = useLocalState(({ account }) => account.memberships);
   const elsewhere = useLocalState((state) => unreadIn(state) - unreadIn(state, schoolId));
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useHomeState('switcher', false);
   const schools = memberships.filter((school) => school.status === 'active' || school.schoolId === schoolId);
   if (schools.length < 2) return null;
 

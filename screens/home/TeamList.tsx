@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Row, Section, SectionLabel } from '@/components/design-system';
 import { SPACE } from '@/constants/theme';
@@ -11,12 +11,13 @@ import { useTexts } from '@/contexts/appearance';
 import type { ChatSummary } from '@/services/chats/summaries';
 import type { Team } from '@/types/conversations';
 import { ChatListRow } from './ChatListRow';
+import { useHomeState } from './useHomeState';
 
 type Listed = { chats: ChatSummary[]; openId: string | undefined };
 
 function TeamCard({ team, chats, openId }: Listed & { team: Team }): ReactNode {
   const { common, home, teams } = useTexts();
-  const [expanded, setExpanded] = useState(true);
+  const [expanded, setExpanded] = useHomeState(`expanded ${team.id}`, true);
   const channels = chats.filter(({ teamId }) => teamId === team.id);
   const unread = channels.reduce((sum, chat) => sum + (chat.unread || Number(chat.markedUnread)), 0);
   const subtitle = home.channels(channels.length);

@@ -51,7 +51,8 @@ function Writing({ chat, field }: ComposerProps): ReactNode {
   const selection = useRef<Selection>(null);
   const subject = editing?.target ?? replyTo;
   const lines = clamp(Math.floor((height * MOST_OF_SCREEN) / lineHeight), 1, MOST_LINES);
-  const attach = !editing && <AttachButton conversationId={chat.id} composition={composition} />;
+  // The key keeps the chosen files when a change of text size moves the button.
+  const attach = !editing && <AttachButton key="attach" conversationId={chat.id} composition={composition} />;
 
   useGrowing(field, text);
   useDeletionWhileEditing(chat, editing?.target);
@@ -89,8 +90,8 @@ function Writing({ chat, field }: ComposerProps): ReactNode {
           />
         </View>
         {largeText && attach}
-        {!editing && (wide || !text) && <PollButton conversationId={chat.id} />}
-        {wide && <InsertEmoji chat={chat} selection={selection} />}
+        {!editing && <PollButton conversationId={chat.id} hidden={!wide && text !== ''} />}
+        <InsertEmoji chat={chat} selection={selection} />
         {!editing && !text && <VoiceButton conversationId={chat.id} composition={composition} />}
         <IconButton
           label={editing ? common.save : words.composer.send}

@@ -2,6 +2,7 @@ import Smile from 'lucide-react-native/icons/smile';
 import { type ReactNode, type RefObject, useState } from 'react';
 import { IconButton } from '@/components/design-system';
 import { useTexts } from '@/contexts/appearance';
+import { useLayout } from '@/contexts/theme';
 import { EmojiSheet } from '../emoji/EmojiSheet';
 import type { OpenChat } from '../useOpenChat';
 
@@ -16,6 +17,7 @@ export function InsertEmoji({
   selection: RefObject<Selection | null>;
 }): ReactNode {
   const { title } = useTexts().chat.emoji;
+  const { wide } = useLayout();
   const [open, setOpen] = useState(false);
 
   function insert(emoji: string): void {
@@ -27,7 +29,7 @@ export function InsertEmoji({
 
   return (
     <>
-      <IconButton label={title} icon={Smile} onPress={() => setOpen(true)} />
+      {wide && <IconButton label={title} icon={Smile} onPress={() => setOpen(true)} />}
       <EmojiSheet open={open} onPick={insert} onClose={() => setOpen(false)} onClosed={chat.focusField} />
     </>
   );
