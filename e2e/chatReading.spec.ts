@@ -204,6 +204,9 @@ test('a screen reader and a keyboard reach all of a chat, also at the largest te
     await expectAccessible(page);
     await choose(page, 'Note 3', 'More emoji');
     await expect(button(page, 'grinning face')).toBeVisible();
+    await page.getByRole('tab', { name: 'People' }).click();
+    await page.getByRole('radio').last().click();
+    await expect(button(page, 'thumbs up: dark skin tone')).toBeVisible();
     await expectAccessible(page);
     await keyboard.press('Escape');
     await expect(button(page, 'More emoji')).toBeFocused();
@@ -222,6 +225,10 @@ test('a screen reader and a keyboard reach all of a chat, also at the largest te
     await expectNothingLost(page);
     await message(page, 'Fire drill at ten').press('Enter');
     await expectNothingLost(page);
+    await button(page, 'More emoji').click();
+    await field(page, 'Search').fill('thumbs up');
+    await expect(button(page, 'thumbs up: dark skin tone'), 'the tone outlasts a reload').toBeVisible();
+    await button(page.getByRole('dialog', { name: 'Emoji' }), 'Close').click();
     await menu(page).getByRole('button', { name: 'Reply' }).click();
 
     await page.setViewportSize({ width: 320, height: 340 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Button, Text } from '@/components/design-system';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -6,10 +6,22 @@ import { useTexts } from '@/contexts/appearance';
 import { useLocalState, useMessenger } from '@/contexts/messenger';
 import { themedStyles } from '@/contexts/theme';
 import { attempt } from '@/contexts/useAction';
+import { announce } from '@/lib/accessibility';
 import { previewOfBody } from '@/services/chats/preview';
 import type { ChatSummary } from '@/services/chats/summaries';
 import type { ChatRow, MessageRow } from '@/services/chats/views';
 import { Remark } from './Dial';
+
+/** Says how a reply fares, from when it is queued. One that was sent before the screen opened starts silent. */
+function useSpokenDelivery({ index, delivery }: MessageRow): void {
+  const words = useTexts().chat.delivery;
+  const state = delivery?.state;
+  const said = useRef(index === null ? undefined : state);
+  useEffect(() => {
+    if (state && state !== said.current) announce(words[state]);
+    said.current = state;
+  }, [state, words]);
+}
 
 function Bubble({ row, sender }: { row: MessageRow; sender: string }): ReactNode {
   const styles = useStyles();
@@ -21,6 +33,7 @@ function Bubble({ row, sender }: { row: MessageRow; sender: string }): ReactNode
   const about = previews.line(status === 'readable' ? preview : { ...preview, kind: status });
   const heading = [sender, row.fromNewDevice && chat.newDevice, dates.brief(row.sentAt)];
   const soft = own ? 'onFillSoft' : 'textSoft';
+  useSpokenDelivery(row);
 
   return (
     <>
@@ -32,7 +45,7 @@ function Bubble({ row, sender }: { row: MessageRow; sender: string }): ReactNode
           {[about, text].filter(Boolean).join('\n')}
         </Text>
         {delivery && (
-          <Text variant="caption" color={soft} aria-live="polite">
+          <Text variant="caption" color={soft}>
             {chat.delivery[delivery.state]}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 import { fakeSchool, signedOutClient } from '@/components/testing/fakeSchool';
 import { renderScreen } from '@/components/testing/renderScreen';
 import { useForeground } from '@/contexts/useForeground';
@@ -47,8 +48,10 @@ test('offline, a message is read, and replies wait in order', async () => {
   expect(await screen.findByText('Can you cover 4B?')).toBeOnTheScreen();
   await waitFor(() => expect(messenger.state.getState().progress[chat].unread).toBe(0));
 
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
   fireEvent.press(screen.getByRole('button', { name: 'On my way' }));
   await screen.findByText('Waiting to send');
+  await waitFor(() => expect(announce.mock.calls.map(([words]) => words)).toEqual(['Waiting to send']));
   fireEvent.changeText(screen.getByLabelText('Dictate or type'), 'Which room? ');
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   await waitFor(() => expect(screen.getAllByText('Waiting to send')).toHaveLength(2));

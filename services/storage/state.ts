@@ -43,6 +43,8 @@ export type Preferences = {
   aiHelpOn: boolean;
   notifyMode: 'all' | 'mentions' | 'off';
   recoveryOfferDismissed: boolean;
+  /** In the emoji picker. 0 is the plain yellow. */
+  skinTone?: number;
 };
 
 export const DEFAULT_PREFERENCES: Preferences = {

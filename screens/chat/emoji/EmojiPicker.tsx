@@ -9,12 +9,13 @@ import Smile from 'lucide-react-native/icons/smile';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { create } from 'zustand';
 import { IconButton, type IconShape, NoResults, SectionLabel } from '@/components/design-system';
 import { SearchField } from '@/components/form';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useLanguage, useTexts } from '@/contexts/appearance';
+import { useLocalState, useMessenger } from '@/contexts/messenger';
 import { themedStyles } from '@/contexts/theme';
+import { attempt } from '@/contexts/useAction';
 import { type EmojiGroup, emojiIn, findEmoji, inTone } from './catalogue';
 import { EmojiButton } from './EmojiButton';
 import type { PickerProps } from './EmojiSheet';
@@ -34,12 +35,13 @@ const ICONS: Record<EmojiGroup, IconShape> = {
 /** The nine groups fit on one line of a phone. */
 const TAB_WIDTH = 36;
 
-const useTone = create<number>(() => 0);
+const useTone = (): number => useLocalState(({ preferences }) => preferences.skinTone ?? 0);
 
 function Tones(): ReactNode {
   const styles = useStyles();
   const { skinTone } = useTexts().chat.emoji;
   const [language, chosen] = [useLanguage(), useTone()];
+  const messenger = useMessenger();
   const [sample] = emojiIn('people');
   return (
     <View role="radiogroup" aria-label={skinTone} style={styles.tones}>
@@ -52,7 +54,7 @@ function Tones(): ReactNode {
           chosen={tone === chosen}
           aria-checked={tone === chosen}
           reachedByArrows={tone !== chosen}
-          onPress={() => useTone.setState(tone, true)}
+          onPress={() => attempt(messenger.prefer({ skinTone: tone }))}
         />
       ))}
     </View>
