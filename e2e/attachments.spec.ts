@@ -163,6 +163,13 @@ test('photos and files are reviewed, viewed, saved, listed and deleted', async (
     await button(ben.page, 'Zoom out').click();
     await ben.page.keyboard.press('ArrowRight');
     await expect(picture).toHaveAccessibleName('Photo 2 of 2');
+    await viewer(ben.page)
+      .getByTestId('stage')
+      .hover({ position: { x: 100, y: 300 } });
+    await ben.page.mouse.down();
+    await ben.page.mouse.move(300, 400, { steps: 4 });
+    await ben.page.mouse.up();
+    await expect(picture).toHaveAccessibleName(/^Photo 1 of 2/);
     await ben.page.mouse.dblclick(195, 400);
     await expect.poll(async () => (await box()).width).toBe(3 * 390);
     await ben.page.keyboard.press('Escape');

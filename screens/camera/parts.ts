@@ -1,4 +1,5 @@
 export { CameraScreen } from './capture/CameraScreen';
 export { EditorScreen } from './editor/EditorScreen';
 export { HideFaces } from './share/HideFaces';
+export { ZoomSurface } from './stage/ZoomSurface';
 export { VaultScreen } from './vault/VaultScreen';

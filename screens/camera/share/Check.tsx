@@ -14,30 +14,13 @@ import { moveFocus } from '@/lib/accessibility';
 import { images } from '@/lib/images';
 import type { Photo } from '@/services/images/pictures';
 import type { Draft } from '../drafts';
-import type { Pointer } from '../stage/gestures';
+import { lookingThrough } from '../stage/looking';
 import { PhotoStage } from '../stage/PhotoStage';
 import { StageLayout } from '../stage/StageLayout';
 import { Zoom } from '../stage/zoom';
 import { reasonFor, whatIsHidden } from '../wording';
 
 const TOOLS_HEIGHT = 272;
-const CLOSER = 3;
-
-function lookingThrough(zoom: Zoom): Pointer {
-  return {
-    tap: (at) => zoom.zoomTo(zoom.level > 1 ? 1 : CLOSER, at),
-    dragFrom(start) {
-      let last = start;
-      return {
-        move(to) {
-          zoom.pan({ x: to.x - last.x, y: to.y - last.y });
-          last = to;
-        },
-        end() {},
-      };
-    },
-  };
-}
 
 type FinalPixelsProps = { photo: Photo; onShown(): void; onBroken(): void };
 

@@ -20,7 +20,7 @@ const UNMEASURED: Size = { width: 1, height: 1 };
 export class Zoom {
   readonly sight;
 
-  constructor(readonly photo: Size) {
+  constructor(public photo: Size) {
     this.sight = createStore(() => this.sightOf(FITTED, UNMEASURED));
   }
 
@@ -34,6 +34,12 @@ export class Zoom {
 
   get layout(): Layout {
     return { photo: this.photo, stage: this.sight.getState().stage };
+  }
+
+  /** Goes on to another photo, fitted. */
+  turnTo(photo: Size): void {
+    this.photo = photo;
+    this.sight.setState(this.sightOf(FITTED, this.layout.stage));
   }
 
   resize({ width, height }: Size): void {

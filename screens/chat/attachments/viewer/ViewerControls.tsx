@@ -15,7 +15,7 @@ import { themedStyles } from '@/contexts/theme';
 import { announce } from '@/lib/accessibility';
 import { MAX_ZOOM } from '@/services/redaction/viewport';
 import { clamp } from '@/utils/clamp';
-import type { Direction, Zoom } from './useZoom';
+import type { Direction, Zooming } from './useZoom';
 
 const ARROWS = { left: ArrowLeft, up: ArrowUp, down: ArrowDown, right: ArrowRight };
 
@@ -27,7 +27,7 @@ export function StageButton({ spent, ...button }: StageButtonProps): ReactNode {
 }
 
 /** Dragging, by single taps. */
-export function LookButtons({ look }: Pick<Zoom, 'look'>): ReactNode {
+export function LookButtons({ look }: Pick<Zooming, 'look'>): ReactNode {
   const styles = useStyles();
   const texts = useTexts().photoEditor;
   return (
@@ -39,7 +39,7 @@ export function LookButtons({ look }: Pick<Zoom, 'look'>): ReactNode {
   );
 }
 
-type ViewerControlsProps = Pick<Zoom, 'zoom' | 'zoomBy'> & {
+type ViewerControlsProps = Pick<Zooming, 'zoom' | 'zoomBy'> & {
   at: number;
   count: number;
   step(by: number): void;

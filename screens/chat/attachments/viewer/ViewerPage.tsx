@@ -11,6 +11,7 @@ import { useTexts } from '@/contexts/appearance';
 import { useMessenger } from '@/contexts/messenger';
 import { themedStyles } from '@/contexts/theme';
 import { announce, moveFocus, rescueFocus } from '@/lib/accessibility';
+import { ZoomSurface } from '../../../camera';
 import { photoLabel } from '../attachmentParts';
 import { describeFileFailure } from '../problems';
 import { ProgressBar } from '../ProgressBar';
@@ -46,11 +47,10 @@ export function ViewerPage({ conversationId, photos, photo, onShow }: ViewerPage
     announce(photoLabel(texts, (next ?? photo).attachment, next ? at + by : at, photos.length));
   }
 
-  const [stage, setStage] = useState<View | null>(null);
-  const { zoom, frame, zoomBy, look, stageProps, keys } = useZoom(
+  const [stage, setStage] = useState({ width: 0, height: 0 });
+  const { zoom, frame, zoomBy, look, surface, keys } = useZoom(
     stage,
-    file.fileKey,
-    { width, height },
+    { fileKey: file.fileKey, width, height },
     step,
   );
   const picture = useRef<View>(null);
@@ -90,7 +90,8 @@ export function ViewerPage({ conversationId, photos, photo, onShow }: ViewerPage
       </View>
 
       <View style={styles.fill}>
-        <View ref={setStage} {...stageProps} style={styles.stage}>
+        <View onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)} style={styles.stage}>
+          <ZoomSurface {...surface} />
           <View
             ref={picture}
             accessible

@@ -1,10 +1,12 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { GestureResponderEvent, View, ViewProps } from 'react-native';
-import { keyProps, type KeyPress, watchWheel } from '@/lib/deskInput';
-import type { Point, Rect, Size } from '@/services/images/geometry';
-import { FITTED, MAX_ZOOM, panBy, photoFrame, zoomTo } from '@/services/redaction/viewport';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { keyProps, type KeyPress } from '@/lib/deskInput';
+import type { Rect, Size } from '@/services/images/geometry';
+import { MAX_ZOOM } from '@/services/redaction/viewport';
+import { Zoom } from '../../../camera/stage/zoom';
+import { Browsing } from './browsing';
 
-export const DIRECTIONS = {
+const DIRECTIONS = {
   left: { x: 1, y: 0 },
   up: { x: 0, y: 1 },
   down: { x: 0, y: -1 },
@@ -19,56 +21,38 @@ const ARROW_KEYS: Record<string, Direction> = {
   ArrowRight: 'right',
 };
 const ZOOM_KEYS: Record<string, number> = { '+': 2, '=': 2, '-': 1 / 2, '0': 1 / MAX_ZOOM };
-const DOUBLE_TAP = { ms: 300, zoom: 3 };
-const TAP_SLOP = 10;
-const SWIPE = 60;
 
-/** The middle of the fingers, and how far apart two of them are. */
-type Grip = Point & { spread: number; fingers: number };
-
-function gripOf({ nativeEvent }: GestureResponderEvent): Grip {
-  const [one = nativeEvent, other = one] = nativeEvent.touches;
-  return {
-    x: (one.pageX + other.pageX) / 2,
-    y: (one.pageY + other.pageY) / 2,
-    spread: Math.hypot(one.pageX - other.pageX, one.pageY - other.pageY),
-    fingers: nativeEvent.touches.length,
-  };
-}
-
-export type Zoom = {
+export type Zooming = {
   zoom: number;
   /** Where the photo lies on the stage. */
   frame: Rect;
   zoomBy(factor: number): void;
   look(direction: Direction): void;
-  stageProps: ViewProps;
+  /** For the `ZoomSurface`. */
+  surface: { zoom: Zoom; pointer: Browsing };
   /** For a view around everything that can have the focus. */
   keys: object;
 };
 
-/** Pinch, drag, double tap, swipe, wheel and keys on a photo. Each new `photoKey` starts fitted. */
+/** What gestures, buttons and keys do to a photo. Each new `fileKey` starts fitted. */
 export function useZoom(
-  stageView: View | null,
-  photoKey: string,
-  photo: Size,
+  stage: Size,
+  { fileKey, width, height }: Size & { fileKey: string },
   step: (by: number) => void,
-): Zoom {
-  const [stage, setStage] = useState<Size>({ width: 1, height: 1 });
-  const [held, setHeld] = useState({ photoKey, viewport: FITTED });
-  if (held.photoKey !== photoKey) setHeld({ photoKey, viewport: FITTED });
-  const { viewport } = held;
-  const layout = { photo, stage };
-  const touch = useRef<{ origin: Point; first: Grip; last: Grip; pinched: boolean } | null>(null);
-  const lastTapAt = useRef(-Infinity);
+): Zooming {
+  const [zoom] = useState(() => new Zoom({ width, height }));
+  const [pointer] = useState(() => new Browsing(zoom));
+  const { viewport, frame } = useStore(zoom.sight);
+  useLayoutEffect(() => zoom.turnTo({ width, height }), [zoom, fileKey, width, height]);
+  useLayoutEffect(() => zoom.resize(stage), [zoom, stage]);
+  useEffect(() => pointer.swipes.add(step), [pointer, step]);
 
-  const move = (change: (from: typeof FITTED) => typeof FITTED): void =>
-    setHeld((now) => ({ photoKey, viewport: change(now.viewport) }));
-  const zoomBy = (factor: number, at?: Point): void =>
-    move((from) => zoomTo(from, layout, from.zoom * factor, at));
-  const pan = (by: Point): void => move((from) => panBy(from, layout, by));
+  const zoomBy = (factor: number): void => zoom.zoomTo(zoom.level * factor);
   const look = (direction: Direction): void =>
-    pan({ x: (DIRECTIONS[direction].x * stage.width) / 3, y: (DIRECTIONS[direction].y * stage.height) / 3 });
+    zoom.pan({
+      x: (DIRECTIONS[direction].x * stage.width) / 3,
+      y: (DIRECTIONS[direction].y * stage.height) / 3,
+    });
 
   function onKey({ key, command }: KeyPress): boolean {
     const [direction, factor] = command ? [] : [ARROW_KEYS[key], ZOOM_KEYS[key]];
@@ -79,63 +63,5 @@ export function useZoom(
     return true;
   }
 
-  const wheelPan = useEffectEvent(pan);
-  const wheelZoom = useEffectEvent(zoomBy);
-  useEffect(() => {
-    if (stageView)
-      return watchWheel(stageView, {
-        pan: (by) => wheelPan(by),
-        scale: (factor, at) => wheelZoom(factor, at),
-      });
-  }, [stageView]);
-
-  const onStage = ({ x, y }: Point, origin: Point): Point => ({ x: x - origin.x, y: y - origin.y });
-  const stageProps: ViewProps = {
-    onLayout: ({
-      nativeEvent: {
-        layout: { width, height },
-      },
-    }) => setStage({ width: width || 1, height: height || 1 }),
-    onStartShouldSetResponder: () => true,
-    onResponderTerminationRequest: () => false,
-    onResponderGrant(event) {
-      const { pageX, pageY, locationX, locationY } = event.nativeEvent;
-      const first = gripOf(event);
-      touch.current = {
-        origin: { x: pageX - locationX, y: pageY - locationY },
-        first,
-        last: first,
-        pinched: false,
-      };
-    },
-    onResponderMove(event) {
-      if (!touch.current) return;
-      const [{ last, origin }, grip] = [touch.current, gripOf(event)];
-      touch.current.last = grip;
-      touch.current.pinched ||= grip.fingers > 1;
-      // The middle jumps when a finger comes or goes.
-      if (grip.fingers !== last.fingers) return;
-      pan(onStage(grip, last));
-      if (grip.spread > 0 && last.spread > 0) zoomBy(grip.spread / last.spread, onStage(grip, origin));
-    },
-    onResponderRelease({ nativeEvent: { timestamp } }) {
-      if (!touch.current || touch.current.pinched) return;
-      const { first, last, origin } = touch.current;
-      const { x, y } = onStage(last, first);
-      const isTap = Math.hypot(x, y) < TAP_SLOP;
-      const isSecond = isTap && timestamp - lastTapAt.current < DOUBLE_TAP.ms;
-      lastTapAt.current = isTap && !isSecond ? timestamp : -Infinity;
-      if (isSecond) zoomBy(viewport.zoom > 1 ? 1 / MAX_ZOOM : DOUBLE_TAP.zoom, onStage(last, origin));
-      else if (viewport.zoom === 1 && Math.abs(x) > Math.max(SWIPE, Math.abs(y))) step(-Math.sign(x));
-    },
-  };
-
-  return {
-    zoom: viewport.zoom,
-    frame: photoFrame(viewport, layout),
-    zoomBy,
-    look,
-    stageProps,
-    keys: keyProps(onKey),
-  };
+  return { zoom: viewport.zoom, frame, zoomBy, look, surface: { zoom, pointer }, keys: keyProps(onKey) };
 }
