@@ -10,6 +10,8 @@ export type Question = {
   cancelLabel?: string;
   /** The answer destroys something. */
   danger?: boolean;
+  /** The moment to move the focus elsewhere than back to the opener. */
+  onClosed?(): void;
 };
 export type Notice = { text: string; kind: 'done' | 'failure' };
 

@@ -23,9 +23,9 @@ function QuestionSheet(): ReactNode {
   const { common } = useTexts();
   const question = useDialogs((dialogs) => dialogs.question);
   if (!question) return null;
-  const { title, message, confirmLabel, cancelLabel = common.cancel, danger, answer } = question;
+  const { title, message, confirmLabel, cancelLabel = common.cancel, danger, answer, onClosed } = question;
   return (
-    <Sheet open title={title} onClose={() => answer(false)}>
+    <Sheet open title={title} onClose={() => answer(false)} onClosed={onClosed}>
       {message ? <Text color="textSoft">{message}</Text> : null}
       <Button label={confirmLabel} kind={danger ? 'danger' : 'main'} onPress={() => answer(true)} />
       <Button label={cancelLabel} kind="secondary" onPress={() => answer(false)} />

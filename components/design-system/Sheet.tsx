@@ -42,11 +42,12 @@ function Panel({ title, onClose, flush, scroll = true, footer, children }: Sheet
   const heading = useRef<ComponentRef<typeof Text>>(null);
   const [offset] = useState(() => new Animated.Value(still ? 0 : RISE));
 
+  useEffect(() => moveFocus(heading.current), []);
   useEffect(() => {
-    moveFocus(heading.current);
+    if (still) return offset.setValue(0);
     const easing = Easing.out(Easing.cubic);
     Animated.timing(offset, { toValue: 0, duration: 180, easing, useNativeDriver: false }).start();
-  }, [offset]);
+  }, [offset, still]);
 
   const drag = useMemo(
     () =>

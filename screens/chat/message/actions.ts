@@ -33,11 +33,8 @@ export function toggleReaction(chat: OpenChat, row: MessageRow, emoji: string): 
 
 /** Gives the field a new purpose, after a question if that would drop an unsaved edit. */
 async function takeField({ composition, focusField }: OpenChat, start: () => void): Promise<void> {
-  if (composition.unsavedEdit) {
-    if (!(await confirm({ ...currentTexts().forms.discard, danger: true }))) return;
-    // The question hands the focus back as it closes.
-    await new Promise(requestAnimationFrame);
-  }
+  const question = { ...currentTexts().forms.discard, danger: true, onClosed: focusField };
+  if (composition.unsavedEdit && !(await confirm(question))) return;
   start();
   focusField();
 }
