@@ -22,6 +22,7 @@ type Field = {
   label: string;
   maxLength: number;
   hint?: string;
+  initial?: string;
   /** Makes the field a name: it must be filled, and differ from these. */
   takenNames?: string[];
 };
@@ -44,7 +45,7 @@ function Form({
 }: FormSheetProps & { setEntered(yes: boolean): void }): ReactNode {
   const { failures, forms } = useTexts();
   const action = useAction();
-  const [typed, setTyped] = useState(() => fields.map(() => ''));
+  const [typed, setTyped] = useState(() => fields.map(({ initial = '' }) => initial));
   const inputs = useRef<(TextInput | null)[]>([]);
   const [checked, setChecked] = useState(false);
   const texts = fields.map(({ maxLength }, index) => line(maxLength).safeParse(typed[index]).data);
@@ -58,7 +59,7 @@ function Form({
   function change(changed: number, text: string): void {
     const next = typed.map((held, index) => (index === changed ? text : held));
     setTyped(next);
-    setEntered(next.some((held) => held.trim()));
+    setEntered(next.some((held, index) => held.trim() !== (fields[index]?.initial ?? '')));
   }
 
   function submit(): void {

@@ -4,7 +4,7 @@ import { HISTORY } from '@/services/log/history';
 import { MessageBody } from '@/types/content';
 import { expectAccessible, expectNothingLost, showLargestText } from './support/accessibility';
 import { answer, button, expect, field, row, send, tab } from './support/fixtures';
-import { test, tripsChannel } from './support/inspectedServer';
+import { adminAndColleague, test, tripsChannel } from './support/inspectedServer';
 
 const DESK = { viewport: { width: 1280, height: 900 } };
 
@@ -61,11 +61,7 @@ test('a pasted list gets a result for each line, and invitations can be revoked 
 test('an admin names another, signs out a lost phone, allows AI help and adds a school, at 320 px with 350% text', async ({
   school,
 }) => {
-  const [{ page }, ben] = await Promise.all([
-    school.colleague('Ada Lovelace', { admin: true }),
-    school.colleague('Ben Okafor'),
-  ]);
-  await tab(page, 'Admin').click();
+  const [{ page }, ben] = await adminAndColleague(school);
   await showLargestText(page);
   await invite(page, 'wilhelmina.featherstonehaugh@staff.example.org\nada lovelace@example.org');
   await expect(page.getByRole('main').getByText('1 invited, 1 unclear.')).toBeVisible();
@@ -105,13 +101,11 @@ test('check 11: a removed member sees the school as unavailable, and their old k
   school,
   inspected,
 }) => {
-  const [ada, ben] = await Promise.all([
-    school.colleague('Ada Lovelace', { admin: true }, DESK),
-    school.colleague('Ben Okafor'),
-  ]);
+  const [ada, ben] = await adminAndColleague(school, DESK);
   // Ben's second device goes offline before the removal, and so keeps every key that it ever had.
   const kept = await school.phone(ben);
   const { channel } = await tripsChannel(school, ada, ben);
+  await tab(ada.page, 'Home').click();
   await row(ada.page, 'Trips').click();
   await send(ada, 'Before');
   await expect.poll(() => kept.shown(channel)).toContain('Before');

@@ -1,16 +1,12 @@
 import { SECOND } from '@/constants/limits';
 import { expectAccessible, expectNothingLost, showLargestText } from './support/accessibility';
-import { answer, button, expect, field, row, send, tab } from './support/fixtures';
-import { test, tripsChannel } from './support/inspectedServer';
+import { answer, button, expect, field, row, send } from './support/fixtures';
+import { adminAndColleague, test, tripsChannel } from './support/inspectedServer';
 
 test('check 3: a team that the admin creates shows its channel on a member’s Home within 5 seconds', async ({
   school,
 }) => {
-  const [{ page }, ben] = await Promise.all([
-    school.colleague('Ada Lovelace', { admin: true }),
-    school.colleague('Ben Okafor'),
-  ]);
-  await tab(page, 'Admin').click();
+  const [{ page }, ben] = await adminAndColleague(school);
   await row(page, 'Teams and channels').click();
   await button(page, 'New team').click();
   await button(page, 'Create team').click();
@@ -46,7 +42,7 @@ test('check 3: a team that the admin creates shows its channel on a member’s H
   await expectAccessible(page);
   await button(page, 'Remove from team').click();
   await answer(page, 'Remove Ben Okafor from Year 4?', 'Remove from team');
-  await expect(ben.page.getByText('You are not in this team.')).toBeVisible();
+  await expect(ben.page.getByText('You are not in this team')).toBeVisible();
   await button(ben.page, 'Back').click();
   await expect(ben.page.getByText('No conversations yet.')).toBeVisible();
 
@@ -91,6 +87,32 @@ test('check 4: a text in a channel reaches its members, and the database holds o
   await send(ada, 'Welcome back');
   await expect(ben.page.getByRole('log').getByText('Welcome back')).toBeVisible();
   await expect(ben.page.getByText('While Ben is away')).toHaveCount(0);
+
+  await test.step('its owner renames the channel and deletes it, while Ben is writing there', async () => {
+    await button(ada.page, 'Back').click();
+    await button(ada.page, 'Members and channels of Year 4').click();
+    await button(ada.page, 'Change or delete Trips').click();
+    await button(ada.page, 'Change name and topic').click();
+    await expect(field(ada.page, 'Topic')).toHaveValue('Coaches and consent forms');
+    await expect(
+      ada.page.getByRole('dialog', { name: 'Change name and topic' }).and(ada.page.locator(':focus-within')),
+    ).toBeVisible();
+    await field(ada.page, 'Channel name').fill('Outings');
+    await button(ada.page, 'Save').click();
+    await expect(button(ada.page, 'Change or delete Outings')).toBeFocused();
+    await expect(ben.page.getByRole('heading', { name: 'Outings' }).first()).toBeVisible();
+
+    await field(ben.page, 'Message').fill('Half a thought');
+    await button(ada.page, 'Change or delete Outings').click();
+    await button(ada.page, 'Delete channel').click();
+    await answer(ada.page, 'Delete Outings from Year 4?', 'Delete channel');
+    await expect(ben.page.getByText('This channel was deleted').first()).toBeVisible();
+    await expect(ben.page.getByRole('article')).toHaveCount(1);
+    await expect(ben.page.getByRole('article')).toHaveAccessibleName(/Half a thought.*Not sent/);
+    await expectAccessible(ben.page);
+    await button(ben.page, 'Back').click();
+    await expect(row(ben.page, 'Outings')).toHaveAccessibleName(/Not sent/);
+  });
 });
 
 test('a team whose last owner left is still managed by an administrator, also at 320 px with 350% text', async ({
@@ -137,4 +159,17 @@ test('a team whose last owner left is still managed by an administrator, also at
   await expectNothingLost(page);
   const { teams } = await school.head.call('listTeams', { schoolId: school.id });
   expect(teams).toMatchObject([{ id: teamId, ownerIds: [expect.any(String)] }]);
+
+  await button(page, 'Close').click();
+  await button(page, 'Rename team').click();
+  await field(page, 'Team name').fill('Year 5');
+  await button(page, 'Save').click();
+  await expect(row(ada.page, 'Year 5')).toBeVisible();
+  await button(page, 'Delete team').click();
+  await expect(page.getByRole('dialog')).toContainText('photos and files in: Trips, Swimming.');
+  await expectNothingLost(page);
+  await answer(page, 'Delete Year 5?', 'Delete team');
+  await expect(ada.page.getByText('No conversations yet.')).toBeVisible();
+  await expect(button(page, 'New team')).toBeVisible();
+  await expect(row(page, 'Year 5')).toHaveCount(0);
 });

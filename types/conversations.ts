@@ -37,12 +37,15 @@ export const ChannelDetails = z.object({
 });
 export type ChannelDetails = z.infer<typeof ChannelDetails>;
 
+export const Channel = ChannelDetails.extend({ id: ConversationId });
+export type Channel = z.infer<typeof Channel>;
+
 export const Team = z.object({
   id: Uuid,
   schoolId: Uuid,
   name: z.string(),
   ownerIds: z.array(Uuid),
   memberIds: z.array(Uuid),
-  channels: z.array(ChannelDetails.extend({ id: ConversationId })),
+  channels: z.array(Channel),
 });
 export type Team = z.infer<typeof Team>;

@@ -54,6 +54,7 @@ const InSchool = z.object({ schoolId: Uuid });
 const OfMember = InSchool.extend({ userId: Uuid });
 const InTeam = z.object({ teamId: Uuid });
 const InConversation = z.object({ conversationId: ConversationId });
+const OfChannel = InTeam.extend(InConversation.shape);
 const OfDevice = z.object({ deviceId: DeviceId });
 const OfObject = z.object({ objectKey: ObjectKey });
 /** Without `after`, or with an id that the log lacks, reading starts where the caller joined. */
@@ -148,6 +149,8 @@ const conversations = {
       account: Account,
       conversations: z.array(Conversation),
       teams: z.array(Team),
+      /** Those that the caller was ever in. A server of release 0.1.0 names none. */
+      deletedChannels: z.array(ConversationId).default([]),
     }),
   ),
   directory: route('GET /schools/:schoolId/people', 'device', InSchool, SchoolDirectory),
@@ -204,7 +207,18 @@ const teams = {
   /** All of the school's teams for an administrator, else those that the caller is in. */
   listTeams: route('GET /schools/:schoolId/teams', 'device', InSchool, z.object({ teams: z.array(Team) })),
   createTeam: route('POST /schools/:schoolId/teams', 'device', InSchool.extend({ name: Name }), Team),
+  renameTeam: route('PUT /teams/:teamId', 'device', InTeam.extend({ name: Name }), Team),
+  /** Also deletes each of its channels. */
+  deleteTeam: route('DELETE /teams/:teamId', 'device', InTeam, Empty),
   addChannel: route('POST /teams/:teamId/channels', 'device', InTeam.extend(ChannelDetails.shape), Team),
+  updateChannel: route(
+    'PUT /teams/:teamId/channels/:conversationId',
+    'device',
+    OfChannel.extend(ChannelDetails.shape),
+    Team,
+  ),
+  /** Erases its entries, keys and files. */
+  deleteChannel: route('DELETE /teams/:teamId/channels/:conversationId', 'device', OfChannel, Empty),
   addTeamMembers: route(
     'POST /teams/:teamId/members',
     'device',

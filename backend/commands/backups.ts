@@ -20,5 +20,6 @@ export async function restore({ database, settings }: Site, folder: string): Pro
     '',
     'People removed and devices revoked since then are back. Before you start the server, repeat',
     'those removals with "remove", and those revocations with "sign-out".',
+    'Teams and channels deleted since then are back too. Ask an administrator to delete them again.',
   ].join('\n');
 }

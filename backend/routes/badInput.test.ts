@@ -62,6 +62,8 @@ test.each(Object.keys(ROUTES) as RouteName[])('%s answers random input without a
   const sample = (await sampleFor(name, scene))(caller);
   await fc.assert(
     fc.asyncProperty(spoiled(sample), async (input) => {
+      // The routes after this one need the scene's team.
+      fc.pre(name !== 'deleteTeam' || input.teamId !== scene.teamId);
       if (input.bytes)
         input.bytes = input.bytes instanceof Uint8Array ? input.bytes : JSON.stringify(input.bytes);
       expect((await request(server.url, caller.token, name, input)).status).toBeLessThan(500);

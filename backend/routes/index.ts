@@ -14,6 +14,7 @@ import type { Handlers } from './handlers';
 import { mediaHandlers } from './media/media';
 import { signInHandlers } from './signIn/signIn';
 import { teamHandlers } from './teams/teams';
+import { teamUpkeepHandlers } from './teams/upkeep';
 import { watchHandlers } from './watch/watch';
 
 export const HANDLERS: Handlers<RouteName> = {
@@ -29,6 +30,7 @@ export const HANDLERS: Handlers<RouteName> = {
   ...receiptHandlers,
   ...mediaHandlers,
   ...teamHandlers,
+  ...teamUpkeepHandlers,
   ...invitationHandlers,
   ...memberHandlers,
   ...schoolHandlers,

@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { cipher } from '../testing/actor';
+import { remainsOf } from '../testing/remains';
 import { linkAnotherDevice, signIn } from '../testing/school';
 import { schoolForThisFile } from '../testing/suite';
 import { Traffic } from '../testing/traffic';
@@ -78,6 +80,41 @@ test('while people write, devices come and go and a member is removed: no entry 
   expect(
     heard.named('message:new').filter(({ entry }) => JSON.parse(entry.header).keyVersion >= keyVersion),
   ).toEqual([]);
+});
+
+test('entries, files, keys and receipts that race the deletion of their team are refused or erased', async () => {
+  const [owner, ...members] = await school.staff(4);
+  const tablet = await linkAnotherDevice(server, owner);
+  for (let round = 0; round < 3; round++) {
+    const { teamId } = await school.channel(owner, ...members);
+    const { channels } = await owner.call('addChannel', { teamId, name: 'Rota', topic: '' });
+    const ids = channels.map(({ id }) => id);
+    const keys = await Promise.all(ids.map((id) => owner.publishKey(id)));
+    const { deviceId } = await linkAnotherDevice(server, owner);
+    const boxes = keys.map(({ conversationId, version }) => ({
+      conversationId,
+      version,
+      box: cipher.randomText(80),
+    }));
+    const traffic = ids.map((id) => new Traffic(id, members));
+    await Promise.all(traffic.map((flow) => flow.flows(5)));
+    const objects = [await owner.upload(new Uint8Array(8))];
+    const withFile = owner.seal(ids[0], { objects, keyVersion: (await owner.publishKey(ids[0])).version });
+    const receipts = ids.map((conversationId) => ({ conversationId, delivered: 99, read: 99 }));
+
+    const outcomes = await Promise.all([
+      owner.outcome('deleteTeam', { teamId }),
+      owner.outcome('sendMessage', withFile),
+      owner.outcome('shareKeys', { deviceId, boxes }),
+      ...[tablet, ...members].map((actor) => actor.outcome('putReceipts', { receipts })),
+    ]);
+    expect(outcomes.join()).toMatch(/^ok,(ok|notFound)(,ok)+$/);
+    await Promise.all(traffic.map((flow) => flow.stop()));
+    await server.runChores();
+    for (const id of ids) expect(await remainsOf(server, id)).toEqual([]);
+    expect(traffic.map(({ failedTries }) => failedTries)).toEqual([0, 0]);
+    for (const code of traffic.flatMap(({ refused }) => [...refused.values()])) expect(code).toBe('notFound');
+  }
 });
 
 test('two administrators remove each other at once, and one remains', async () => {

@@ -34,6 +34,15 @@ async function extraMember({ school, owner, teamId }: Scene) {
   return userId;
 }
 
+/** A deletion serves once, so the administrator gets a team of their own. */
+async function spareChannel({ school, owner, member }: Scene): Promise<Sample> {
+  const [spare, second] = [await school.channel(owner, member), await school.channel(owner, member)];
+  return (caller: Actor) => {
+    const { teamId, channel } = caller === school.admin ? second : spare;
+    return { teamId, conversationId: channel };
+  };
+}
+
 async function offeredWatch({ member }: Scene) {
   const { publicKeys } = newKeys();
   await member.call('offerWatch', { ...publicKeys, label: 'Test watch' });
@@ -100,7 +109,16 @@ export const SAMPLES: Record<RouteName, (scene: Scene) => unknown> = {
 
   listTeams: ({ schoolId }) => ({ schoolId }),
   createTeam: ({ schoolId }) => ({ schoolId, name: 'Choir' }),
+  renameTeam: ({ teamId }) => ({ teamId, name: 'Year 5' }),
+  deleteTeam: spareChannel,
   addChannel: ({ teamId }) => ({ teamId, name: 'Rota', topic: '' }),
+  updateChannel: ({ teamId, channel }) => ({
+    teamId,
+    conversationId: channel,
+    name: 'Outings',
+    topic: 'Coaches',
+  }),
+  deleteChannel: spareChannel,
   addTeamMembers: async ({ school, teamId }) => ({ teamId, userIds: [(await school.hire()).userId] }),
   setTeamOwner: async (scene) => ({ teamId: scene.teamId, userId: await extraMember(scene), owner: true }),
   removeTeamMember: async (scene) => ({ teamId: scene.teamId, userId: await extraMember(scene) }),

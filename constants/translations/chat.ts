@@ -47,6 +47,7 @@ export const chat = inBothLanguages(
         `${name} has left the school. You can read this chat, but not write in it.`,
       notMember: (_name: string): string =>
         'You are no longer in this team. You can read this channel, but not write in it.',
+      deleted: (_name: string): string => 'This channel was deleted, with its messages and files.',
     },
     delivery: {
       queued: 'Waiting to send',
@@ -184,6 +185,7 @@ export const chat = inBothLanguages(
         `${name} hat die Schule verlassen. Sie können diesen Chat lesen, aber nichts mehr schreiben.`,
       notMember: () =>
         'Sie sind nicht mehr in diesem Team. Sie können diesen Kanal lesen, aber nichts mehr schreiben.',
+      deleted: () => 'Dieser Kanal wurde mit seinen Nachrichten und Dateien gelöscht.',
     },
     delivery: {
       queued: 'Wartet auf Versand',

@@ -1,8 +1,9 @@
 import { resolve } from 'node:path';
+import type { BrowserContextOptions } from '@playwright/test';
 import { require as load } from 'tsx/cjs/api';
 import type { TestServer } from '@/backend/testing/testServer';
 import { test as base } from './fixtures';
-import type { Member, School } from './school';
+import { type Member, type School, tab } from './school';
 import type { Server } from './server';
 
 /** For tests that read the server's database or move its clock, and so run it in their own process. */
@@ -44,4 +45,14 @@ export async function tripsChannel({ head, id: schoolId }: School, ...members: M
     topic: 'Coaches and consent forms',
   });
   return { teamId, channel: channels[0].id };
+}
+
+/** Ada, an administrator, on her Admin tab, and her colleague Ben on Home. */
+export async function adminAndColleague(school: School, adminsBrowser?: BrowserContextOptions) {
+  const [ada, ben] = await Promise.all([
+    school.colleague('Ada Lovelace', { admin: true }, adminsBrowser),
+    school.colleague('Ben Okafor'),
+  ]);
+  await tab(ada.page, 'Admin').click();
+  return [ada, ben];
 }

@@ -35,7 +35,7 @@ function Conversations({ query, openId }: HomeScreenProps & { query: string }): 
   const chats = useMemo(() => chatsOf(state, schoolId), [state, schoolId]);
   const teams = state.teams.filter((team) => team.schoolId === schoolId);
   const directs = chats.filter(({ type }) => type === 'direct');
-  const left = chats.filter(({ hindrance }) => hindrance === 'notMember');
+  const left = chats.filter(({ type, hindrance }) => type === 'channel' && hindrance);
   const rowOf = (chat: ChatSummary): ReactNode => (
     <ChatListRow key={chat.id} chat={chat} isOpen={chat.id === openId} />
   );

@@ -1,21 +1,20 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Hash from 'lucide-react-native/icons/hash';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { Row, Section } from '@/components/design-system';
-import { FormSheet } from '@/components/FormSheet';
+import { IconButton, Row, Section } from '@/components/design-system';
 import { openChat } from '@/components/openChat';
-import { LIMITS } from '@/constants/limits';
 import { useTexts } from '@/contexts/appearance';
-import { useCommand } from '@/contexts/serverLists';
 import type { Team } from '@/types/conversations';
+import { ChannelForm, ChannelOptions } from './ChannelSheets';
 
 type ChannelsProps = { team: Team; canManage: boolean; canRead: boolean };
 
 export function Channels({ team, canManage, canRead }: ChannelsProps): ReactNode {
   const { teams } = useTexts();
-  const command = useCommand();
   const [adding, setAdding] = useState(false);
-  const takenNames = team.channels.map(({ name }) => name);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const chosen = team.channels.find(({ id }) => id === chosenId);
   return (
     <>
       <Section label={teams.channels}>
@@ -25,8 +24,17 @@ export function Channels({ team, canManage, canRead }: ChannelsProps): ReactNode
             icon={Hash}
             title={name}
             subtitle={topic}
-            chevron={canRead}
+            chevron={canRead && !canManage}
             onPress={canRead ? () => openChat(id) : undefined}
+            action={
+              canManage && (
+                <IconButton
+                  label={teams.channelOptions(name)}
+                  icon={Ellipsis}
+                  onPress={() => setChosenId(id)}
+                />
+              )
+            }
           />
         ))}
         {canManage && (
@@ -34,17 +42,9 @@ export function Channels({ team, canManage, canRead }: ChannelsProps): ReactNode
         )}
         {!canManage && team.channels.length === 0 && <Row title={teams.noChannels} />}
       </Section>
-      {adding && (
-        <FormSheet
-          title={teams.newChannel}
-          fields={[
-            { label: teams.channelName, maxLength: LIMITS.channelNameLength, takenNames },
-            { label: teams.topic, hint: teams.topicHint, maxLength: LIMITS.topicLength },
-          ]}
-          submitLabel={teams.createChannel}
-          onSubmit={(name, topic) => command('addChannel', { teamId: team.id, name, topic })}
-          onClose={() => setAdding(false)}
-        />
+      {adding && <ChannelForm team={team} onClose={() => setAdding(false)} />}
+      {chosen && canManage && (
+        <ChannelOptions team={team} channel={chosen} onClose={() => setChosenId(null)} />
       )}
     </>
   );

@@ -1,19 +1,22 @@
 import { router } from 'expo-router';
+import { goBack } from '@/components/design-system';
 import { useTexts } from '@/contexts/appearance';
 import { confirm, notify } from '@/contexts/dialogs';
 import { useMessenger, useSchool } from '@/contexts/messenger';
 import { useCommand } from '@/contexts/serverLists';
-import type { Team } from '@/types/conversations';
+import type { Channel, Team } from '@/types/conversations';
 import type { Person } from '@/types/people';
 
 type TeamActions = {
   leave(): Promise<void>;
   remove(person: Pick<Person, 'id' | 'displayName'>): Promise<void>;
   setOwner(userId: string, owner: boolean): Promise<void>;
+  deleteChannel(channel: Channel): Promise<void>;
+  deleteTeam(): Promise<void>;
 };
 
 /** Whatever the person could not take back by themselves asks first. */
-export function useTeamActions({ id: teamId, name, ownerIds }: Team): TeamActions {
+export function useTeamActions({ id: teamId, name, ownerIds, memberIds, channels }: Team): TeamActions {
   const { teams } = useTexts();
   const me = useMessenger().userId;
   const isAdmin = useSchool().role === 'admin';
@@ -48,6 +51,24 @@ export function useTeamActions({ id: teamId, name, ownerIds }: Team): TeamAction
       if (givesUpRights && !(await askMe(teams.stepDownQuestion(name), teams.stepDownNote, teams.stepDown)))
         return;
       await command('setTeamOwner', { teamId, userId, owner });
+    },
+
+    async deleteChannel(channel) {
+      const title = teams.deleteChannelQuestion(channel.name, name);
+      const message = teams.deleteChannelNote(memberIds.length);
+      if (!(await confirm({ title, message, confirmLabel: teams.deleteChannel, danger: true }))) return;
+      await command('deleteChannel', { teamId, conversationId: channel.id });
+      notify(teams.deleted(channel.name));
+    },
+
+    async deleteTeam() {
+      const title = teams.deleteTeamQuestion(name);
+      const names = channels.map((channel) => channel.name);
+      const message = teams.deleteTeamNote(memberIds.length, names);
+      if (!(await confirm({ title, message, confirmLabel: teams.deleteTeam, danger: true }))) return;
+      await command('deleteTeam', { teamId });
+      notify(teams.deleted(name));
+      goBack();
     },
   };
 }

@@ -195,8 +195,9 @@ export class ChatWindow {
     );
   }
 
-  private onTimelineChange({ conversationId, items, arrived }: TimelineChange): void {
+  private onTimelineChange({ conversationId, items, arrived, erased }: TimelineChange): void {
     if (conversationId !== this.conversationId || !this.store.getState().loaded) return;
+    if (erased) return this.context.inBackground(this.load((change) => this.placeAround(change, Infinity)));
     let room = CAPACITY + STEP - this.items.filter(isShown).length;
     for (const item of [...items].sort((one, other) => one.index - other.index)) {
       if (item.type === 'message' && this.quoted.has(item.id)) this.quoted.set(item.id, item);

@@ -10,6 +10,7 @@ import { announceReaders } from '../people/announce';
 import type { ChatMarks, KnownConversation } from '../storage/state';
 import type { Transaction } from '../storage/transaction';
 import { ChatWindow } from './chatWindow';
+import { keepAsUnsent } from './deletedChannels';
 import { mentionedIn } from './mentions';
 import { previewOf } from './preview';
 import { type SearchHit, searchMessages, type SharedFile, sharedFiles } from './search';
@@ -143,7 +144,9 @@ export class Chats {
   }
 
   private setMarks(change: Transaction, conversationId: string, marks: ChatMarks): void {
-    if (!change.state.conversations[conversationId]) return;
-    change.setRow('marks', conversationId, { ...change.state.marks[conversationId], ...marks });
+    const conversation = change.state.conversations[conversationId];
+    if (conversation?.deleted) keepAsUnsent(this.context, change, conversationId, marks.draft);
+    else if (conversation)
+      change.setRow('marks', conversationId, { ...change.state.marks[conversationId], ...marks });
   }
 }

@@ -72,7 +72,7 @@ export function summaryOf(state: LocalState, conversation: KnownConversation): C
 
 /**
  * Pinned first, then newest first. A direct chat shows once there is something in it, and a channel that was left
- * for as long as it holds an unsent message.
+ * or deleted for as long as it holds an unsent message.
  */
 export function chatsOf(state: LocalState, schoolId: string): ChatSummary[] {
   return Object.values(state.conversations)

@@ -117,7 +117,12 @@ export class Keyring {
       for (const [index, grant] of grants.entries()) {
         const [found, conversation] = [opened[index], change.state.conversations[grant.conversationId]];
         const stored = await change.get<string>(nameOf(grant));
-        if (!found || !conversation || (stored && stored !== cipher.encode(found.key))) {
+        if (
+          !found ||
+          !conversation ||
+          conversation.deleted ||
+          (stored && stored !== cipher.encode(found.key))
+        ) {
           refused.push(grant);
           continue;
         }

@@ -144,7 +144,7 @@ export class Inbox {
         await change.prefetch(batch.flatMap(recordsNeededBy));
         for (const id of new Set(batch.map(({ conversationId }) => conversationId))) {
           const conversation = change.state.conversations[id];
-          if (!conversation) continue;
+          if (!conversation || conversation.deleted) continue;
           const writer = new LogWriter(this.context, change, conversation, this.keyring.lookup(id));
           await writer.write(batch.filter(({ conversationId }) => conversationId === id));
         }

@@ -87,6 +87,8 @@ export type TimelineChange = {
   items: TimelineItem[];
   /** New, from someone else, and unread. */
   arrived: MessageItem[];
+  /** The whole history is gone. */
+  erased?: true;
 };
 
 export const wordingOf = (item: MessageItem): Wording | undefined => item.edit ?? item.body;

@@ -23,6 +23,8 @@ export type OutboxItem = Action & {
   tries: number;
   /** A reconnect retries what the network failed. A refusal waits for the person. */
   failure: 'network' | 'refused' | null;
+  /** It was still being written when its channel was deleted. */
+  wasDraft?: true;
 };
 
 export const attachmentsOf = (item: OutboxItem): LocalAttachment[] =>

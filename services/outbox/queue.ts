@@ -57,9 +57,10 @@ export function canSendAhead(state: LocalState, item: OutboxItem): boolean {
 }
 
 /** Why nothing can be sent here now. Only `noDevice` passes by waiting. */
-export type Hindrance = 'noDevice' | 'colleagueLeft' | 'notMember';
+export type Hindrance = 'noDevice' | 'colleagueLeft' | 'notMember' | 'deleted';
 
 export function hindranceIn(state: LocalState, conversation: KnownConversation): Hindrance | null {
+  if (conversation.deleted) return 'deleted';
   if (conversation.type === 'channel') return conversation.listed ? null : 'notMember';
   const other = conversation.members.find(({ userId }) => userId !== state.account.userId);
   const colleague = other && state.schools[conversation.schoolId]?.people[other.userId];

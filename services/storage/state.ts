@@ -20,6 +20,8 @@ export type KnownSchool = { version: number; people: Record<string, Colleague> }
 export type KnownConversation = Conversation & {
   /** False for a direct chat that the server has yet to hear of, and for a channel that this person has left. */
   listed: boolean;
+  /** The channel was deleted, and its history here is erased. */
+  deleted?: true;
 };
 
 export type Draft = { text: string; replyTo?: string };

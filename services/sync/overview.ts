@@ -3,6 +3,7 @@ import type { SchoolDirectory } from '@/types/people';
 import type { RouteOutput } from '@/types/routes';
 import { isDirectId } from '@/utils/cipher';
 import { sameJson } from '@/utils/sameJson';
+import { eraseDeletedChannels } from '../chats/deletedChannels';
 import type { Context } from '../context';
 import { announceReaders } from '../people/announce';
 import { mergeDirectory } from '../people/knownDevices';
@@ -47,7 +48,7 @@ async function applyConversations(
   for (const id of new Set([...byId.keys(), ...Object.keys(change.state.conversations)])) {
     const [held, listed] = [change.state.conversations[id], byId.get(id)];
     const conversation = listed ? merged(held, listed) : held && { ...held, listed: false };
-    if (!conversation) continue;
+    if (!conversation || conversation.deleted) continue;
     const changed = !sameJson(held, conversation);
     if (changed) change.setRow('conversations', id, conversation);
     if (changed || changedSchools.has(conversation.schoolId))
@@ -74,7 +75,7 @@ async function fetchChangedDirectories(
   );
 }
 
-/** Stores the account, people and conversations that the server lists. Returns whether a school was erased. */
+/** Stores the account, people and conversations that the server lists. Returns whether a school or a channel was erased. */
 export async function applyOverview(context: Context, overview: Overview): Promise<boolean> {
   const { account, teams, epoch } = overview;
   const directories = await fetchChangedDirectories(context, overview);
@@ -99,7 +100,8 @@ export async function applyOverview(context: Context, overview: Overview): Promi
         mergeDirectory(context.cipher, change.state.schools, schoolId, directory, isRestored),
       );
     }
+    const hasErased = await eraseDeletedChannels(context, change, overview.deletedChannels);
     await applyConversations(context, change, overview.conversations, directories);
-    return removed.length > 0;
+    return hasErased || removed.length > 0;
   });
 }

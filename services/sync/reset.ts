@@ -4,6 +4,12 @@ import { Timeline } from '../log/timeline';
 import { queueOf } from '../outbox/queue';
 import type { Transaction } from '../storage/transaction';
 
+export async function eraseHistory(change: Transaction, conversationId: string): Promise<void> {
+  for (const table of ['progress', 'marks', 'announced'] as const)
+    change.setRow(table, conversationId, undefined);
+  for (const prefixOf of Object.values(HISTORY)) await change.removeAll(prefixOf(conversationId));
+}
+
 export async function eraseSchool(change: Transaction, schoolId: string): Promise<void> {
   change.setRow('schools', schoolId, undefined);
   for (const photo of Object.values(change.state.vault)) {
@@ -13,9 +19,8 @@ export async function eraseSchool(change: Transaction, schoolId: string): Promis
     (held) => held.schoolId === schoolId,
   )) {
     for (const item of queueOf(change.state, id)) change.setRow('outbox', item.id, undefined);
-    for (const table of ['conversations', 'progress', 'marks', 'announced'] as const)
-      change.setRow(table, id, undefined);
-    for (const prefixOf of Object.values(HISTORY)) await change.removeAll(prefixOf(id));
+    change.setRow('conversations', id, undefined);
+    await eraseHistory(change, id);
   }
 }
 

@@ -3,6 +3,7 @@ import type { Conversation } from '@/types/conversations';
 import { requireColleague, requireMember } from '../../access/rights';
 import { jsonRows, only, prepared, value } from '../../database/database';
 import { conversations } from '../../database/schema';
+import { deletedChannelsOf } from '../../roster/channels';
 import { admit, hasParticipant } from '../../roster/participants';
 import { Refused } from '../../support/refusal';
 import { accountView } from '../account/accountView';
@@ -38,6 +39,7 @@ const readOverview = prepared<string>(
         'now', ${NOW}::bigint,
         'account', ${accountView(READER, NOW)},
         'conversations', ${conversationsView(hasParticipant(READER))},
+        'deletedChannels', ${deletedChannelsOf(READER)},
         'teams', ${teamsView(hasTeamMember(READER))})::text`,
 );
 

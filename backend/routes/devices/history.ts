@@ -27,6 +27,7 @@ export function readGrants(
   );
 }
 
+/** The lock keeps a box from outliving a channel that is being deleted. */
 export async function storeBoxes(
   db: Queries,
   userId: string,
@@ -36,7 +37,7 @@ export async function storeBoxes(
   await db.execute(sql`
     insert into key_boxes (device_id, conversation_id, version, box)
     select ${deviceId}, conversation_id, version, box from ${keysAmong(boxes, userId)}
-    order by 2, 3 on conflict do nothing`);
+    order by 2, 3 for key share of key_records on conflict do nothing`);
 }
 
 export const historyHandlers: Handlers<'shareKeys' | 'fetchKeys'> = {

@@ -11,7 +11,7 @@ import { found, Refused } from '../../support/refusal';
 import type { Handlers } from '../handlers';
 import { hasTeamMember, readTeam, teamsView } from './teamsView';
 
-async function teamChanged(change: Change, teamId: string): Promise<Team> {
+export async function teamChanged(change: Change, teamId: string): Promise<Team> {
   const team = await readTeam(change.db, teamId);
   change.tellPeople(team.memberIds);
   return team;

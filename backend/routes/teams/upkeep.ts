@@ -1,0 +1,57 @@
+import { eq, type SQL, sql } from 'drizzle-orm';
+import { requireTeamRight } from '../../access/rights';
+import { conversations, teamMembers, teams } from '../../database/schema';
+import { eraseChannels } from '../../roster/channels';
+import type { Change } from '../../roster/roster';
+import { Refused } from '../../support/refusal';
+import type { Handlers } from '../handlers';
+import { teamChanged } from './teams';
+
+/** Matches the channel, if it is that team's and the person manages the team. */
+async function managedChannel(
+  { db }: Change,
+  { teamId, conversationId }: { teamId: string; conversationId: string },
+  userId: string,
+): Promise<SQL> {
+  await requireTeamRight(db, teamId, userId, 'manager');
+  const channel = sql`${eq(conversations.id, conversationId)} and ${eq(conversations.teamId, teamId)}`;
+  if ((await db.$count(conversations, channel)) === 0) throw new Refused('notFound');
+  return channel;
+}
+
+export const teamUpkeepHandlers: Handlers<'renameTeam' | 'deleteTeam' | 'updateChannel' | 'deleteChannel'> = {
+  renameTeam: ({ teamId, name }, caller, { roster }) =>
+    roster.change(caller, async (change) => {
+      await requireTeamRight(change.db, teamId, caller.userId, 'manager');
+      await change.db.update(teams).set({ name }).where(eq(teams.id, teamId));
+      return teamChanged(change, teamId);
+    }),
+
+  async deleteTeam({ teamId }, caller, { roster, chores }) {
+    await roster.change(caller, async (change) => {
+      const { db } = change;
+      await requireTeamRight(db, teamId, caller.userId, 'manager');
+      await eraseChannels(change, eq(conversations.teamId, teamId));
+      await teamChanged(change, teamId);
+      await db.delete(teamMembers).where(eq(teamMembers.teamId, teamId));
+      await db.delete(teams).where(eq(teams.id, teamId));
+    });
+    void chores.files.run();
+    return {};
+  },
+
+  updateChannel: ({ name, topic, ...place }, caller, { roster }) =>
+    roster.change(caller, async (change) => {
+      const channel = await managedChannel(change, place, caller.userId);
+      await change.db.update(conversations).set({ name, topic }).where(channel);
+      return teamChanged(change, place.teamId);
+    }),
+
+  async deleteChannel(place, caller, { roster, chores }) {
+    await roster.change(caller, async (change) =>
+      eraseChannels(change, await managedChannel(change, place, caller.userId)),
+    );
+    void chores.files.run();
+    return {};
+  },
+};

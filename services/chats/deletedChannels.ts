@@ -1,0 +1,50 @@
+import type { Context } from '../context';
+import { enqueue, queueOf, updateItem } from '../outbox/queue';
+import type { Draft } from '../storage/state';
+import type { Transaction } from '../storage/transaction';
+import { eraseHistory } from '../sync/reset';
+
+/** A deleted channel has no message field, so its draft shows as a message that was not sent, ready to be copied. */
+export function keepAsUnsent(
+  context: Context,
+  change: Transaction,
+  id: string,
+  draft: Draft | undefined,
+): void {
+  const text = draft?.text.trim();
+  if (!text) return;
+  // The open chat may still hold a later state of the same draft.
+  for (const earlier of queueOf(change.state, id)) {
+    if (earlier.wasDraft) change.setRow('outbox', earlier.id, undefined);
+  }
+  const itemId = enqueue(context, change, id, { kind: 'message', body: { text } });
+  updateItem(change, itemId, (item) => ({ ...item, failure: 'refused', wasDraft: true }));
+}
+
+/** Leaves each channel's name and what this person had not yet sent there. Returns whether any was news. */
+export async function eraseDeletedChannels(
+  context: Context,
+  change: Transaction,
+  ids: string[],
+): Promise<boolean> {
+  const channels = ids
+    .flatMap((id) => change.state.conversations[id] ?? [])
+    .filter(({ type, deleted }) => type === 'channel' && !deleted);
+  for (const channel of channels) {
+    const { id } = channel;
+    keepAsUnsent(context, change, id, change.state.marks[id]?.draft);
+    await eraseHistory(change, id);
+    change.setRow('conversations', id, {
+      ...channel,
+      listed: false,
+      deleted: true,
+      teamId: null,
+      topic: null,
+      members: [],
+    });
+    change.afterCommit(() =>
+      context.timelineChanges.notify({ conversationId: id, items: [], arrived: [], erased: true }),
+    );
+  }
+  return channels.length > 0;
+}
