@@ -49,6 +49,17 @@ test('Home lists, marks and finds conversations, beside the open one on a wide s
     await expect(options).toBeFocused();
   });
 
+  await test.step('a sheet outlasts a turn of the tablet, and the focus is not lost with its opener', async () => {
+    const upright = page.viewportSize();
+    await page.keyboard.press('Enter');
+    await page.setViewportSize({ width: 1200, height: 800 });
+    await page.getByText('Choose a conversation from the list').waitFor();
+    await button(page, 'Close').click();
+    await expect(page.getByRole('heading', { name: 'Chats' })).toBeFocused();
+    await page.setViewportSize(upright);
+    await page.getByText('Choose a conversation from the list').waitFor({ state: 'hidden' });
+  });
+
   await test.step('the directory tells namesakes apart, and keeps an emoji whole', async () => {
     await button(page, 'New direct message').click();
     for (const { email } of namesakes)

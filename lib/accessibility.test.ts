@@ -85,7 +85,8 @@ describe.each([
     twin.notePress(button);
     const opener = twin.focusedControl();
     moveFocus(addToPage('h2'));
-    moveFocus(opener);
+    twin.returnFocus(opener);
+    vi.runAllTimers();
     expect(twin.focused()).toBe(button);
   });
 

@@ -16,6 +16,9 @@ export function moveFocus(target: FocusTarget): void {
   if (target) requestAnimationFrame(() => AccessibilityInfo.sendAccessibilityEvent(target, 'focus'));
 }
 
+/** For a dialog that has closed. */
+export const returnFocus = moveFocus;
+
 /** Takes the focus if a change of screen has left it nowhere. A phone's navigator does that by itself. */
 export function rescueFocus(_target: FocusTarget): void {}
 

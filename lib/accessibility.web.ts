@@ -20,6 +20,13 @@ export function moveFocus(target: FocusTarget): void {
 
 const isShown = (element: Element): boolean => element.getClientRects().length > 0;
 
+/** The opener may be gone, as after a turn of the tablet. The screen's heading then stands in for it. */
+export function returnFocus(opener: FocusTarget): void {
+  moveFocus(opener);
+  if (document.activeElement !== document.body) return;
+  moveFocus([...document.querySelectorAll('h1')].findLast(isShown) as unknown as FocusTarget);
+}
+
 let lastPressed: HTMLElement | undefined;
 /** The controls that opened a screen over their own. Going back returns the focus to them. */
 let openers: HTMLElement[] = [];

@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { hyphenateSync } from 'hyphen/de-1996';
+import { hyphenateSync as inEnglish } from 'hyphen/en-us';
 import { expect, test } from 'vitest';
 import { hyphenateWords } from './hyphenateWords';
 
@@ -16,3 +18,20 @@ test.each([
   'Stundenplan.pdf',
   'ab'.repeat(40),
 ])('a hyphen would falsify %s', (text) => expect(shown(text)).toBe(text));
+
+test.each([hyphenateSync, inEnglish])('any text gains soft hyphens and nothing else', (hyphenate) => {
+  const awkward = fc.constantFrom(
+    'hasOwnProperty',
+    'constructor',
+    'İİstanbullular',
+    'Straßenfest',
+    '𝒜𝒜𝒜𝒜𝒜',
+    ' ',
+  );
+  const texts = fc.string({ unit: fc.oneof(awkward, fc.string({ unit: 'grapheme', maxLength: 3 })) });
+  const plain = (text) => text.replaceAll('\u00AD', '');
+  fc.assert(
+    fc.property(texts, (text) => plain(hyphenateWords(text, 8, hyphenate)) === plain(text)),
+    { seed: 1, examples: [['hasOwnProperty constructor isPrototypeOf Elternabend']] },
+  );
+});

@@ -2,7 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { type ReactNode, useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
-import { focusedControl, type FocusTarget, moveFocus } from '@/lib/accessibility';
+import { focusedControl, type FocusTarget, returnFocus } from '@/lib/accessibility';
 import { confineTo, makeRoomForDialog } from '@/lib/modality';
 
 type Layer = { id: string; opener: FocusTarget };
@@ -20,7 +20,7 @@ function removeLayer(id: string): void {
     rest.filter((layer) => layer.id !== id),
     true,
   );
-  if (!above) moveFocus(opener);
+  if (!above) returnFocus(opener);
 }
 
 export type ModalProps = {
