@@ -133,7 +133,9 @@ test('the settings for notifications, AI help and the watch are accessible at th
 
   await row(page, 'Notifications').click();
   await expect(page.getByText(/nothing can wake the app/)).toBeVisible();
-  await expect(page.getByText(/not allowed|are blocked/).first()).toBeVisible();
+  // Not a regular expression, which would miss a word with soft hyphens in it.
+  const refusal = page.getByText('not allowed notifications').or(page.getByText('Notifications are blocked'));
+  await expect(refusal.first()).toBeVisible();
   await expectAccessible(page);
   await expectNothingLost(page);
 
