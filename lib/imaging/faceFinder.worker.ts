@@ -26,7 +26,11 @@ async function loadNetwork(): Promise<FaceNetwork> {
   return new FaceNetwork(tf.io.decodeWeights(weights, manifest.weights));
 }
 
+const loading = failingAs('notLoaded', loadNetwork);
+// A failure is reported with the answer.
+loading.catch(() => undefined);
+
 answerQuestions('failed', async (passes: Pass[]): Promise<Sighting[][]> => {
-  const network = await failingAs('notLoaded', loadNetwork);
+  const network = await loading;
   return passes.map((pass) => network.look(pass));
 });

@@ -6,16 +6,19 @@ export const WORKER_FOLDER = 'imaging';
 type WorkerName = 'heicDecoder' | 'faceFinder';
 type Reply<T> = { answer: T } | { fault: ImageFault };
 
-/** A worker serves one question and ends: WebAssembly gives back its memory no other way. */
+/**
+ * A worker serves one question and ends: WebAssembly gives back its memory no other way.
+ * It starts at once, so it loads while a question that is still a promise is being prepared.
+ */
 export function askWorker<T>(name: WorkerName, question: unknown, signal?: AbortSignal): Promise<T> {
   const worker = new Worker(`/${WORKER_FOLDER}/${name}.js`);
   return new Promise<T>((resolve, reject) => {
+    Promise.resolve(question).then((ready) => worker.postMessage(ready), reject);
     signal?.throwIfAborted();
     signal?.addEventListener('abort', () => reject(signal.reason));
     worker.onerror = () => reject(new ImageError('notLoaded'));
     worker.onmessage = ({ data }: MessageEvent<Reply<T>>) =>
       'fault' in data ? reject(new ImageError(data.fault)) : resolve(data.answer);
-    worker.postMessage(question);
   }).finally(() => worker.terminate());
 }
 
