@@ -22,7 +22,8 @@ export function useSharedFiles(conversationId: string, paused = false): SharedFi
     const read = coalesce(async () => setFiles(await chats.sharedFiles(conversationId)));
     attempt(read());
     return timelineChanges.add((change) => {
-      if (change.conversationId === conversationId && change.items.some(mayHoldFiles)) attempt(read());
+      if (change.conversationId !== conversationId) return;
+      if (change.erased || change.items.some(mayHoldFiles)) attempt(read());
     });
   }, [chats, timelineChanges, conversationId, paused]);
 
