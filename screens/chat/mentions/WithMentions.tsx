@@ -1,6 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
 import { Text } from '@/components/design-system';
-import { useTheme } from '@/contexts/theme';
 import { findMentions, type Named } from '@/services/chats/mentions';
 import type { MessageRow } from '@/services/chats/views';
 import type { OpenChat } from '../useOpenChat';
@@ -15,21 +14,18 @@ type WithMentionsProps = { text: string; people: Named[]; onFill: boolean };
 
 /** A stretch of a message's text, with the "@name" of each of these people in bold. */
 export function WithMentions({ text, people, onFill }: WithMentionsProps): ReactNode {
-  const { hyphenate } = useTheme();
   const mentions = findMentions(text, people);
-  const between = (start = 0, end?: number): string =>
-    hyphenate?.(text.slice(start, end)) ?? text.slice(start, end);
   return (
     <>
       {mentions.map(({ start, end }, index) => (
         <Fragment key={start}>
-          {between(mentions[index - 1]?.end, start)}
+          {text.slice(mentions[index - 1]?.end ?? 0, start)}
           <Text strong color={onFill ? 'onFill' : 'accent'}>
             {text.slice(start, end)}
           </Text>
         </Fragment>
       ))}
-      {between(mentions.at(-1)?.end)}
+      {text.slice(mentions.at(-1)?.end ?? 0)}
     </>
   );
 }
