@@ -10,6 +10,7 @@ import { Sessions } from './access/sessions';
 import { issueSetupToken } from './access/signInLinks';
 import { type Database, value } from './database/database';
 import { sweepRecords } from './database/sweep';
+import { withEntriesFirst } from './http/api';
 import { createApp } from './http/app';
 import { mountAppLinks } from './http/appLinks';
 import { sendDueMail } from './mail/queue';
@@ -98,7 +99,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const { realtime, chores } = services;
   const app = createApp(services, { publicUrl, webFolder });
   mountAppLinks(app, settings);
-  http.on('request', getRequestListener(app.fetch));
+  http.on('request', withEntriesFirst(getRequestListener(app.fetch), services));
   realtime.start(http, database);
   chores.mail.repeat(5 * SECOND);
   chores.files.repeat(10 * MINUTE);

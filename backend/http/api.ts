@@ -1,72 +1,115 @@
+import type { RequestListener } from 'node:http';
 import type { HttpBindings } from '@hono/node-server';
 import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
-import type { Context, Hono } from 'hono';
+import type { Hono, HonoRequest } from 'hono';
 import { MEGABYTE } from '@/constants/limits';
 import { ENTRY_ROUTE, type Route, type RouteName, ROUTES } from '@/types/routes';
 import { HANDLERS } from '../routes';
-import { JsonText, type Visitor } from '../routes/handlers';
+import { type Bearer, JsonText, type Visitor } from '../routes/handlers';
 import { limitWatch } from '../routes/watch/rights';
 import type { Services } from '../services';
 import { Refused } from '../support/refusal';
 import { hashOf } from '../support/secrets';
-import { gainsFromGzip, gzippedAnswer, jsonAnswer, refusalAnswer } from './answers';
+import {
+  type Answer,
+  gainsFromGzip,
+  gzippedAnswer,
+  jsonAnswer,
+  refusalAnswer,
+  toResponse,
+  writeAnswer,
+} from './answers';
 import { refusalFor } from './faults';
 import { readJsonObject, tokenOf } from './request';
 
 export type Env = { Bindings: HttpBindings };
 type AnyHandler = (input: unknown, caller: Visitor, services: Services) => Promise<unknown>;
 
-/** The append checks the session in its own SQL call. */
-const CHECKS_ITS_SESSION = new Set<RouteName>(Object.values(ENTRY_ROUTE));
+/** Their one SQL call checks the session too. */
+const ENTRY_ROUTES = new Set<RouteName>(Object.values(ENTRY_ROUTE));
 
 function maxBodyBytes(name: RouteName): number {
   if (name === 'publishKey') return 2 * MEGABYTE;
   return ROUTES[name].access === 'device' ? MEGABYTE / 2 : 8 * 1024;
 }
 
-async function identify(
-  name: RouteName,
-  { incoming, outgoing }: HttpBindings,
-  { db, limits, sessions }: Services,
-): Promise<Visitor> {
-  const visitor = { incoming, outgoing, ip: limits.countVisit(incoming) };
-  const { access } = ROUTES[name];
-  if (access === 'public') return visitor;
+function bearerOf({ ip, incoming, outgoing }: Visitor, { limits }: Services): Bearer {
   const token = tokenOf(incoming);
-  const bearer = { token, tokenHash: hashOf(token), ...visitor };
-  limits.countRequest('session', bearer.tokenHash);
-  if (CHECKS_ITS_SESSION.has(name)) return bearer;
-  const session = await sessions.authenticate(bearer.tokenHash, access === 'device');
-  return { ...bearer, ...(await limitWatch(db, name, session)) };
+  const tokenHash = hashOf(token);
+  limits.countRequest('session', tokenHash);
+  return { ip, incoming, outgoing, token, tokenHash };
 }
 
-async function readInput(name: RouteName, { req, env }: Context<Env>): Promise<unknown> {
-  const { method, input }: Route = ROUTES[name];
-  const hasJsonBody = (method === 'POST' || method === 'PUT') && name !== 'upload';
-  const fields = hasJsonBody ? await readJsonObject(env.incoming, maxBodyBytes(name)) : req.query();
-  const { data, error } = input.safeParse(Object.assign(fields, req.param()));
-  const [issue] = error?.issues ?? [];
+function identify(
+  name: RouteName,
+  { incoming, outgoing }: HttpBindings,
+  services: Services,
+): Visitor | Promise<Visitor> {
+  const visitor = { incoming, outgoing, ip: services.limits.countVisit(incoming) };
+  const { access } = ROUTES[name];
+  if (access === 'public') return visitor;
+  const bearer = bearerOf(visitor, services);
+  if (ENTRY_ROUTES.has(name)) return bearer;
+  return services.sessions
+    .authenticate(bearer.tokenHash, access === 'device')
+    .then(async (session) => ({ ...bearer, ...(await limitWatch(services.db, name, session)) }));
+}
+
+function validate({ input }: Route, fields: object): unknown {
+  const { data, error } = input.safeParse(fields);
+  const issue = error?.issues[0];
   if (issue) throw new Refused('invalid', { message: `${issue.path.join('.') || 'body'}: ${issue.message}` });
   return data;
 }
 
-/** Rate limits, the session, validation and refusals, once for every route. */
+/** Rate limits, the session, validation and refusals, once for every route. Null if the handler has answered. */
+async function answer(
+  name: RouteName,
+  bindings: HttpBindings,
+  services: Services,
+  address?: HonoRequest,
+): Promise<Answer | null> {
+  const route: Route = ROUTES[name];
+  const { incoming } = bindings;
+  try {
+    const caller = await identify(name, bindings, services);
+    const hasJsonBody = (route.method === 'POST' || route.method === 'PUT') && name !== 'upload';
+    const fields = hasJsonBody ? await readJsonObject(incoming, maxBodyBytes(name)) : { ...address?.query() };
+    const input = validate(route, Object.assign(fields, address?.param()));
+    const output = await (HANDLERS[name] as AnyHandler)(input, caller, services);
+    if (name === 'download') return null;
+    const json = output instanceof JsonText ? output.text : JSON.stringify(output);
+    // Public routes answer with tokens, which a compressed length could give away.
+    if (route.access !== 'public' && gainsFromGzip(json, incoming)) return await gzippedAnswer(json);
+    return jsonAnswer(json, name === 'requestLink' ? 202 : 200);
+  } catch (error) {
+    return refusalAnswer(refusalFor(error, name, services.log));
+  }
+}
+
 export function mountApi(app: Hono<Env>, services: Services): void {
   for (const name of Object.keys(ROUTES) as RouteName[]) {
-    const handle = HANDLERS[name] as AnyHandler;
-    app.on(ROUTES[name].method, ROUTES[name].path, async (context) => {
-      try {
-        const caller = await identify(name, context.env, services);
-        const output = await handle(await readInput(name, context), caller, services);
-        if (name === 'download') return RESPONSE_ALREADY_SENT;
-        const json = output instanceof JsonText ? output.text : JSON.stringify(output);
-        // Public routes answer with tokens, which a compressed length could give away.
-        if (ROUTES[name].access !== 'public' && gainsFromGzip(json, caller.incoming))
-          return await gzippedAnswer(json);
-        return jsonAnswer(json, name === 'requestLink' ? 202 : 200);
-      } catch (error) {
-        return refusalAnswer(refusalFor(error, name, services.log));
-      }
+    app.on(ROUTES[name].method, ROUTES[name].path, async ({ env, req }) => {
+      const result = await answer(name, env, services, req);
+      return result ? toResponse(result) : RESPONSE_ALREADY_SENT;
     });
   }
+}
+
+/**
+ * Entries are most of all requests and need no routing, which would take an eighth of their time.
+ * A body of unknown or excessive length still goes to `others`, which knows how to hang up on one.
+ */
+export function withEntriesFirst(others: RequestListener, services: Services): RequestListener {
+  const names = new Map<string | undefined, RouteName>(
+    [...ENTRY_ROUTES].map((name) => [ROUTES[name].path, name]),
+  );
+  return (incoming, outgoing) => {
+    const name = names.get(incoming.url);
+    const fits = name && Number(incoming.headers['content-length']) <= maxBodyBytes(name);
+    if (!fits || incoming.method !== ROUTES[name].method) return others(incoming, outgoing);
+    void answer(name, { incoming, outgoing }, services).then(
+      (result) => result && writeAnswer(outgoing, result),
+    );
+  };
 }

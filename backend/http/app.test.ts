@@ -93,6 +93,25 @@ test.each([
   expect((await response.json()).entries).toMatchObject([sealed]);
 });
 
+test('an entry is answered alike, whether or not its request states its length', async () => {
+  const { a, chat } = await school.pair();
+  const json = JSON.stringify((await a.send(chat)).sealed);
+  const post = async (token: string, body: BodyInit) => {
+    const init = { method: 'POST', headers: { authorization: `Bearer ${token}` }, body, duplex: 'half' };
+    const response = await fetch(`${server.url}/messages`, init);
+    return [response.status, await response.json(), { ...Object.fromEntries(response.headers), date: '' }];
+  };
+  for (const [token, body, status] of [
+    [a.token, json, 200],
+    [a.token, '{"header": 1}', 400],
+    ['unknown', json, 401],
+  ] as const) {
+    const stated = await post(token, body);
+    expect(stated[0]).toBe(status);
+    expect(await post(token, new Blob([body]).stream())).toEqual(stated);
+  }
+});
+
 test('a fault tells the caller nothing, and the log holds no address, token or value', async () => {
   await server.query('alter table invitations add constraint broken check (false) not valid');
   const email = 'private.person@school.example';

@@ -5,7 +5,7 @@ import { sql } from 'drizzle-orm';
 import { Hono } from 'hono';
 import type { Services } from '../services';
 import { Refused } from '../support/refusal';
-import { jsonAnswer, refusalAnswer } from './answers';
+import { jsonAnswer, refusalAnswer, toResponse } from './answers';
 import { type Env, mountApi } from './api';
 import { refusalFor } from './faults';
 import { webAppHeaders } from './headers';
@@ -38,13 +38,13 @@ export function createApp(services: Services, { publicUrl, webFolder }: Options)
   mountApi(app, services);
   app.get('/health', async () => {
     await services.db.execute(sql`select 1`);
-    return jsonAnswer(JSON.stringify({ status: 'ok' }));
+    return toResponse(jsonAnswer(JSON.stringify({ status: 'ok' })));
   });
   if (webFolder && existsSync(webFolder)) mountWebApp(webApp, webFolder, publicUrl);
 
   app.notFound(({ req, env }) => webApp.fetch(req.raw, env));
-  webApp.notFound(() => refusalAnswer(new Refused('notFound').refusal));
+  webApp.notFound(() => toResponse(refusalAnswer(new Refused('notFound').refusal)));
   for (const part of [app, webApp])
-    part.onError((error) => refusalAnswer(refusalFor(error, 'http', services.log)));
+    part.onError((error) => toResponse(refusalAnswer(refusalFor(error, 'http', services.log))));
   return app;
 }

@@ -1,6 +1,6 @@
 import type { Hono } from 'hono';
 import type { Settings } from '../settings';
-import { jsonAnswer } from './answers';
+import { jsonAnswer, toResponse } from './answers';
 import type { Env } from './api';
 
 /** Names the school's own phone apps, so that a phone hands sign-in links to them and to no other app. */
@@ -17,7 +17,7 @@ export function mountAppLinks(app: Hono<Env>, settings: Settings): void {
     : [];
 
   app.get('/.well-known/apple-app-site-association', () =>
-    jsonAnswer(JSON.stringify({ applinks: { details } })),
+    toResponse(jsonAnswer(JSON.stringify({ applinks: { details } }))),
   );
-  app.get('/.well-known/assetlinks.json', () => jsonAnswer(JSON.stringify(statements)));
+  app.get('/.well-known/assetlinks.json', () => toResponse(jsonAnswer(JSON.stringify(statements))));
 }

@@ -15,15 +15,33 @@ function appendThrough(route: EntryRouteName): Handler<EntryRouteName> {
       });
     }
 
-    // Spreading several objects into one is slow enough to show in this route's profile.
-    const submission = Object.assign({ tokenHash }, header, sealed);
-    const [verdict, position, sentAt, schoolId, asOf] = await appender.add(submission);
+    // Spelt out here and in the event: copying these objects whole is slow enough to show in the route's profile.
+    const { conversation, id, kind, target, device, keyVersion, objects } = header;
+    const { header: signed, ciphertext, hash, signature } = sealed;
+    const [verdict, position, sentAt, schoolId, asOf] = await appender.add({
+      tokenHash,
+      conversation,
+      id,
+      kind,
+      target,
+      device,
+      keyVersion,
+      objects,
+      header: signed,
+      ciphertext,
+      hash,
+      signature,
+    });
     if (verdict === 'repeat') return { position, sentAt, repeat: true };
     if (verdict !== 'stored') throw refusedBySql(verdict, schoolId);
 
-    const { conversation: conversationId, kind } = header;
-    const event = { conversationId, entry: { position, sentAt, ...sealed } };
-    realtime.emit({ name: ENTRY_EVENT[kind], event, asOf, fromDevice: header.device });
+    const entry = { position, sentAt, header: signed, ciphertext, hash, signature };
+    realtime.emit({
+      name: ENTRY_EVENT[kind],
+      event: { conversationId: conversation, entry },
+      asOf,
+      fromDevice: device,
+    });
     if (isDeletion) void chores.files.run();
     return { position, sentAt, repeat: false };
   };
