@@ -1,9 +1,11 @@
 import { LIMITS } from '@/constants/limits';
 import { EntryHeader, type LogEntry, type LogPage } from '@/types/entries';
 import type { KeyRef } from '@/types/keys';
+import type { RouteInput } from '@/types/routes';
 import { coalesceByKey } from '@/utils/coalesce';
 import { inBatches } from '@/utils/inBatches';
 import { parseJson } from '@/utils/parseJson';
+import { ReadAhead } from '@/utils/readAhead';
 import type { Context } from '../context';
 import type { Keyring } from '../keys/keyring';
 import { deviceIn } from '../people/knownDevices';
@@ -15,6 +17,8 @@ import { Timeline } from './timeline';
 /** Few enough for the screen to stay responsive between two writes. */
 const ENTRIES_PER_WRITE = 250;
 
+type Cursor = RouteInput<'readLog'>;
+type Wanted = { epoch: string | null; cursors: Cursor[] };
 type Run = { conversationId: string; entries: LogEntry[] };
 
 /** Brings entries from the server into the local history. */
@@ -46,16 +50,20 @@ export class Inbox {
     }
   }
 
-  /** Fetches every log whose head is past its cursor. */
+  /** Fetches every log whose head is past its cursor. The next pages travel while the last ones are opened. */
   async catchUp(): Promise<void> {
+    const { api, database } = this.context;
+    const reader = new ReadAhead(
+      async ({ cursors }: Wanted) => (await api.call('readLogs', { cursors })).pages,
+    );
     for (let moved = true; moved;) {
-      const { conversations, epoch } = this.context.database.state;
-      const behind = Object.values(conversations).filter(
-        (conversation) => conversation.listed && conversation.head > this.heldUpTo(conversation),
-      );
-      if (behind.length === 0) return;
-      const cursors = behind.slice(0, LIMITS.batchItems).map(({ id }) => this.cursorOf(id));
-      moved = await this.takePages((await this.context.api.call('readLogs', { cursors })).pages, epoch);
+      const { epoch } = database.state;
+      const cursors = this.cursorsBehind();
+      if (cursors.length === 0) return;
+      const pages = await reader.read({ epoch, cursors });
+      const later = pages.some(({ more }) => more) ? this.cursorsBehind(pages) : [];
+      if (later.length > 0) reader.expect({ epoch, cursors: later });
+      moved = await this.takePages(pages, epoch);
     }
   }
 
@@ -80,7 +88,21 @@ export class Inbox {
     if (arrived.length > 0) await this.unlock(recipient);
   }
 
-  private cursorOf(conversationId: string): { conversationId: string; after?: string } {
+  /** As they will be once `pages` are taken. */
+  private cursorsBehind(pages: LogPage[] = []): Cursor[] {
+    const lastOf = new Map(pages.map(({ conversationId, entries }) => [conversationId, entries.at(-1)]));
+    return Object.values(this.context.database.state.conversations)
+      .filter((one) => one.listed && one.head > (lastOf.get(one.id)?.position ?? this.heldUpTo(one)))
+      .slice(0, LIMITS.batchItems)
+      .map(({ id }) => {
+        const last = lastOf.get(id);
+        return last
+          ? { conversationId: id, after: parseJson(EntryHeader, last.header)?.id }
+          : this.cursorOf(id);
+      });
+  }
+
+  private cursorOf(conversationId: string): Cursor {
     return {
       conversationId,
       after: this.context.database.state.progress[conversationId]?.cursor ?? undefined,
