@@ -8,18 +8,8 @@ import { canvasAdapter } from './imaging/canvasAdapter';
 import type { Pass } from './imaging/faceNetwork';
 import { askWorker } from './imaging/workerCalls';
 
-type Plan = { longSide: number; mirrored: boolean };
-
 const LONGEST_SIDE = 1280;
-/** Two workers with about equal work. Sizes and mirror images miss different faces. */
-const WORKERS: Plan[][] = [
-  [{ longSide: LONGEST_SIDE, mirrored: true }],
-  [
-    { longSide: 1024, mirrored: false },
-    { longSide: 512, mirrored: true },
-    { longSide: 128, mirrored: false },
-  ],
-];
+const WORKERS = 3;
 
 /** All passes shrink from one copy at half the size, where that is still larger than each of them. */
 function sharedStep({ size }: Picture): Size {
@@ -27,13 +17,19 @@ function sharedStep({ size }: Picture): Size {
   return next ? first : size;
 }
 
-async function preparePasses(photo: Picture): Promise<Pass[][]> {
-  return using(photo.resized(sharedStep(photo)), (picture) => {
-    const prepare = async ({ longSide, mirrored }: Plan): Promise<Pass> => ({
+/** For each worker, with about equal work. Sizes and mirror images miss different faces. */
+function preparePasses(photo: Picture): Promise<Pass[][]> {
+  return using(photo.resized(sharedStep(photo)), async (picture) => {
+    const pass = async (longSide: number, mirrored: boolean): Promise<Pass> => ({
       pixels: await readResized(picture, withLongSide(photo.size, longSide)),
       mirrored,
     });
-    return Promise.all(WORKERS.map((plans) => Promise.all(plans.map(prepare))));
+    const largest = await pass(LONGEST_SIDE, true);
+    return [
+      [{ ...largest, half: 'left' }],
+      [{ ...largest, half: 'right' }, await pass(512, true)],
+      [await pass(1024, false), await pass(128, false)],
+    ];
   });
 }
 
@@ -44,13 +40,14 @@ export function findFaces(bytes: Uint8Array, signal?: AbortSignal): Promise<Box[
     passes: await preparePasses(photo),
   }));
   return failingAs('failed', async () => {
-    const answers = WORKERS.map((_, index) =>
+    const answers = Array.from({ length: WORKERS }, (_, index) =>
       askWorker<Sighting[][]>(
         'faceFinder',
         prepared.then(({ passes }) => passes[index]),
         signal,
       ),
     );
-    return mergeSightings((await Promise.all(answers)).flat(), (await prepared).size);
+    const [left = [], right = [], ...others] = (await Promise.all(answers)).flat();
+    return mergeSightings([[...left, ...right], ...others], (await prepared).size);
   });
 }

@@ -7,6 +7,8 @@ import type { Pixels } from '@/services/images/ports';
 // 512 px square, which loses small faces. The network is all convolutions, so here it takes any size.
 
 const SIZE_STEP = 32;
+/** No output depends on a pixel that is farther from it than this. */
+const REACH = 160;
 const BLOCKS = 13;
 const HALVING_BLOCKS = [2, 4, 6, 12];
 const BATCH_NORM_EPSILON = 0.001;
@@ -29,18 +31,31 @@ const OUTPUTS = [
   },
 ];
 
-export type Pass = { pixels: Pixels; mirrored: boolean };
+/** Two workers can share a pass: its halves together see exactly what the whole would. */
+export type Pass = { pixels: Pixels; mirrored: boolean; half?: 'left' | 'right' };
+
+/** The columns that a pass reports on, from `start` to `end`, within those that it reads. */
+type Strip = { start: number; end: number; readFrom: number; readTo: number };
+
+const padded = (side: number): number => Math.ceil(side / SIZE_STEP) * SIZE_STEP;
+
+function stripOf({ pixels, half }: Pass): Strip {
+  const [middle, width] = [padded(pixels.width / 2), padded(pixels.width)];
+  const [start, end] = [half === 'right' ? middle : 0, half === 'left' ? middle : width];
+  return { start, end, readFrom: Math.max(0, start - REACH), readTo: Math.min(width, end + REACH) };
+}
 
 /** From -1 to 1, and padded with grey at the right and the bottom. */
-function toInput({ pixels: { width, height, data }, mirrored }: Pass): tf.Tensor4D {
-  const padded = (side: number): number => Math.ceil(side / SIZE_STEP) * SIZE_STEP;
-  const [columns, rows] = [padded(width), padded(height)];
+function toInput(pass: Pass): tf.Tensor4D {
+  const { width, height, data } = pass.pixels;
+  const { readFrom, readTo } = stripOf(pass);
+  const [columns, rows] = [readTo - readFrom, padded(height)];
   const values = new Float32Array(columns * rows * 3);
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const from = (y * width + (mirrored ? width - 1 - x : x)) * 4;
+    for (let x = readFrom; x < Math.min(width, readTo); x++) {
+      const from = (y * width + (pass.mirrored ? width - 1 - x : x)) * 4;
       for (let channel = 0; channel < 3; channel++) {
-        values[(y * columns + x) * 3 + channel] = data[from + channel]! / 127.5 - 1;
+        values[(y * columns + x - readFrom) * 3 + channel] = data[from + channel]! / 127.5 - 1;
       }
     }
   }
@@ -98,7 +113,9 @@ export class FaceNetwork {
     return tf.tidy(() => tf.fused.conv2d({ x, filter, bias, strides: 1, pad: 'same' }).dataSync<'float32'>());
   }
 
-  private readOutput(features: tf.Tensor4D, output: number, { pixels, mirrored }: Pass): Sighting[] {
+  private readOutput(features: tf.Tensor4D, output: number, pass: Pass): Sighting[] {
+    const { pixels, mirrored } = pass;
+    const { start, end, readFrom } = stripOf(pass);
     const { stride, anchors } = OUTPUTS[output]!;
     const columns = features.shape[2];
     const logits = this.predict(features, output, 'ClassPredictor');
@@ -107,11 +124,12 @@ export class FaceNetwork {
     const sightings: Sighting[] = [];
     for (let index = 0; index < offsets.length / 4; index++) {
       const score = 1 / (1 + Math.exp(-logits[index * CLASSES.count + CLASSES.face]!));
-      if (score < FAINTEST_SCORE) continue;
+      const cell = Math.floor(index / anchors.length);
+      const centre = readFrom + ((cell % columns) + 0.5) * stride;
+      if (score < FAINTEST_SCORE || centre < start || centre >= end) continue;
       const [down = 0, across = 0, taller = 0, wider = 0] = offsets.subarray(index * 4, index * 4 + 4);
       const { width, height } = anchors[index % anchors.length]!;
-      const cell = Math.floor(index / anchors.length);
-      const x = ((cell % columns) + 0.5) * stride + across * VARIANCE.centre * width;
+      const x = centre + across * VARIANCE.centre * width;
       const y = (Math.floor(cell / columns) + 0.5) * stride + down * VARIANCE.centre * height;
       const rect = centredOn(
         { x: mirrored ? pixels.width - x : x, y },
