@@ -87,7 +87,7 @@ export const attachments = inBothLanguages(
         unreadable: (name: string): string =>
           `${name} could not be read. It may be a folder, or have been moved.`,
         uncleanable: (name: string): string =>
-          `${name} is damaged, or a kind of video from which this app cannot remove the location. Save it as an MP4.`,
+          `${name} might show where it was recorded, and this app cannot remove that: the file is damaged, or in a format such as AVI or WMA. Open it in a video or sound editor, and export it as a new MP4 or M4A.`,
         damaged: (name: string): string => `${name} did not arrive as it was sent, so it was not opened.`,
         gone: (name: string): string => `${name} is no longer on the school’s server.`,
         cancelled: (name: string): string => `The download of ${name} was cancelled.`,
@@ -170,7 +170,7 @@ export const attachments = inBothLanguages(
         unreadable: (name) =>
           `${name} ließ sich nicht lesen. Vielleicht ist es ein Ordner oder wurde verschoben.`,
         uncleanable: (name) =>
-          `${name} ist beschädigt oder ein Videoformat, aus dem diese App den Aufnahmeort nicht entfernen kann. Speichern Sie es als MP4.`,
+          `${name} könnte den Aufnahmeort enthalten, und diese App kann ihn nicht entfernen: Die Datei ist beschädigt oder hat ein Format wie AVI oder WMA. Öffnen Sie sie in einem Video- oder Tonprogramm und exportieren Sie sie neu als MP4 oder M4A.`,
         damaged: (name) => `${name} kam nicht so an wie gesendet und wurde deshalb nicht geöffnet.`,
         gone: (name) => `${name} liegt nicht mehr auf dem Server der Schule.`,
         cancelled: (name) => `Der Download von ${name} wurde abgebrochen.`,

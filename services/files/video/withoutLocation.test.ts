@@ -140,6 +140,13 @@ test('the largest video is surveyed by its index alone', async () => {
   expect(await source.read(LIMITS.fileBytes - 100, 100)).toEqual(Buffer.alloc(100));
 });
 
+test.each(['Prüftyp;Datum', 'Stofftyp;Menge', 'The free places'])(
+  'a text that starts with "%s" is no video',
+  async (text) => {
+    expect(String(await cleaned(Buffer.from(text)))).toBe(text);
+  },
+);
+
 test('whatever else is left as it is', () =>
   fc.assert(
     fc.asyncProperty(fc.oneof(fc.uint8Array({ size: 'large' }), fc.string().map(latin1)), async (bytes) => {

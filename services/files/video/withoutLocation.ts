@@ -5,8 +5,8 @@ import { mp4Blanks } from './mp4';
 import { Survey } from './survey';
 
 const HEAD_BYTES = 1024;
-/** Old QuickTime files lack `ftyp`. The first byte tells their first box from a text such as "The free places". */
-const MP4_START = /^(.{4}ftyp|[\0-\x08].{3}(moov|mdat|moof|styp|free|skip|wide|pnot|uuid))/s;
+/** Old QuickTime files lack `ftyp`. Low bytes tell a box from a text such as "Prüftyp" or "The free places". */
+const MP4_START = /^((?=.*\0).{4}ftyp|[\0-\x08].{3}(moov|mdat|moof|styp|free|skip|wide|pnot|uuid))/s;
 const MATROSKA_START = /^\x1a\x45\xdf\xa3/;
 const OTHER_VIDEO_STARTS = [
   /^RIFF.{4}AVI /s,
