@@ -145,7 +145,7 @@ export class Chats {
 
   private setMarks(change: Transaction, conversationId: string, marks: ChatMarks): void {
     const conversation = change.state.conversations[conversationId];
-    if (conversation?.deleted) keepAsUnsent(this.context, change, conversationId, marks.draft);
+    if (conversation?.deleted) keepAsUnsent(this.context, change, conversationId, marks);
     else if (conversation)
       change.setRow('marks', conversationId, { ...change.state.marks[conversationId], ...marks });
   }

@@ -68,8 +68,18 @@ test('what was typed and not sent stays on Home until it is cancelled', async ()
   await expect.poll(() => onHome(bob)).toEqual([]);
 });
 
-test('a channel that a restored backup brings back is read anew', async () => {
+test('an unsaved edit joins the draft, also in the state that the open chat saves later', async () => {
   const { bob, chat, remove } = await busyChannel();
+  const [draft, edit] = [{ text: 'Half a' }, { target: 'gone', text: 'The new', isCaption: true }];
+  await bob.chats.mark(chat, { draft, edit });
+  await remove();
+  await bob.sync();
+  expect(await bob.shown(chat)).toEqual(['Half a\nThe new']);
+  await bob.chats.mark(chat, { draft, edit: { ...edit, text: 'The new list' } });
+  expect(await bob.shown(chat)).toEqual(['Half a\nThe new list']);
+});
+
+async function deleteAndRestore({ bob, chat, remove }) {
   const { query } = school.server;
   const tables = ['conversation_members', 'key_records', 'key_boxes', 'entries'];
   const column = (table) => (table === 'conversations' ? 'id' : 'conversation_id');
@@ -83,8 +93,25 @@ test('a channel that a restored backup brings back is read anew', async () => {
   for (const table of all.toReversed())
     await query(`delete from ${table} where ${column(table)} = '${chat}'`);
   for (const table of all) await query(`insert into ${table} select * from kept_${table}`);
+  for (const table of all) await query(`drop table kept_${table}`);
   await query(`update installation set epoch = gen_random_uuid()`);
   await (await bob.launch()).settle();
+}
+
+test('a draft that was kept outlasts a second deletion, after a backup has brought the channel back', async () => {
+  const { bob, chat, remove } = await busyChannel();
+  await bob.chats.mark(chat, { draft: { text: 'First' } });
+  await deleteAndRestore({ bob, chat, remove });
+  await bob.chats.mark(chat, { draft: { text: 'Second' } });
+  await remove();
+  await bob.sync();
+  await bob.chats.mark(chat, { draft: { text: 'Second thought' } });
+  expect(await bob.shown(chat)).toEqual(['First', 'Second thought']);
+});
+
+test('a channel that a restored backup brings back is read anew', async () => {
+  const { bob, chat, remove } = await busyChannel();
+  await deleteAndRestore({ bob, chat, remove });
   await bob.say(chat, 'Back again');
   expect([onHome(bob), await bob.shown(chat)]).toEqual([[['Trips', null]], ['The coach list', 'Back again']]);
 });

@@ -1,17 +1,17 @@
 import type { Context } from '../context';
 import { enqueue, queueOf, updateItem } from '../outbox/queue';
-import type { Draft } from '../storage/state';
+import type { ChatMarks } from '../storage/state';
 import type { Transaction } from '../storage/transaction';
 import { eraseHistory } from '../sync/reset';
 
-/** A deleted channel has no message field, so its draft shows as a message that was not sent, ready to be copied. */
+/** A deleted channel has no message field, so what was typed shows as a message that was not sent, to be copied. */
 export function keepAsUnsent(
   context: Context,
   change: Transaction,
   id: string,
-  draft: Draft | undefined,
+  { draft, edit }: ChatMarks = {},
 ): void {
-  const text = draft?.text.trim();
+  const text = [draft, edit].flatMap((typed) => typed?.text.trim() || []).join('\n');
   if (!text) return;
   // The open chat may still hold a later state of the same draft.
   for (const earlier of queueOf(change.state, id)) {
@@ -32,7 +32,11 @@ export async function eraseDeletedChannels(
     .filter(({ type, deleted }) => type === 'channel' && !deleted);
   for (const channel of channels) {
     const { id } = channel;
-    keepAsUnsent(context, change, id, change.state.marks[id]?.draft);
+    // A backup may have brought the channel back since an earlier draft was kept.
+    for (const { wasDraft, ...item } of queueOf(change.state, id)) {
+      if (wasDraft) change.setRow('outbox', item.id, item);
+    }
+    keepAsUnsent(context, change, id, change.state.marks[id]);
     await eraseHistory(change, id);
     change.setRow('conversations', id, {
       ...channel,
