@@ -57,7 +57,7 @@ export function sendingAction(
   { delivery }: MessageRow,
   texts: Texts,
 ): MenuAction | undefined {
-  if (!delivery || !('outboxId' in delivery)) return undefined;
+  if (!delivery || !('outboxId' in delivery) || chat.hindrance === 'deleted') return undefined;
   const { chats } = chat.messenger;
   if (delivery.state === 'failed')
     return {
