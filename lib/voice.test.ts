@@ -5,6 +5,7 @@ import { startRecording as recordInBrowser } from './microphone.web';
 import { openSound as playOnPhone } from './sound.ts';
 import { openSound as playInBrowser } from './sound.web';
 import { browserAudio, hardware } from './testing/audioSystems';
+import { Platform } from './testing/expoNative';
 import { newPhoneDisk } from './testing/fileSystem';
 
 vi.mock('expo-file-system', () => import('./testing/fileSystem'));
@@ -26,9 +27,12 @@ afterEach(() => {
 });
 
 describe.each([
-  ['a phone', recordOnPhone, playOnPhone],
-  ['a browser', recordInBrowser, playInBrowser],
-])('%s leaves no file, and nothing running, when it', (_, record, open) => {
+  ['an iPhone', recordOnPhone, playOnPhone, 'ios'],
+  ['an Android phone', recordOnPhone, playOnPhone, 'android'],
+  ['a browser', recordInBrowser, playInBrowser, 'web'],
+])('%s leaves no file, and nothing running, when it', (_, record, open, system) => {
+  beforeEach(() => void (Platform.OS = system));
+
   test('is refused the microphone', async () => {
     hardware.allowed = false;
     expect(await record()).toBe('denied');

@@ -1,7 +1,8 @@
 import { resolveObjectURL } from 'node:buffer';
+import { onAndroid } from './expoNative';
 import { Directory, File, Paths } from './fileSystem';
 
-// One microphone and one speaker, behind expo-audio as it behaves on an iPhone and behind a browser's media calls.
+// One microphone and one speaker, behind expo-audio as it behaves on each kind of phone and behind a browser's media calls.
 
 export const hardware = {
   allowed: true,
@@ -16,22 +17,25 @@ export const hardware = {
 let mode = { allowsRecording: false, playsInSilentMode: false };
 
 class AudioRecorder {
-  private readonly folder = new Directory(Paths.cache, 'ExpoAudio');
+  private readonly folder = new Directory(Paths.cache, onAndroid() ? 'Audio' : 'ExpoAudio');
   private readonly file = new File(this.folder, 'recording.m4a');
-  uri = this.file.uri;
+  /** Android has none until it is prepared. */
+  uri = onAndroid() ? '' : this.file.uri;
 
   async prepareToRecordAsync() {
     this.folder.create();
     this.file.create();
+    this.uri = this.file.uri;
   }
   record() {
-    if (!mode.allowsRecording) throw new Error('Recording is not allowed in this mode');
+    if (!onAndroid() && !mode.allowsRecording) throw new Error('Recording is not allowed in this mode');
     hardware.listening = true;
   }
-  /** The count is lost when the system ends a recording. */
+  /** The count is lost when an iPhone ends a recording. Android only pauses it, as the call's screen opens. */
   getStatus() {
     const isRecording = hardware.listening && !hardware.inCall;
-    return { isRecording, durationMillis: isRecording ? hardware.seconds * 1000 : 0 };
+    const hasCount = onAndroid() ? hardware.listening : isRecording;
+    return { isRecording, durationMillis: hasCount ? hardware.seconds * 1000 : 0 };
   }
   async stop() {
     hardware.listening = false;
