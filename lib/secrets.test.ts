@@ -2,6 +2,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { openSecrets as onPhones } from './secrets.ts';
 import { openSecrets as inBrowsers } from './secrets.web';
 import { newBrowser } from './testing/browser';
+import { Platform } from './testing/expoNative';
 import { newPhoneDisk } from './testing/fileSystem';
 import { keychain } from './testing/secureStore';
 
@@ -14,7 +15,8 @@ function install() {
   newBrowser();
 }
 beforeEach(() => {
-  Object.assign(keychain, { locked: false, items: new Map() });
+  Object.assign(keychain, { locked: false, keystoreLost: false, items: new Map() });
+  Platform.OS = 'ios';
   install();
 });
 afterEach(() => {
@@ -23,9 +25,12 @@ afterEach(() => {
 });
 
 describe.each([
-  ['phones', onPhones],
-  ['browsers', inBrowsers],
-])('secrets on %s', (_, open) => {
+  ['iPhones', onPhones, 'ios'],
+  ['Android phones', onPhones, 'android'],
+  ['browsers', inBrowsers, 'ios'],
+] as const)('secrets on %s', (_, open, system) => {
+  beforeEach(() => void (Platform.OS = system));
+
   test('are replaced and removed one by one, and outlast a restart', async () => {
     const [device, largest] = ['device.0b9c1f6e-7d2a_A', 'ü'.repeat(1024)];
     const first = await open();
@@ -53,4 +58,15 @@ test('a background run can read them on a locked phone', async () => {
   await (await onPhones()).set('session', 'Ann');
   keychain.locked = true;
   expect(await (await onPhones()).get('session')).toBe('Ann');
+});
+
+test('an Android phone that has lost its keystore has none, and can keep new ones', async () => {
+  Platform.OS = 'android';
+  const secrets = await onPhones();
+  await secrets.set('session', 'Old');
+  keychain.keystoreLost = true;
+  expect(await secrets.get('session')).toBeNull();
+  keychain.keystoreLost = false;
+  await secrets.set('session', 'New');
+  expect(await secrets.get('session')).toBe('New');
 });
