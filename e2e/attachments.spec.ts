@@ -243,7 +243,7 @@ test('limits, a stalled upload, and a queue that outlasts a restart', async ({ s
   await test.step('a video arrives without its location, and one that cannot be cleaned is named', async () => {
     const { bytes } = mp4Of(PHONE_VIDEO);
     await attach(ada.page, 'Files', [upload('play.mp4', bytes), upload('cut.mp4', bytes.subarray(0, -60))]);
-    await expect(review(ada.page)).toContainText('cut.mp4 is damaged, or a kind of video');
+    await expect(review(ada.page)).toContainText('cut.mp4 might show where it was recorded');
     await sendReviewed(ada.page);
     const arrived = (await saved(row(ben.page, 'Save play.mp4'))).bytes;
     expect([arrived.length, arrived.includes(PLACE)]).toEqual([bytes.length, false]);
