@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+const ELSEWHERE = ['node_modules', 'dist', 'e2e', 'backend/drills'];
+
 export default defineConfig({
   resolve: {
     alias: [
@@ -13,8 +15,14 @@ export default defineConfig({
     // The adapters' tests run Expo's libraries' own JavaScript, over stand-ins for their native halves.
     server: { deps: { inline: [/node_modules\/expo-/] } },
     // Files that end in .test.tsx need React Native, and run under jest.
-    include: ['**/*.test.ts'],
-    exclude: ['node_modules', 'dist', 'e2e', 'backend/drills'],
+    projects: [
+      {
+        extends: true,
+        // These replace no module, so they can share a process, which loads and compiles PostgreSQL once.
+        test: { name: 'logic', include: ['**/*.test.ts'], exclude: [...ELSEWHERE, 'lib'], isolate: false },
+      },
+      { extends: true, test: { name: 'adapters', include: ['lib/**/*.test.ts'] } },
+    ],
     // The default leaves a core idle, which on two cores doubles the time.
     maxWorkers: 2,
     testTimeout: 90_000,

@@ -6,6 +6,7 @@ export default defineConfig({
   ...base,
   test: {
     ...base.test,
+    projects: undefined,
     include: ['backend/**/*.test.ts', '**/*.race.test.ts'],
     // Those that start the embedded database would only repeat what `npm test` has shown.
     exclude: ['node_modules', 'dist', 'backend/commands', 'backend/database'],

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { drawn, jpegOf, metadataMarkers, pngOf, withExif, withSegment } from '@/lib/imaging/testing/pictures';
 import { addShape, NO_EDITS } from '../redaction/edits';
 import { readImageHeader } from './header';
@@ -18,6 +18,7 @@ function pngClaiming(width, height) {
   return png;
 }
 
+beforeEach(() => void (MemoryPicture.unreleased = 0));
 afterEach(() => {
   vi.restoreAllMocks();
   expect(MemoryPicture.unreleased).toBe(0);
