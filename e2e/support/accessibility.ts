@@ -29,15 +29,18 @@ export async function expectAccessible(page: Page) {
   for (const theme of ['dark', 'light'] as const) {
     await switchTheme(page, theme);
     const violations = await page.evaluate(async (runOnly) => {
+      // axe takes a soft hyphen for a letter, which no one sees or says, so it reads the texts without them.
+      const hyphenated = [...document.querySelectorAll('#root *')]
+        .flatMap((element) => [...element.childNodes])
+        .filter((node) => node instanceof Text && node.data.includes('\u00AD'))
+        .map((node) => ({ node, text: node.nodeValue, plain: node.nodeValue.replaceAll('\u00AD', '') }));
+      for (const { node, plain } of hyphenated) node.nodeValue = plain;
       const result = await window.axe.run({ runOnly, resultTypes: ['violations'], preload: false });
-      // axe takes a soft hyphen for a letter, which no one sees or says.
-      const differsBySoftHyphen = (id, { target }) =>
-        id === 'label-content-name-mismatch' &&
-        document.querySelector(target[0]).textContent.includes('\u00AD');
+      for (const { node, text, plain } of hyphenated) if (node.nodeValue === plain) node.nodeValue = text;
       return result.violations.flatMap(({ id, nodes }) =>
-        nodes
-          .filter((node) => !differsBySoftHyphen(id, node))
-          .map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')} ${node.failureSummary}`),
+        nodes.map(
+          (node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')} ${node.failureSummary}`,
+        ),
       );
     }, WCAG_22_AA);
     expect(violations, `axe in the ${theme} theme`).toEqual([]);
