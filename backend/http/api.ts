@@ -5,7 +5,7 @@ import type { Hono, HonoRequest } from 'hono';
 import { MEGABYTE } from '@/constants/limits';
 import { ENTRY_ROUTE, type Route, type RouteName, ROUTES } from '@/types/routes';
 import { HANDLERS } from '../routes';
-import { type Bearer, JsonText, type Visitor } from '../routes/handlers';
+import { JsonText, type Visitor } from '../routes/handlers';
 import { limitWatch } from '../routes/watch/rights';
 import type { Services } from '../services';
 import { Refused } from '../support/refusal';
@@ -33,26 +33,20 @@ function maxBodyBytes(name: RouteName): number {
   return ROUTES[name].access === 'device' ? MEGABYTE / 2 : 8 * 1024;
 }
 
-function bearerOf({ ip, incoming, outgoing }: Visitor, { limits }: Services): Bearer {
-  const token = tokenOf(incoming);
-  const tokenHash = hashOf(token);
-  limits.countRequest('session', tokenHash);
-  return { ip, incoming, outgoing, token, tokenHash };
-}
-
-function identify(
+async function identify(
   name: RouteName,
   { incoming, outgoing }: HttpBindings,
-  services: Services,
-): Visitor | Promise<Visitor> {
-  const visitor = { incoming, outgoing, ip: services.limits.countVisit(incoming) };
+  { db, limits, sessions }: Services,
+): Promise<Visitor> {
+  const ip = limits.countVisit(incoming);
   const { access } = ROUTES[name];
-  if (access === 'public') return visitor;
-  const bearer = bearerOf(visitor, services);
+  if (access === 'public') return { ip, incoming, outgoing };
+  const token = tokenOf(incoming);
+  const bearer = { ip, incoming, outgoing, token, tokenHash: hashOf(token) };
+  limits.countRequest('session', bearer.tokenHash);
   if (ENTRY_ROUTES.has(name)) return bearer;
-  return services.sessions
-    .authenticate(bearer.tokenHash, access === 'device')
-    .then(async (session) => ({ ...bearer, ...(await limitWatch(services.db, name, session)) }));
+  const session = await sessions.authenticate(bearer.tokenHash, access === 'device');
+  return { ...bearer, ...(await limitWatch(db, name, session)) };
 }
 
 function validate({ input }: Route, fields: object): unknown {
